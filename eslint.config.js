@@ -1,0 +1,1 @@
+export { default } from '@spotset/config/eslint.config.js';
