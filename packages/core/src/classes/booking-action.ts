@@ -1,0 +1,55 @@
+import {
+  cancelRefusal,
+  decideBooking,
+  type BookingFacts,
+  type BookingRefusal,
+  type HeldBooking,
+} from './booking-rules.ts';
+import { bookingOpensAt, cancelDeadline, changeRefusal } from './session-rules.ts';
+import type { BookingState } from './session.ts';
+
+/** The class's one button. Every `reason` is also the code of the error that the server gives. */
+export type BookingAction<Held = HeldBooking> =
+  | { kind: 'book' }
+  /** Book with `switchFrom` set to the ids of `from`. */
+  | { kind: 'switch'; from: Held[] }
+  | { kind: 'join_waitlist'; ahead: number }
+  | { kind: 'opens'; opensAt: Date }
+  | { kind: 'cancel'; bookingId: string; deadline: Date }
+  | { kind: 'leave_waitlist'; bookingId: string; position: number }
+  | { kind: 'unavailable'; reason: UnavailableReason };
+
+/** `overlap`: she holds a place at the same time that it is too late to give up. */
+export type UnavailableReason = Exclude<BookingRefusal, 'booking_not_open'> | 'overlap';
+
+function actionOnOwn({ session, now }: BookingFacts, booking: BookingState): BookingAction<never> {
+  const reason = changeRefusal(session, now) ?? cancelRefusal({ ...booking, session }, now);
+  if (reason) return { kind: 'unavailable', reason };
+  return booking.position === null
+    ? { kind: 'cancel', bookingId: booking.id, deadline: cancelDeadline(session) }
+    : { kind: 'leave_waitlist', bookingId: booking.id, position: booking.position };
+}
+
+export function bookingAction<Held extends HeldBooking>(
+  facts: BookingFacts<Held>,
+): BookingAction<Held> {
+  const decision = decideBooking(facts, { waitlist: true });
+  switch (decision.outcome) {
+    case 'exists':
+      return actionOnOwn(facts, decision.booking);
+    case 'book':
+      return { kind: 'book' };
+    case 'queue':
+      return { kind: 'join_waitlist', ahead: facts.session.waitlistCount };
+    case 'overlap': {
+      const switchFrom = decision.bookings.map(({ id }) => id);
+      return decideBooking(facts, { switchFrom }).outcome === 'book'
+        ? { kind: 'switch', from: decision.bookings }
+        : { kind: 'unavailable', reason: 'overlap' };
+    }
+    case 'refuse':
+      return decision.reason === 'booking_not_open'
+        ? { kind: 'opens', opensAt: bookingOpensAt(facts.session) }
+        : { kind: 'unavailable', reason: decision.reason };
+  }
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import {
+  calendarDateSchema,
+  clockTimeSchema,
+  dateInZone,
+  daysBetween,
+  failsAs,
+  idSchema,
+  instantInZone,
+  shiftDate,
+  type CalendarDate,
+} from '../index.ts';
+import { classFieldErrors } from './errors.ts';
+import type { ClubMoment } from './session-rules.ts';
+import { sessionSetupSchema } from './session.ts';
+
+export const SERIES_WEEKS_AHEAD = 12;
+
+/** A class on the weekday of `startDate`, every week, at `time` on the club's clocks. */
+export const newSeriesSchema = sessionSetupSchema
+  .extend({
+    startDate: calendarDateSchema,
+    time: clockTimeSchema,
+    endDate: calendarDateSchema.nullable().default(null),
+  })
+  .refine(
+    ({ startDate, endDate }) => endDate === null || startDate <= endDate,
+    failsAs(classFieldErrors.ends_before_start, { path: ['endDate'] }),
+  );
+export type NewSeries = z.infer<typeof newSeriesSchema>;
+
+export const seriesSchema = newSeriesSchema.safeExtend({ id: idSchema });
+export type Series = z.infer<typeof seriesSchema>;
+
+export interface Occurrence {
+  /** Weeks since `startDate`. It names the session within its series, wherever that is moved. */
+  week: number;
+  date: CalendarDate;
+  startAt: Date;
+}
+
+export function occurrenceOf(
+  series: Pick<Series, 'startDate' | 'time'>,
+  week: number,
+  timeZone: string,
+): Occurrence {
+  const date = shiftDate(series.startDate, week * 7);
+  return { week, date, startAt: instantInZone(date, series.time, timeZone) };
+}
+
+/** The series' next twelve weeks, or as many of them as come before its end. */
+export function upcomingOccurrences(
+  series: Pick<Series, 'startDate' | 'time' | 'endDate'>,
+  { now, timeZone }: ClubMoment,
+): Occurrence[] {
+  const daysRun = daysBetween(series.startDate, dateInZone(now, timeZone));
+  const firstWeek = Math.max(0, Math.ceil(daysRun / 7));
+  return Array.from({ length: SERIES_WEEKS_AHEAD + 1 }, (_, index) =>
+    occurrenceOf(series, firstWeek + index, timeZone),
+  )
+    .filter(({ date, startAt }) => startAt > now && date <= (series.endDate ?? date))
+    .slice(0, SERIES_WEEKS_AHEAD);
+}
