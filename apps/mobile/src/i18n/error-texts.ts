@@ -1,0 +1,30 @@
+import type { FieldError } from '@spotset/core';
+import { isApiError } from '../data/api-error';
+import { namespaces, translate, type TextValues } from './define-texts';
+import { currentLanguage, i18n } from './language';
+import { t } from './locales';
+
+/** Codes are unique across the product, so the first namespace that has the key is its owner. */
+function findText(key: string, values?: TextValues): string | undefined {
+  const owner = [...namespaces].find((ns) => i18n.exists(key, { ns, count: values?.count }));
+  return owner && translate(currentLanguage(), owner, key, values);
+}
+
+/** A field's fault in the member's language, from some feature's `fieldErrors`. */
+export function fieldErrorText({ code, params }: Pick<FieldError, 'code' | 'params'>): string {
+  return (
+    findText(`fieldErrors.${code}`, params) ??
+    findText(`errors.${code}`, params) ??
+    t('fieldErrors.invalid_value')
+  );
+}
+
+/** A refusal's code in the member's language, from some feature's `errors`. */
+export function errorCodeText(code: string, details?: TextValues): string {
+  return findText(`errors.${code}`, details) ?? t('errors.unknown');
+}
+
+/** What to tell the member about anything that was thrown. Never the server's own words. */
+export function errorText(error: unknown): string {
+  return isApiError(error) ? errorCodeText(error.code, error.details) : t('errors.unknown');
+}
