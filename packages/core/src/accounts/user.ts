@@ -27,6 +27,7 @@ export const userSchema = z.object({
   language: languageSchema,
   notificationConsent: z.boolean(),
   profileComplete: z.boolean(),
+  hasPassword: z.boolean(),
   coachId: idSchema.nullable(),
   membershipValidUntil: calendarDateSchema.nullable(),
   clubTimeZone: z.string(),
@@ -44,4 +45,8 @@ export type SignedIn = z.infer<typeof signedInSchema>;
 /** The last valid day counts in full. Both dates are the club's. */
 export function membershipCovers(validUntil: CalendarDate | null, date: CalendarDate): boolean {
   return validUntil !== null && date <= validUntil;
+}
+
+export function fullName(person: { firstName: string; lastName: string }): string {
+  return `${person.firstName} ${person.lastName}`.trim();
 }
