@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { defineErrors, idSchema, textSchema } from '../index.ts';
+
+export const MEGABYTE = 1024 * 1024;
+export const MAX_MEDIA_MB = 500;
+export const MAX_PICTURE_MB = 40;
+export const MAX_PRIVATE_PICTURE_MB = 15;
+
+export const mediaKindSchema = z.enum(['video', 'image']);
+export type MediaKind = z.infer<typeof mediaKindSchema>;
+
+export const mediaSchema = z.object({
+  id: idSchema,
+  /** What a record stores: `/media/<id>`. It names no host, so a club can move its server. */
+  url: z.string(),
+  kind: mediaKindSchema,
+  contentType: z.string(),
+  size: z.number(),
+});
+export type Media = z.infer<typeof mediaSchema>;
+
+export function mediaAddressOf(id: string): string {
+  return `/media/${id}`;
+}
+
+/** A field that holds a video or a picture: an upload's `url`, or a full web address. */
+export const mediaAddressSchema = textSchema(2000).regex(/^(\/media\/[\w-]+|https?:\/\/\S+)$/);
+
+/** Both refusals of size carry `details.maxMb`. */
+export const mediaErrors = defineErrors({
+  media_missing: [400, 'Send one file, as the multipart field "file".'],
+  media_too_large: [413, 'The file is too large.'],
+  media_unsupported: [415, 'Send an MP4, MOV or WebM video, or a JPEG, PNG or WebP picture.'],
+  picture_too_large: [413, 'The picture is too large.'],
+  picture_unsupported: [415, 'Send a JPEG, PNG or WebP picture.'],
+  picture_unreadable: [422, 'The picture is damaged, or has too many pixels.'],
+});
