@@ -19,7 +19,8 @@ export const useRegion = create<Region>(() => ({
 }));
 
 export function setRegion(changes: Partial<Region>): void {
-  useRegion.setState(changes);
+  const next = { ...useRegion.getState(), ...changes };
+  if (JSON.stringify(next) !== JSON.stringify(useRegion.getState())) useRegion.setState(next);
 }
 
 export function deviceLanguage(): Language {

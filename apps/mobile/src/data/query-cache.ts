@@ -1,0 +1,89 @@
+import { MINUTE, SECOND } from '@spotset/core';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { isApiError } from './api-error';
+import { database, defineTables } from './database';
+import { report } from './report';
+
+const MAX_KEPT_QUERIES = 400;
+
+// A release that changes an answer's shape adds the step `DELETE FROM queries`.
+defineTables('queries', [
+  `CREATE TABLE queries (
+     accountId TEXT NOT NULL, key TEXT NOT NULL, updatedAt REAL NOT NULL, data TEXT NOT NULL,
+     PRIMARY KEY (accountId, key))`,
+]);
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      staleTime: 15 * SECOND,
+      gcTime: Infinity,
+      retry: (failures, error) => failures < 1 && isApiError(error) && error.status >= 500,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Spread into the options of a query that is of no use offline, such as a search. */
+export const notKept = { meta: { kept: false }, gcTime: 5 * MINUTE } as const;
+
+/** Marks every query under these keys as old, and reads again those that are on a screen. */
+export async function refresh(...keys: QueryKey[]): Promise<void> {
+  await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+async function restore(accountId: string): Promise<void> {
+  const rows = await database.all<{ key: string; updatedAt: number; data: string }>(
+    'SELECT key, updatedAt, data FROM queries WHERE accountId = ? ORDER BY updatedAt DESC LIMIT ?',
+    [accountId, MAX_KEPT_QUERIES],
+  );
+  for (const { key, data, updatedAt } of rows) {
+    queryClient.setQueryData(JSON.parse(key) as QueryKey, JSON.parse(data), { updatedAt });
+  }
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+
+  const oldest = rows[MAX_KEPT_QUERIES - 1]?.updatedAt ?? 0;
+  database
+    .run('DELETE FROM queries WHERE accountId <> ? OR updatedAt < ?', [accountId, oldest])
+    .catch(report);
+}
+
+/** Fills the cache with what the account last saw, and keeps each change until it is closed. */
+export async function openQueryCache(accountId: string): Promise<() => Promise<void>> {
+  queryClient.clear();
+  await restore(accountId).catch(report);
+
+  const cache = queryClient.getQueryCache();
+  const changed = new Set<string>();
+
+  const save = (): Promise<void> =>
+    database.transaction(async (tx) => {
+      const keys = [...changed];
+      changed.clear();
+      for (const key of keys) {
+        const state = cache.get(key)?.state;
+        if (state?.data === undefined) {
+          await tx.run('DELETE FROM queries WHERE accountId = ? AND key = ?', [accountId, key]);
+        } else {
+          const row = [accountId, key, state.dataUpdatedAt, JSON.stringify(state.data)];
+          await tx.run('INSERT OR REPLACE INTO queries VALUES (?, ?, ?, ?)', row);
+        }
+      }
+    });
+
+  const stopSaving = cache.subscribe((event) => {
+    const { queryHash, meta } = event.query as Query;
+    const hasNewData = event.type === 'updated' && event.action.type === 'success';
+    if (meta?.kept === false || !(hasNewData || event.type === 'removed')) return;
+    if (changed.size === 0) save().catch(report);
+    changed.add(queryHash);
+  });
+
+  return async () => {
+    stopSaving();
+    queryClient.clear();
+    await database.run('DELETE FROM queries WHERE accountId = ?', [accountId]);
+  };
+}

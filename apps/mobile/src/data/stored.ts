@@ -1,0 +1,82 @@
+import type { z } from 'zod';
+import { create } from 'zustand';
+import { database, defineTables } from './database';
+import { report } from './report';
+
+defineTables('stored', [
+  `CREATE TABLE stored (
+     accountId TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL,
+     PRIMARY KEY (accountId, key))`,
+]);
+
+/** A small value of the signed-in account, such as a preference or a draft. Reads never wait. */
+export interface Stored<Value> {
+  useValue: () => Value;
+  get: () => Value;
+  set: (value: Value) => void;
+  clear: () => void;
+  /** One of many values of this kind, such as the draft of one thread. */
+  of: (id: string) => Stored<Value>;
+}
+
+interface StoredTexts {
+  accountId: string | null;
+  texts: Record<string, string | undefined>;
+}
+
+const useTexts = create<StoredTexts>(() => ({ accountId: null, texts: {} }));
+
+export async function openStoredValues(accountId: string): Promise<() => void> {
+  const rows = await database.all<{ key: string; value: string }>(
+    'SELECT key, value FROM stored WHERE accountId = ?',
+    [accountId],
+  );
+  const texts = Object.fromEntries(rows.map(({ key, value }) => [key, value]));
+  useTexts.setState({ accountId, texts });
+  return () => useTexts.setState({ accountId: null, texts: {} });
+}
+
+function write(key: string, text: string | undefined): void {
+  const { accountId, texts } = useTexts.getState();
+  if (accountId === null || texts[key] === text) return;
+  useTexts.setState({ texts: { ...texts, [key]: text } });
+  const saved =
+    text === undefined
+      ? database.run('DELETE FROM stored WHERE accountId = ? AND key = ?', [accountId, key])
+      : database.run('INSERT OR REPLACE INTO stored VALUES (?, ?, ?)', [accountId, key, text]);
+  saved.catch(report);
+}
+
+/** The schema also reads what earlier releases wrote. What it refuses gives the fallback. */
+export function defineStored<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+  fallback: NoInfer<Value>,
+): Stored<Value> {
+  const members = new Map<string, Stored<Value>>();
+  let last: { text: string; value: Value } | undefined;
+
+  function read({ texts }: StoredTexts): Value {
+    const text = texts[key];
+    if (text === undefined) return fallback;
+    if (last?.text !== text) last = { text, value: schema.catch(fallback).parse(JSON.parse(text)) };
+    return last.value;
+  }
+
+  return {
+    useValue: function useValue() {
+      return useTexts(read);
+    },
+    get: () => read(useTexts.getState()),
+    set(value) {
+      last = { text: JSON.stringify(value), value };
+      write(key, last.text);
+    },
+    clear: () => write(key, undefined),
+    of(id) {
+      const member = members.get(id) ?? defineStored(`${key}/${id}`, schema, fallback);
+      members.set(id, member);
+      return member;
+    },
+  };
+}

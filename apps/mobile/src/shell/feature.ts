@@ -1,0 +1,36 @@
+import type { Role } from '@spotset/core/accounts';
+import type { ComponentType } from 'react';
+import type { LiveHandler } from '../data/live';
+import type { SignOutHooks } from '../data/sign-in';
+import type { ScreenName, ScreenProps, TabName } from './routes';
+import type { PartOf, SlotName } from './slots';
+
+/** Who is using the app: nobody yet, someone whose profile is not set up, or a role. */
+export type Audience = 'signedOut' | 'setup' | Role;
+
+export interface ScreenEntry<Name extends ScreenName = ScreenName> {
+  component: ComponentType<ScreenProps<Name>>;
+  /** Such as `threads/:id`. Other params follow as a query. */
+  link: string;
+  /** By default, every role. */
+  roles?: readonly Audience[];
+  /** Rises from the bottom, and cannot be swiped away. */
+  modal?: boolean;
+}
+
+export interface TabEntry {
+  component: ComponentType;
+  useBadge?: () => number | undefined;
+}
+
+/** All that a feature adds to the app. */
+export interface Feature {
+  screens?: { [Name in ScreenName]?: ScreenEntry<Name> };
+  tabs?: { [Name in TabName]?: TabEntry };
+  slots?: { [Name in SlotName]?: PartOf<Name>[] };
+  /** Handlers by topic. */
+  live?: Record<string, LiveHandler>;
+  /** Mounted over the screens for as long as someone is signed in and set up. */
+  mounted?: ComponentType[];
+  signOut?: SignOutHooks;
+}

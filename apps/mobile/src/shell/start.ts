@@ -1,0 +1,25 @@
+import { openDatabase, setDatabase } from '../data/database';
+import { openDeviceMemory, recall } from '../data/device-memory';
+import { resumeSignIn } from '../data/sign-in';
+import { secureStorage } from '../device/secure-storage';
+import { soleInstance } from '../device/sole-instance';
+import { openSqlite } from '../device/sqlite';
+import { deviceLanguage, setLanguage } from '../i18n';
+
+let started: Promise<void> | undefined;
+
+async function start(): Promise<void> {
+  const driver = await soleInstance.run(openSqlite);
+  const [opened] = await Promise.all([openDatabase(driver), openDeviceMemory(secureStorage)]);
+  setDatabase(opened);
+  setLanguage(recall().language ?? deviceLanguage());
+  await resumeSignIn();
+}
+
+/**
+ * Opens the local data and the stored sign-in, once. No screen is drawn before that; work that
+ * runs without a screen, such as a background task, awaits it first.
+ */
+export function whenStarted(): Promise<void> {
+  return (started ??= start());
+}
