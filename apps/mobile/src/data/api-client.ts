@@ -79,8 +79,7 @@ export function createApiClient(parts: ApiClientParts): ApiClient {
       const answer = await send({ method: 'post', url: '/auth/refresh', data: { refreshToken } });
       if (isCurrent()) await parts.onRenewed(signedInSchema.parse(answer));
     } catch (error) {
-      const refused = isApiError(error) && [401, 403, 422].includes(error.status);
-      if (!refused) throw error;
+      if (!isApiError(error) || error.status !== 401) throw error;
       if (isCurrent()) await parts.onRefused();
       throw new ApiError(401, commonErrors.unauthorized);
     }

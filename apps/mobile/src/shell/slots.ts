@@ -1,4 +1,5 @@
 import type { Role } from '@spotset/core/accounts';
+import type { TimetableSession } from '@spotset/core/classes';
 import type { ComponentType } from 'react';
 
 /**
@@ -18,6 +19,7 @@ export interface Slots {
   managePeople: object;
   profileRows: object;
   memberExtras: { userId: string; name: string };
+  classExtras: { session: TimetableSession };
 }
 
 /** Slots that show one part at a time, under a row of tabs. */
