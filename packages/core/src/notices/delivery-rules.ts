@@ -1,4 +1,4 @@
-import { dateInZone, HOUR, instantInZone, MINUTE, shiftDate, timeInZone } from '../index.ts';
+import { dateInZone, DAY, HOUR, instantInZone, MINUTE, shiftDate, timeInZone } from '../index.ts';
 import type { Announcement } from './announcement.ts';
 import { kindOf, type Notice, type NoticeType } from './notice.ts';
 import type { AlertKind, NoticeSettings, QuietHours } from './settings.ts';
@@ -7,6 +7,8 @@ import type { AlertKind, NoticeSettings, QuietHours } from './settings.ts';
 export const MAIL_AFTER = 2 * MINUTE;
 /** News of a class that starts this soon after quiet hours end does not wait for them. */
 export const SOON_AFTER_QUIET = 2 * HOUR;
+/** How long a push or a mail that cannot be sent is tried again. */
+export const GIVE_UP_AFTER = 3 * DAY;
 
 /** What a user has said about being disturbed. */
 export interface Wishes {
@@ -44,6 +46,13 @@ export function wantsMail(notice: Pick<Notice, 'type'>, wishes: Wishes): boolean
   const { settings, notificationConsent } = wishes;
   if (!isMailed(notice) || !settings.email || !wantsBanner(kindOf(notice), wishes)) return false;
   return notice.type !== 'event' || (notificationConsent && settings.eventEmail);
+}
+
+/** Whether it is too late to push or mail it. It stays in the inbox. */
+export function isOutdated(notice: Notice, sentAt: Date, now: Date): boolean {
+  if (now.getTime() - sentAt.getTime() > GIVE_UP_AFTER) return true;
+  const offersPlace = notice.type === 'promoted' || notice.type === 'booking_open';
+  return offersPlace && now > new Date(notice.session.startAt);
 }
 
 /** The end of the quiet hours that `at` falls in, or null outside them. */

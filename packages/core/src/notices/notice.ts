@@ -16,6 +16,8 @@ interface SessionChange {
 
 interface ThreadFacts {
   threadId: string;
+  /** Whose thread it is. The notice is erased with her account. */
+  memberId: string;
   subject: string;
 }
 
@@ -40,6 +42,7 @@ export type Notice =
       /** The reader's own classes that it cancelled, earliest first. */
       lost?: NoticeSession[];
     }
+  | { type: 'reopened'; from: CalendarDate; to: CalendarDate }
   | { type: 'event'; title: string; body: string; session?: NoticeSession }
   | { type: 'info'; title: string; body: string; session?: NoticeSession }
   | ({ type: 'reply'; authorName: string; body: string } & ThreadFacts)
@@ -77,6 +80,7 @@ const kinds: Record<NoticeType, NoticeKind> = {
   changed: 'moved',
   cancelled: 'closure',
   closure: 'closure',
+  reopened: 'info',
   event: 'event',
   info: 'info',
   reply: 'reply',
@@ -94,13 +98,14 @@ export function sessionOf(notice: Notice): NoticeSession | undefined {
   return 'session' in notice ? notice.session : undefined;
 }
 
-/** The earliest time at which the reader might turn up for a class that the notice is about. */
-export function classTimeOf(notice: Notice): Instant | null {
-  const times = [
+/** Every time at which the reader might turn up for a class that the notice is about, in order. */
+export function classTimesOf(notice: Notice): Instant[] {
+  return [
     sessionOf(notice)?.startAt,
     notice.type === 'moved' ? notice.previousStartAt : undefined,
     notice.type === 'overlap' ? notice.other.startAt : undefined,
-    notice.type === 'closure' ? notice.lost?.[0]?.startAt : undefined,
-  ].flatMap((time) => (time ? [Date.parse(time)] : []));
-  return times.length > 0 ? new Date(Math.min(...times)).toISOString() : null;
+    ...(notice.type === 'closure' ? (notice.lost ?? []).map(({ startAt }) => startAt) : []),
+  ]
+    .flatMap((time) => (time ? [new Date(time).toISOString()] : []))
+    .sort();
 }
