@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { idSchema, textSchema } from '../index.ts';
+import { mediaAddressSchema } from '../media/index.ts';
+import { muscleGroupIdSchema } from './muscle-groups.ts';
+
+export const equipmentKinds = [
+  'barbell',
+  'ez_bar',
+  'trap_bar',
+  'landmine',
+  'dumbbell',
+  'kettlebell',
+  'plate',
+  'machine',
+  'smith_machine',
+  'cable',
+  'band',
+  'suspension',
+  'ball',
+  'cardio',
+  'bodyweight',
+  'other',
+] as const;
+export const equipmentSchema = z.enum(equipmentKinds);
+export type Equipment = z.infer<typeof equipmentSchema>;
+
+/** How a set is counted: load and reps, reps, help and reps (less is better), or a duration. */
+export const exerciseKinds = ['weighted', 'bodyweight', 'assisted', 'timed'] as const;
+export const exerciseKindSchema = z.enum(exerciseKinds);
+export type ExerciseKind = z.infer<typeof exerciseKindSchema>;
+
+export const MAX_STEPS = 10;
+
+const fields = {
+  name: textSchema(80),
+  /** The primary muscles, the main one first. */
+  muscleGroupIds: z.array(muscleGroupIdSchema).min(1).max(4),
+  secondaryMuscleGroupIds: z.array(muscleGroupIdSchema).max(8),
+  steps: z.array(textSchema(300)).min(1).max(MAX_STEPS),
+  mistake: textSchema(300, 0),
+  equipment: equipmentSchema,
+  kind: exerciseKindSchema,
+  mediaUrl: mediaAddressSchema.nullable(),
+  machineId: idSchema.nullable(),
+};
+
+export const exerciseSchema = z.object({
+  id: idSchema,
+  ...fields,
+  /** No longer offered, but still named wherever it was used. */
+  archived: z.boolean(),
+});
+export type Exercise = z.infer<typeof exerciseSchema>;
+
+export const newExerciseSchema = z.object({
+  ...fields,
+  secondaryMuscleGroupIds: fields.secondaryMuscleGroupIds.default([]),
+  mistake: fields.mistake.default(''),
+  mediaUrl: fields.mediaUrl.default(null),
+  machineId: fields.machineId.default(null),
+});
+export type NewExercise = z.infer<typeof newExerciseSchema>;
+
+export const exerciseChangeSchema = exerciseSchema.omit({ id: true }).partial();
+export type ExerciseChange = z.infer<typeof exerciseChangeSchema>;

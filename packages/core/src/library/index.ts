@@ -1,0 +1,7 @@
+export * from './exercise-rules.ts';
+export * from './exercise.ts';
+export * from './machine.ts';
+export * from './muscle-groups.ts';
+export * from './name-search.ts';
+export * from './removal.ts';
+export * from './topics.ts';
