@@ -1,0 +1,2 @@
+export * from './last-write.ts';
+export * from './protocol.ts';
