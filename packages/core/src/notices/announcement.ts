@@ -11,6 +11,8 @@ export const announcementSchema = z.object({
   sentAt: instantSchema,
   /** False for club news that is in her inbox without alerting her. */
   concernsMe: z.boolean(),
+  /** Whether one of her devices has reported it read. Each keeps its own marks besides. */
+  read: z.boolean(),
   sessionId: idSchema.nullable(),
   threadId: idSchema.nullable(),
   programId: idSchema.nullable(),
@@ -18,6 +20,11 @@ export const announcementSchema = z.object({
   classTime: instantSchema.nullable(),
 });
 export type Announcement = z.infer<typeof announcementSchema>;
+
+/** The path of its page in the app. */
+export function announcementLink(id: string): string {
+  return `/inbox/${id}`;
+}
 
 export const inboxQuerySchema = pageQuerySchema.extend({
   /** The `checkpoint` of an earlier answer: list only what that answer could not yet see. */

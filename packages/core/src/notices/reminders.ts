@@ -6,15 +6,13 @@ interface RemindedBooking {
   session: { startAt: Instant };
 }
 
-/** When her phone should remind her of a booking, or null if it should not, or no longer. */
+/** When her phone should remind her of a booking, or null if it should not. */
 export function reminderTime(
   { status, session }: RemindedBooking,
   wishes: Wishes,
-  now: Date,
   timeZone: string,
 ): Date | null {
   if (status !== 'booked' || !wantsAlert('reminder', wishes)) return null;
   const wanted = new Date(Date.parse(session.startAt) - wishes.settings.reminderLeadMin * MINUTE);
-  const at = heldUntil({ classTime: session.startAt }, wishes.settings, wanted, timeZone) ?? wanted;
-  return at > now ? at : null;
+  return heldUntil({ classTime: session.startAt }, wishes.settings, wanted, timeZone) ?? wanted;
 }
