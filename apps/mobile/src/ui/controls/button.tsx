@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, type IconName } from '../base/icon';
+import { Pressable } from '../base/pressable';
+import { Text } from '../base/text';
+import { colors, radius, sizes, space, tones, type ColorName } from '../tokens';
+
+const kinds = {
+  primary: { fill: colors.text, ink: 'inverse' },
+  secondary: { fill: tones.neutral.tint, ink: 'text' },
+  danger: { fill: tones.bad.tint, ink: 'bad' },
+  quiet: { fill: colors.clear, ink: 'secondary' },
+  link: { fill: colors.clear, ink: 'accent' },
+} satisfies Record<string, { fill: string; ink: ColorName }>;
+
+/** Something to do, as empty states, banners and frames are told it. */
+export interface Action {
+  label: string;
+  onPress: () => unknown;
+  icon?: IconName;
+}
+
+export interface ButtonProps extends Omit<Action, 'onPress'> {
+  onPress?: () => unknown;
+  kind?: keyof typeof kinds;
+  small?: boolean;
+  /** Shares a row equally with its neighbours. */
+  grow?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  /** For screen readers, where the label alone does not say what is acted on. */
+  spokenLabel?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  kind = 'primary',
+  small = kind === 'link',
+  grow,
+  busy,
+  disabled,
+  spokenLabel,
+}: ButtonProps): ReactElement {
+  const { fill } = kinds[kind];
+  const ink = disabled ? 'muted' : kinds[kind].ink;
+  return (
+    <Pressable
+      aria-label={spokenLabel}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress?.()}
+      style={[
+        styles.button,
+        small && styles.small,
+        kind === 'link' && styles.link,
+        grow && styles.grow,
+        { backgroundColor: disabled && fill !== colors.clear ? colors.surface3 : fill },
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} size={small ? 'sm' : 'md'} color={ink} />
+      )}
+      <Text variant={small ? 'bodyStrong' : 'row'} color={ink} align="center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    minWidth: sizes.touch,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+  },
+  small: { minHeight: sizes.touch },
+  link: { paddingHorizontal: space.none },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Stack } from '../base/layout';
+import { Text } from '../base/text';
+import { Button } from '../controls/button';
+import { useUiText } from '../locales';
+import { useOverlayStore } from './overlay-store';
+import { Panel } from './panel';
+import { ToastView } from './toast-view';
+
+/**
+ * Draws `confirm` and `toast`. The app mounts one, and so does every open sheet, because iOS
+ * presents a modal only from the one that is on top.
+ */
+export function Overlays(): ReactElement | null {
+  const t = useUiText();
+  const id = useId();
+  const { question, toast, hosts } = useOverlayStore();
+  useEffect(() => {
+    useOverlayStore.setState((state) => ({ hosts: [...state.hosts, id] }));
+    return () =>
+      useOverlayStore.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }));
+  }, [id]);
+  if (hosts.at(-1) !== id) return null;
+  return (
+    <>
+      {question && (
+        <Panel label={question.title} onClose={() => question.answer(false)}>
+          <ScrollView bounces={false}>
+            <Stack gap="gutter" padding="gutter">
+              <Stack gap="sm">
+                <Text variant="heading" heading={2}>
+                  {question.title}
+                </Text>
+                {!!question.message && <Text color="secondary">{question.message}</Text>}
+              </Stack>
+              <Stack gap="sm">
+                <Button
+                  kind={question.danger ? 'danger' : 'primary'}
+                  label={question.confirmLabel}
+                  onPress={() => question.answer(true)}
+                />
+                <Button
+                  kind="secondary"
+                  label={question.cancelLabel ?? t('notNow')}
+                  onPress={() => question.answer(false)}
+                />
+              </Stack>
+            </Stack>
+          </ScrollView>
+        </Panel>
+      )}
+      {toast && <ToastView toast={toast} />}
+    </>
+  );
+}

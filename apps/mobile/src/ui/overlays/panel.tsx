@@ -1,0 +1,81 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, motion, radius, sizes, space } from '../tokens';
+
+interface PanelProps {
+  label: string;
+  onClose: () => void;
+  /** Keeps one height whatever it holds, as a list that is being searched must. */
+  tall?: boolean;
+  children: ReactNode;
+  /** Drawn over the panel, in the same window. */
+  overlays?: ReactNode;
+}
+
+/** A modal surface: at the bottom of a phone, under the thumb, and centred on anything wider. */
+export function Panel({ label, onClose, tall, children, overlays }: PanelProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const centred = useWindowDimensions().width > sizes.column;
+  const offset = useSharedValue<number>(space.section);
+  useEffect(() => offset.set(withTiming(0, { duration: motion.enterMs })), [offset]);
+  const rise = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View
+        aria-hidden
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, centred && styles.centre, { marginTop: insets.top }]}
+      >
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            centred ? styles.floating : { paddingBottom: insets.bottom },
+            tall && styles.tall,
+            rise,
+          ]}
+        >
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      {overlays}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centre: { justifyContent: 'center', alignItems: 'center' },
+  panel: {
+    maxHeight: '92%',
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    borderWidth: sizes.line,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface1,
+  },
+  floating: { width: sizes.dialog, borderRadius: radius.card },
+  tall: { height: '85%' },
+});

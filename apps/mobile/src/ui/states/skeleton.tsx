@@ -1,0 +1,65 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { Inline, Stack } from '../base/layout';
+import { useUiText } from '../locales';
+import { colors, motion, radius, sizes, space } from '../tokens';
+
+export interface SkeletonProps {
+  shape?: 'rows' | 'cards' | 'detail';
+  count?: number;
+}
+
+function Lines(): ReactElement {
+  return (
+    <Stack gap="sm" grow>
+      <View style={[styles.line, styles.long]} />
+      <View style={[styles.line, styles.short]} />
+    </Stack>
+  );
+}
+
+/** Stands in for content that is on its way, when nothing is cached. */
+export function Skeleton({ shape = 'rows', count = 4 }: SkeletonProps): ReactElement {
+  const t = useUiText();
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    const fade = withTiming(motion.disabledOpacity, { duration: motion.pulseMs });
+    opacity.set(withRepeat(fade, -1, true));
+  }, [opacity]);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')}>
+      <Animated.View style={[styles.shapes, pulse]}>
+        {shape === 'detail' && <View style={[styles.block, styles.picture]} />}
+        {Array.from({ length: count }, (_, index) =>
+          shape === 'cards' ? (
+            <View key={index} style={[styles.block, styles.card]} />
+          ) : (
+            <Inline key={index} gap="md" style={styles.row}>
+              {shape === 'rows' && <View style={[styles.block, styles.disc]} />}
+              <Lines />
+            </Inline>
+          ),
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shapes: { gap: space.md },
+  block: { borderRadius: radius.card, backgroundColor: colors.surface3 },
+  picture: { aspectRatio: 16 / 9 },
+  card: { height: sizes.row + space.gutter },
+  row: { height: sizes.row - space.md },
+  disc: { width: sizes.touch, height: sizes.touch, borderRadius: radius.pill },
+  line: { height: space.md, borderRadius: radius.pill, backgroundColor: colors.surface3 },
+  long: { width: '72%' },
+  short: { width: '44%' },
+});
