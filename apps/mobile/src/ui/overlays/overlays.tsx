@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Stack } from '../base/layout';
 import { Text } from '../base/text';
 import { Button } from '../controls/button';
-import { useUiText } from '../locales';
+import { useT } from '../locales';
 import { useOverlayStore } from './overlay-store';
 import { Panel } from './panel';
 import { ToastView } from './toast-view';
@@ -13,7 +13,7 @@ import { ToastView } from './toast-view';
  * presents a modal only from the one that is on top.
  */
 export function Overlays(): ReactElement | null {
-  const t = useUiText();
+  const t = useT();
   const id = useId();
   const { question, toast, hosts } = useOverlayStore();
   useEffect(() => {

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Inline, Stack } from '../base/layout';
 import { Text } from '../base/text';
 import { IconButton } from '../controls/icon-button';
-import { useUiText } from '../locales';
+import { useT } from '../locales';
 import { space } from '../tokens';
 import { Overlays } from './overlays';
 import { Panel } from './panel';
@@ -28,7 +28,7 @@ export function Sheet({
   scroll = true,
   children,
 }: SheetProps): ReactElement | null {
-  const t = useUiText();
+  const t = useT();
   if (!visible) return null;
   return (
     <Panel label={title} onClose={onClose} tall={!scroll} overlays={<Overlays />}>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { IconName } from '../base/icon';
 import { Button } from '../controls/button';
-import { useUiText } from '../locales';
+import { useT } from '../locales';
 import { Empty } from '../states/empty';
 import { space, type Tone } from '../tokens';
 import { Overlays } from './overlays';
@@ -27,7 +27,7 @@ export function SuccessPanel({
   icon = 'checkmark',
   children,
 }: SuccessPanelProps): ReactElement {
-  const t = useUiText();
+  const t = useT();
   return (
     <Panel label={title} onClose={onClose} overlays={<Overlays />}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { Inline, Stack } from '../base/layout';
-import { useUiText } from '../locales';
+import { useT } from '../locales';
 import { colors, motion, radius, sizes, space } from '../tokens';
 
 export interface SkeletonProps {
@@ -26,7 +26,7 @@ function Lines(): ReactElement {
 
 /** Stands in for content that is on its way, when nothing is cached. */
 export function Skeleton({ shape = 'rows', count = 4 }: SkeletonProps): ReactElement {
-  const t = useUiText();
+  const t = useT();
   const opacity = useSharedValue(1);
   useEffect(() => {
     const fade = withTiming(motion.disabledOpacity, { duration: motion.pulseMs });

@@ -1,0 +1,2 @@
+export { QrCamera } from './qr-camera';
+export { useCameraAccess } from './use-camera-access';

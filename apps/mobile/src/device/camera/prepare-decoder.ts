@@ -1,0 +1,2 @@
+/** A phone reads QR codes with the system's own decoder, which needs no preparing. */
+export function prepareDecoder(): void {}

@@ -1,0 +1,49 @@
+import { foldText } from '@spotset/core';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useDebounced } from '../base/use-debounced';
+import type { QueryLike } from '../states/query-state';
+import type { Option, OptionValue } from './choice-field';
+
+export interface OptionSource<Value extends OptionValue> {
+  /** All that can be picked. With `search`, only those picked already, for their labels. */
+  options?: readonly Option<Value>[];
+  /** Asks the server for the options that match, starting with the empty text. */
+  search?: (text: string) => Promise<readonly Option<Value>[]>;
+}
+
+/** Whether each typed word is somewhere in the texts, whatever the case and accents. */
+export function matchesSearch(typed: string, ...texts: (string | null | undefined)[]): boolean {
+  const haystack = foldText(texts.join(' '));
+  return foldText(typed)
+    .split(/[\s-]+/)
+    .every((word) => haystack.includes(word));
+}
+
+export function useOptionSearch<Value extends OptionValue>(
+  { options = [], search }: OptionSource<Value>,
+  typed: string,
+): QueryLike<readonly Option<Value>[]> {
+  const settled = useDebounced(typed.trim());
+  const [tries, setTries] = useState(0);
+  const [answer, setAnswer] = useState<{ data?: readonly Option<Value>[]; error?: unknown }>({});
+  const ask = useEffectEvent((text: string) => search?.(text));
+
+  useEffect(() => {
+    let latest = true;
+    ask(settled)?.then(
+      (data) => latest && setAnswer({ data }),
+      (error: unknown) => latest && setAnswer({ error }),
+    );
+    return () => {
+      latest = false;
+    };
+  }, [settled, tries]);
+
+  return {
+    data: search
+      ? answer.data
+      : options.filter(({ label, detail }) => matchesSearch(typed, label, detail)),
+    error: answer.error,
+    refetch: () => setTries(tries + 1),
+  };
+}

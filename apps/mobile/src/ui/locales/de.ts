@@ -1,0 +1,51 @@
+import type { en } from './en';
+
+export const de: typeof en = {
+  back: 'Zurück',
+  close: 'Schließen',
+  done: 'Fertig',
+  notNow: 'Jetzt nicht',
+  loading: 'Wird geladen',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  saved: 'Gespeichert',
+  search: 'Suchen',
+  clearSearch: 'Leeren',
+  clear: '{{label}} leeren',
+  choose: 'Auswählen',
+  optional: 'Optional',
+  show: 'Anzeigen',
+  hide: 'Verbergen',
+  nothingOpen: 'Wähle einen Eintrag aus der Liste, um ihn hier zu sehen.',
+  noMatch: {
+    title: 'Nichts gefunden',
+    message: 'Prüfe die Schreibweise oder versuche es mit weniger Wörtern.',
+    action: 'Alle anzeigen',
+  },
+  noOptions: 'Es gibt noch nichts zur Auswahl.',
+  failed: 'Laden fehlgeschlagen',
+  offline: {
+    title: 'Du bist offline',
+    message: 'Das ist noch nicht auf deinem Gerät gespeichert. Geh online, um es zu sehen.',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben wurden nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  video: {
+    play: 'Video abspielen: {{title}}',
+    failed: 'Das Video wurde nicht geladen',
+  },
+  camera: {
+    view: 'Kamerabild',
+    askTitle: 'Mit der Kamera scannen',
+    askMessage: 'Spotset nutzt die Kamera nur, um QR-Codes zu lesen. Es wird nichts aufgenommen.',
+    allow: 'Kamera erlauben',
+    deniedTitle: 'Kamerazugriff ist aus',
+    deniedMessage: 'Erlaube Spotset die Kamera in deinen Einstellungen, um zu scannen.',
+    settings: 'Einstellungen öffnen',
+    failed: 'Die Kamera startet nicht',
+  },
+};

@@ -1,0 +1,51 @@
+import type { en } from './en';
+
+export const es: typeof en = {
+  back: 'Atrás',
+  close: 'Cerrar',
+  done: 'Listo',
+  notNow: 'Ahora no',
+  loading: 'Cargando',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  saved: 'Guardado',
+  search: 'Buscar',
+  clearSearch: 'Borrar',
+  clear: 'Borrar: {{label}}',
+  choose: 'Elegir',
+  optional: 'Opcional',
+  show: 'Mostrar',
+  hide: 'Ocultar',
+  nothingOpen: 'Elige un elemento de la lista para verlo aquí.',
+  noMatch: {
+    title: 'Sin resultados',
+    message: 'Revisa la ortografía o prueba con menos palabras.',
+    action: 'Mostrar todo',
+  },
+  noOptions: 'Todavía no hay nada que elegir.',
+  failed: 'No se ha podido cargar',
+  offline: {
+    title: 'Estás sin conexión',
+    message: 'Esto aún no está guardado en tu dispositivo. Conéctate para verlo.',
+  },
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has escrito no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+  video: {
+    play: 'Reproducir el vídeo: {{title}}',
+    failed: 'No se ha podido cargar el vídeo',
+  },
+  camera: {
+    view: 'Vista de la cámara',
+    askTitle: 'Escanea con tu cámara',
+    askMessage: 'Spotset solo usa la cámara para leer códigos QR. No se graba nada.',
+    allow: 'Permitir la cámara',
+    deniedTitle: 'El acceso a la cámara está desactivado',
+    deniedMessage: 'Para escanear, permite la cámara para Spotset en tus ajustes.',
+    settings: 'Abrir ajustes',
+    failed: 'La cámara no se ha iniciado',
+  },
+};

@@ -1,0 +1,109 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Stack } from '../base/layout';
+import { Text } from '../base/text';
+import { Empty, type EmptyProps } from '../states/empty';
+import { ErrorState } from '../states/error-state';
+import { NoData, type QueryLike } from '../states/query-state';
+import { Skeleton } from '../states/skeleton';
+import { space } from '../tokens';
+import { useColumn } from './column';
+import { ScreenFrame, type FrameProps } from './screen-frame';
+import { useRefreshControl } from './use-refresh-control';
+
+export interface ListProps<Item> {
+  /** Undefined while nothing is known yet. */
+  items: readonly Item[] | undefined;
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Gives the loading, error and offline states, pull to refresh and further pages. */
+  query?: QueryLike;
+  empty?: EmptyProps;
+  /** Scrolls with the items, above them. */
+  header?: ReactNode;
+  /** Cards have a gap between them; rows have none. */
+  kind?: 'rows' | 'cards';
+  /** A heading is drawn wherever this changes from one item to the next. */
+  sectionOf?: (item: Item) => string;
+  onEndReached?: () => void;
+}
+
+function NextPage({ query }: { query: QueryLike | undefined }): ReactNode {
+  if (!query?.hasNextPage) return null;
+  if (!query.isFetchNextPageError) return <Skeleton count={1} />;
+  return <ErrorState error={query.error} onRetry={() => query.fetchNextPage?.()} />;
+}
+
+/** The virtualised body of a screen. */
+export function List<Item>(props: ListProps<Item>): ReactElement {
+  const { items, keyOf, renderItem, query, empty, header, kind = 'rows', sectionOf } = props;
+
+  const headingAt = (item: Item, index: number): string | undefined => {
+    const before = items?.[index - 1];
+    const heading = sectionOf?.(item);
+    return before !== undefined && sectionOf?.(before) === heading ? undefined : heading;
+  };
+  const loadMore = (): void => {
+    props.onEndReached?.();
+    const ready = query?.fetchStatus !== 'fetching' && !query?.isFetchNextPageError;
+    if (query?.hasNextPage && ready) query.fetchNextPage?.();
+  };
+  const waiting = query ? <NoData query={query} skeleton={kind} /> : <Skeleton shape={kind} />;
+
+  return (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => {
+        const heading = headingAt(item, index);
+        return (
+          <View style={kind === 'cards' && styles.card}>
+            {!!heading && (
+              <Text variant="label" color="muted" heading={2} style={index > 0 && styles.heading}>
+                {heading}
+              </Text>
+            )}
+            {renderItem(item, index)}
+          </View>
+        );
+      }}
+      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      ListEmptyComponent={items ? empty && <Empty {...empty} /> : waiting}
+      ListFooterComponent={<NextPage query={query} />}
+      onEndReached={loadMore}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(query && (() => query.refetch()))}
+      contentContainerStyle={[useColumn(), styles.content]}
+    />
+  );
+}
+
+/** A screen that is one list. */
+export function ListScreen<Item>(props: FrameProps & ListProps<Item>): ReactElement {
+  return (
+    <ScreenFrame {...props} scrolls>
+      {(title) => (
+        <List
+          {...props}
+          header={
+            (title ?? props.header) && (
+              <>
+                {title}
+                {props.header}
+              </>
+            )
+          }
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.sm, paddingBottom: space.section },
+  header: { marginBottom: space.md },
+  heading: { marginTop: space.card },
+  card: { gap: space.md, paddingBottom: space.md },
+});
