@@ -9,7 +9,7 @@ export type { PickedFile };
 
 function describe(uri: string, name: string, mimeType = UNKNOWN_TYPE, size?: number): PickedFile {
   // React Native's FormData streams a file from its address, given in the place of a Blob.
-  const part: Pick<Blob, 'type'> & { uri: string; name: string } = { uri, name, type: mimeType };
+  const part: Partial<Blob> & { uri: string; name: string } = { uri, name, type: mimeType };
   return { uri, name, mimeType, size, part: part as Blob };
 }
 
