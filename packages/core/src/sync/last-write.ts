@@ -35,8 +35,7 @@ export function judgeChange(
   return { status: 'applied', version: { updatedAt, deleted: false, claims } };
 }
 
-/** The time to put on an edit: later than every version it was made from, even on a slow clock. */
-export function stampAfter(now: Date, ...known: (Instant | undefined)[]): Instant {
-  const earliest = known.map((instant) => (instant ? Date.parse(instant) + 1 : 0));
-  return new Date(Math.max(now.getTime(), ...earliest)).toISOString();
+/** The time to put on an edit: later than the version it was made from, even on a slow clock. */
+export function stampAfter(now: Date, edited: Instant | undefined): Instant {
+  return new Date(Math.max(now.getTime(), edited ? Date.parse(edited) + 1 : 0)).toISOString();
 }

@@ -1,0 +1,20 @@
+export { KeepSynced } from './keep-synced';
+export {
+  deleteRecord,
+  discardChange,
+  ownStore,
+  readsRecords,
+  saveRecord,
+  useRecord,
+  useRecords,
+} from './own-records';
+export { countUnsent, findRecord, listRecords } from './read-records';
+export type { RecordStore } from './record-table';
+export {
+  defineRecordType,
+  type LocalRecord,
+  type RecordType,
+  type RecordUpdate,
+  type SyncState,
+} from './record-type';
+export { forgetSynced } from './write-records';
