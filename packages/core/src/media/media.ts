@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineErrors, idSchema, textSchema } from '../index.ts';
+import { defineErrors, failsAs, idSchema, textSchema } from '../index.ts';
 
 export const MEGABYTE = 1024 * 1024;
 export const MAX_MEDIA_MB = 500;
@@ -11,7 +11,7 @@ export type MediaKind = z.infer<typeof mediaKindSchema>;
 
 export const mediaSchema = z.object({
   id: idSchema,
-  /** What a record stores: `/media/<id>`. It names no host, so a club can move its server. */
+  /** What a record stores: `/media/<id>.<extension>`. With no host in it, a club can move. */
   url: z.string(),
   kind: mediaKindSchema,
   contentType: z.string(),
@@ -19,12 +19,20 @@ export const mediaSchema = z.object({
 });
 export type Media = z.infer<typeof mediaSchema>;
 
-export function mediaAddressOf(id: string): string {
-  return `/media/${id}`;
-}
+/** What a form's field holds while its file is on the way, so that the form cannot be saved yet. */
+export const UPLOAD_RUNNING = 'uploading';
 
 /** A field that holds a video or a picture: an upload's `url`, or a full web address. */
-export const mediaAddressSchema = textSchema(2000).regex(/^(\/media\/[\w-]+|https?:\/\/\S+)$/);
+export const mediaAddressSchema = textSchema(2000)
+  .refine(
+    (address) => address !== UPLOAD_RUNNING,
+    failsAs({ code: 'upload_running', message: 'The upload has not finished.' }),
+  )
+  .regex(/^(\/media\/[\w-]+(\.\w+)?|https?:\/\/\S+)$/);
+
+export function mediaKindOf(address: string): MediaKind {
+  return /\.(jpe?g|png|webp|gif)($|\?)/i.test(address) ? 'image' : 'video';
+}
 
 /** Both refusals of size carry `details.maxMb`. */
 export const mediaErrors = defineErrors({

@@ -1,3 +1,5 @@
 import type { Feature } from '../../shell';
+import './locales';
 
+/** It has no screen of its own: other features use its fields and its texts for refusals. */
 export const media: Feature = {};

@@ -1,0 +1,17 @@
+import type { ClubChange, ClubInfo } from '@spotset/core/club';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api, queryClient } from '../../data';
+
+export const clubKey = ['club'];
+
+/** Works before sign-in too. */
+export function useClub(): UseQueryResult<ClubInfo> {
+  return useQuery({
+    queryKey: clubKey,
+    queryFn: ({ signal }) => api.get<ClubInfo>('/club', { signal, anonymous: true }),
+  });
+}
+
+export async function changeClub(change: ClubChange): Promise<void> {
+  queryClient.setQueryData(clubKey, await api.patch<ClubInfo>('/club', change));
+}

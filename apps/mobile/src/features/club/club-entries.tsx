@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { navigate } from '../../shell';
+import { Badge, Card, Icon, IconDisc, Inline, Row, Stack, Text } from '../../ui';
+import { useClub } from './club-api';
+import { useT } from './locales';
+import { useOpening } from './use-opening';
+
+/** In the member's Club tab. */
+export function ClubInfoCard(): ReactElement {
+  const t = useT();
+  const opening = useOpening();
+  return (
+    <Card onPress={() => navigate('ClubInfo')}>
+      <Inline gap="md">
+        <IconDisc name="time-outline" />
+        <Stack gap="xs" grow>
+          <Text variant="row">{t('entry')}</Text>
+          {opening && <Badge tone={opening.open ? 'good' : 'wait'} label={opening.text} />}
+          {!!opening?.closureText && <Text color="muted">{opening.closureText}</Text>}
+        </Stack>
+        <Icon name="chevron-forward" size="sm" color="muted" />
+      </Inline>
+    </Card>
+  );
+}
+
+export function ManageClubRows(): ReactElement {
+  const t = useT();
+  const club = useClub().data;
+  const missing = { label: t('edit.missing'), tone: 'wait' } as const;
+  return (
+    <>
+      <Row
+        icon="business-outline"
+        title={t('title')}
+        badge={club?.name === '' ? missing : null}
+        onPress={() => navigate('ClubDetailsForm')}
+      />
+      <Row
+        icon="time-outline"
+        title={t('hours.title')}
+        badge={club?.hours.length === 0 ? missing : null}
+        onPress={() => navigate('ClubHoursForm')}
+      />
+    </>
+  );
+}
+
+/** Keeps the club's information on the phone before its screen is first opened. */
+export function ClubKeeper(): null {
+  useClub();
+  return null;
+}

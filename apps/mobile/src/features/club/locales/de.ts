@@ -1,0 +1,54 @@
+import type { en } from './en';
+
+export const de: typeof en = {
+  title: 'Club-Infos',
+  entry: 'Öffnungszeiten und Adresse',
+  state: {
+    openAlways: 'Rund um die Uhr geöffnet',
+    openUntil: 'Geöffnet bis {{time}}',
+    openUntilDay: 'Geöffnet bis {{day}}, {{time}}',
+    opensToday: 'Öffnet heute um {{time}}',
+    opensWeekday: 'Öffnet {{day}} um {{time}}',
+    opensDate: 'Öffnet am {{day}} um {{time}}',
+    closedFor: 'Heute geschlossen: {{reason}}',
+  },
+  hours: {
+    title: 'Öffnungszeiten',
+    closed: 'Geschlossen',
+    allDay: '24 Stunden',
+    today: 'Heute',
+  },
+  closures: 'Kommende Schließtage',
+  reach: 'So erreichst du uns',
+  fields: {
+    name: 'Name des Clubs',
+    address: 'Adresse',
+    phone: 'Telefon',
+    email: 'E-Mail',
+    website: 'Website',
+  },
+  noApp: 'Keine App auf diesem Gerät kann das öffnen.',
+  empty: {
+    title: 'Noch keine Angaben',
+    message:
+      'Der Club hat Öffnungszeiten und Adresse noch nicht eingetragen. Frag am Empfang nach.',
+  },
+  edit: {
+    nameHint: 'Steht auf der Mitgliedskarte, bei der Anmeldung und in E-Mails.',
+    missing: 'Noch nicht eingerichtet',
+    hoursHint:
+      'Liegt das Ende vor dem Beginn, gilt es am nächsten Tag. 00:00 bis 00:00 ist der ganze Tag.',
+    opens: '{{day}}, Zeitraum {{number}}: öffnet',
+    closes: '{{day}}, Zeitraum {{number}}: schließt',
+    removePeriod: '{{day}}, Zeitraum {{number}}: entfernen',
+    nextDay: 'Schließt am {{day}}.',
+    addPeriod: 'Weitere Zeit',
+    copy: 'Wie {{day}}',
+  },
+  fieldErrors: {
+    invalid_phone: 'Gib eine Telefonnummer ohne Buchstaben ein.',
+    hours_overlap: 'Diese Zeit beginnt, bevor die vorige endet.',
+    closure_ends_before_start: 'Der letzte Tag darf nicht vor dem ersten liegen.',
+    closure_too_long: 'Eine Schließung darf höchstens {{max}} Tage dauern.',
+  },
+};
