@@ -58,7 +58,6 @@ export type ImportLayout = z.infer<typeof importLayoutSchema>;
 export const refusalReasons = [
   'missing',
   'too_long',
-  'not_text',
   'invalid_email',
   'invalid_date',
   'duplicate_number',
