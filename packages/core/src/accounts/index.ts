@@ -5,6 +5,7 @@ export * from './mailed-link.ts';
 export * from './member-import.ts';
 export * from './memberships.ts';
 export * from './profile.ts';
+export * from './renewal.ts';
 export * from './staff.ts';
 export * from './topics.ts';
 export * from './user.ts';

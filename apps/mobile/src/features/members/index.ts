@@ -1,3 +1,41 @@
+import { accountTopics } from '@spotset/core/accounts';
 import type { Feature } from '../../shell';
+import { EditMemberScreen, NewMemberScreen } from './directory/member-form';
+import { MemberScreen } from './directory/member-screen';
+import { MembersScreen } from './directory/members-screen';
+import { ImportScreen } from './import/import-screen';
+import { ManageRows } from './manage-rows';
+import { refreshMemberships } from './membership-calls';
+import { refreshStaff } from './staff-calls';
+import { InviteForm } from './staff/invite-form';
+import { StaffMemberScreen } from './staff/staff-member-screen';
+import { StaffScreen } from './staff/staff-screen';
 
-export const members: Feature = {};
+declare module '../../shell/routes' {
+  interface Screens {
+    Member: { id: string };
+    NewMember: undefined;
+    EditMember: { id: string };
+    MemberImport: undefined;
+    Staff: undefined;
+    StaffMember: { id: string };
+    InviteStaff: undefined;
+  }
+}
+
+const roles = ['admin'] as const;
+
+export const members: Feature = {
+  tabs: { Members: { component: MembersScreen } },
+  screens: {
+    NewMember: { component: NewMemberScreen, link: 'members/new', roles },
+    MemberImport: { component: ImportScreen, link: 'members/import', roles },
+    Member: { component: MemberScreen, link: 'members/:id', roles },
+    EditMember: { component: EditMemberScreen, link: 'members/:id/edit', roles },
+    Staff: { component: StaffScreen, link: 'manage/staff', roles },
+    InviteStaff: { component: InviteForm, link: 'manage/staff/new', roles },
+    StaffMember: { component: StaffMemberScreen, link: 'manage/staff/:id', roles },
+  },
+  slots: { managePeople: [{ component: ManageRows, order: 10 }] },
+  live: { [accountTopics.memberships]: refreshMemberships, [accountTopics.staff]: refreshStaff },
+};

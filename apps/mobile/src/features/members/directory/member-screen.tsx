@@ -1,0 +1,122 @@
+import { fullName, membershipCovers, type Membership } from '@spotset/core/accounts';
+import { useState, type ReactElement } from 'react';
+import { useToday } from '../../../data';
+import { useFormat } from '../../../i18n';
+import { navigate, Slot, type ScreenProps } from '../../../shell';
+import {
+  Badge,
+  Button,
+  Card,
+  confirm,
+  IconButton,
+  Inline,
+  QueryScreen,
+  Row,
+  Rows,
+  Screen,
+  Text,
+  useAction,
+  useClose,
+} from '../../../ui';
+import { useT } from '../locales';
+import { removeMembership, useMembership } from '../membership-calls';
+import { CoachRow } from './coach-row';
+import { DeskCodeRow } from './desk-code-row';
+import { ValiditySheet, type ValidityChange } from './validity-sheet';
+
+function RemoveButton({ membership }: { membership: Membership }): ReactElement {
+  const t = useT();
+  const close = useClose();
+  const removal = useAction(async () => {
+    const sure = await confirm({
+      title: t('member.removeTitle', { name: fullName(membership) }),
+      message: t('member.removeMessage'),
+      confirmLabel: t('member.remove'),
+      danger: true,
+    });
+    if (!sure) return;
+    await removeMembership(membership.id);
+    close();
+  });
+  return (
+    <Button kind="quiet" label={t('member.remove')} busy={removal.busy} onPress={removal.run} />
+  );
+}
+
+function Member(props: { membership: Membership; onRefresh: () => unknown }): ReactElement {
+  const { membership, onRefresh } = props;
+  const { id, memberNo, userId, email, accountEmail, validUntil } = membership;
+  const t = useT();
+  const format = useFormat();
+  const valid = membershipCovers(validUntil, useToday());
+  const [change, setChange] = useState<ValidityChange | null>(null);
+  const name = fullName(membership);
+
+  return (
+    <Screen
+      eyebrow={t('member.number', { memberNo })}
+      title={name}
+      onRefresh={onRefresh}
+      actions={
+        <IconButton
+          icon="create-outline"
+          label={t('member.edit')}
+          onPress={() => navigate('EditMember', { id })}
+        />
+      }
+      footer={<Button label={t('validity.renew.title')} onPress={() => setChange('renew')} />}
+    >
+      <Card gap="xs">
+        <Inline justify="between">
+          <Text color="muted">{t('field.validUntil')}</Text>
+          <Badge
+            label={valid ? t('member.valid') : t('member.expired')}
+            tone={valid ? 'good' : 'bad'}
+          />
+        </Inline>
+        <Text variant="figure">{format.date(validUntil)}</Text>
+      </Card>
+      <Rows>
+        <Row
+          icon="mail-outline"
+          title={t('member.listEmail')}
+          subtitle={email ?? t('member.noEmail')}
+        />
+        <Row
+          icon="phone-portrait-outline"
+          title={t('member.account')}
+          subtitle={
+            accountEmail ? t('member.signsInAs', { email: accountEmail }) : t('member.noAccount')
+          }
+        />
+        <CoachRow membership={membership} />
+        {userId ? (
+          <Slot name="memberExtras" props={{ userId, name }} />
+        ) : (
+          <DeskCodeRow membership={membership} />
+        )}
+      </Rows>
+      {valid && (
+        <Button kind="danger" label={t('validity.end.title')} onPress={() => setChange('end')} />
+      )}
+      {!userId && <RemoveButton membership={membership} />}
+      {change && (
+        <ValiditySheet membership={membership} change={change} onClose={() => setChange(null)} />
+      )}
+    </Screen>
+  );
+}
+
+export function MemberDetail({ id }: { id: string }): ReactElement {
+  const t = useT();
+  const query = useMembership(id);
+  return (
+    <QueryScreen title={t('member.title')} query={query} skeleton="detail">
+      {(membership) => <Member membership={membership} onRefresh={query.refetch} />}
+    </QueryScreen>
+  );
+}
+
+export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
+  return <MemberDetail id={route.params.id} />;
+}

@@ -1,0 +1,156 @@
+import { importFields, type ImportReport } from '@spotset/core/accounts';
+import { useState, type ReactElement } from 'react';
+import { openTab } from '../../../shell';
+import {
+  Banner,
+  Button,
+  Chip,
+  ChipRow,
+  Figures,
+  Row,
+  Rows,
+  Screen,
+  Text,
+  type Action,
+} from '../../../ui';
+import { useT } from '../locales';
+import { reportKinds, useReportRows, type ReportKind } from './report-rows';
+
+const LINES_AT_ONCE = 50;
+
+function Lines({ report, kind }: { report: ImportReport; kind: ReportKind }): ReactElement {
+  const t = useT();
+  const rows = useReportRows(report, kind);
+  const [shown, setShown] = useState(LINES_AT_ONCE);
+  const more = report.counts[kind] - rows.length;
+  return (
+    <>
+      <Rows>
+        {rows.slice(0, shown).map((row, index) => (
+          <Row key={index} {...row} />
+        ))}
+      </Rows>
+      {shown < rows.length ? (
+        <Button
+          kind="secondary"
+          label={t('report.showMore')}
+          onPress={() => setShown(shown + LINES_AT_ONCE)}
+        />
+      ) : (
+        more > 0 && <Text color="muted">{t('releases.more', { more })}</Text>
+      )}
+    </>
+  );
+}
+
+function Outcome({ report: { applied, counts } }: { report: ImportReport }): ReactElement {
+  const t = useT();
+  const tense = applied ? 'done' : 'preview';
+  const upToDate = counts.added + counts.changed + counts.refused === 0;
+  return (
+    <>
+      <Figures
+        figures={[
+          {
+            label: t('report.kind.added'),
+            value: counts.added,
+            color: counts.added ? 'good' : 'muted',
+          },
+          {
+            label: t('report.kind.changed'),
+            value: counts.changed,
+            color: counts.changed ? 'text' : 'muted',
+          },
+          { label: t('report.kind.unchanged'), value: counts.unchanged, color: 'muted' },
+          {
+            label: t('report.kind.refused'),
+            value: counts.refused,
+            color: counts.refused ? 'bad' : 'muted',
+          },
+        ]}
+      />
+      {upToDate && <Banner tone="good" message={t('report.upToDate')} />}
+      {counts.refused > 0 && (
+        <Banner tone="bad" message={t(`report.${tense}.refused`, { count: counts.refused })} />
+      )}
+      {counts.released > 0 && (
+        <Banner tone="wait" message={t(`report.${tense}.released`, { count: counts.released })} />
+      )}
+    </>
+  );
+}
+
+interface ImportReportScreenProps {
+  report: ImportReport;
+  fileName?: string;
+  anotherFile: Action;
+  onMatchColumns: () => void;
+  onApply: () => unknown;
+}
+
+/** What an import would do, and afterwards what it did. */
+export function ImportReportScreen(props: ImportReportScreenProps): ReactElement {
+  const { report, fileName, anotherFile, onMatchColumns, onApply } = props;
+  const { applied, counts, columns, dateOrder } = report;
+  const t = useT();
+  const kinds = reportKinds.filter((kind) => counts[kind] > 0);
+  const [kind, setKind] = useState(kinds[0]);
+  const count = counts.added + counts.changed;
+  const canApply = !applied && count > 0;
+  const skipped = importFields.filter((field) => columns[field] === undefined);
+  const reading = [
+    skipped.length === 0
+      ? t('columns.allFound')
+      : t('report.fieldValue', {
+          field: t('columns.skipped'),
+          value: skipped.map((field) => t(`field.${field}`)).join(', '),
+        }),
+    dateOrder && t(`dates.${dateOrder}.name`),
+  ];
+
+  return (
+    <Screen
+      title={applied ? t('report.done.title') : t('report.preview.title')}
+      subtitle={fileName}
+      footer={
+        canApply ? (
+          <Button
+            label={counts.refused ? t('report.applyRest', { count }) : t('report.apply', { count })}
+            onPress={onApply}
+          />
+        ) : (
+          <Button label={t('report.toMembers')} onPress={() => openTab('Members')} />
+        )
+      }
+    >
+      <Outcome report={report} />
+      {!applied && (
+        <Rows>
+          <Row
+            icon="git-compare-outline"
+            title={t('columns.title')}
+            subtitle={reading.filter(Boolean).join(' · ')}
+            onPress={onMatchColumns}
+          />
+          <Row icon="document-outline" title={anotherFile.label} onPress={anotherFile.onPress} />
+        </Rows>
+      )}
+      {kind && (
+        <>
+          <ChipRow label={t('directory.show')} exclusive wrap>
+            {kinds.map((value) => (
+              <Chip
+                key={value}
+                exclusive
+                label={t(`report.kind.${value}`)}
+                selected={value === kind}
+                onPress={() => setKind(value)}
+              />
+            ))}
+          </ChipRow>
+          <Lines key={kind} report={report} kind={kind} />
+        </>
+      )}
+    </Screen>
+  );
+}
