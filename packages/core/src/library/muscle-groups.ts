@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export type BodySide = 'front' | 'back';
+export const bodySides = ['front', 'back'] as const;
+export type BodySide = (typeof bodySides)[number];
 
 const front = [
   'shoulders',

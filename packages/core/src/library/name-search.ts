@@ -1,5 +1,8 @@
 import { foldText } from '../index.ts';
 
+/** Searches all the items that it was made for, or only those `among` them. */
+export type NameSearch<Item> = (typed: string, among?: readonly Item[]) => readonly Item[];
+
 function wordsOf(text: string): string[] {
   return foldText(text)
     .replace(/['’]/g, '')
@@ -8,52 +11,61 @@ function wordsOf(text: string): string[] {
 }
 
 /** The text from each of its words on, unspaced: "pull-up bar" gives " pullupbar upbar bar". */
-function tailsOf(text: string): string {
-  return wordsOf(text)
-    .map((_, index, words) => ` ${words.slice(index).join('')}`)
-    .join('');
-}
-
-interface Term {
-  anywhere: string;
-  atWordStart: string;
+function tailsOf(words: string[]): string {
+  return words.map((_, index) => ` ${words.slice(index).join('')}`).join('');
 }
 
 /** People type "squats" and "crunches" for what is named in the singular. */
-function termOf(word: string): Term {
-  const singular = word === 'abs' ? word : word.replace(/(..)e?s$/, '$1');
-  return { anywhere: singular, atWordStart: ` ${singular}` };
+function singularOf(word: string): string {
+  return word === 'abs' ? word : word.replace(/(ch|sh|ss|x)es$|(.[^s])s$/, '$1$2');
+}
+
+/** The same for any two spellings of one name. */
+function identityOf(words: string[]): string {
+  return words.map(singularOf).sort().join('');
 }
 
 /**
  * Prepares a search that ignores case, accents, hyphens and word order. It answers the exact name
- * first, then names whose words start as typed, then other names that hold the words, then items
- * found with the help of their `keywords`. Within each of these the items keep their order.
+ * first, then names whose words start as typed, then items found with the help of their
+ * `keywords`, then names that hold a typed word inside one of theirs ("down" in "pulldown").
+ * Within each of these the items keep their order.
  */
 export function createNameSearch<Item extends { name: string }>(
   items: readonly Item[],
-  keywords: (item: Item) => string = () => '',
-): (typed: string) => readonly Item[] {
-  const entries = items.map((item) => ({
-    item,
-    name: tailsOf(item.name),
-    length: wordsOf(item.name).join('').length,
-    keywords: tailsOf(keywords(item)),
-  }));
+  keywordsOf: (item: Item) => string[] = () => [],
+): NameSearch<Item> {
+  const seenKeywords = new Map<string, string>();
+  const keywordTails = (keyword: string): string => {
+    const tails = seenKeywords.get(keyword) ?? tailsOf(wordsOf(keyword));
+    seenKeywords.set(keyword, tails);
+    return tails;
+  };
+  const entries = new Map(
+    items.map((item) => {
+      const words = wordsOf(item.name);
+      const name = tailsOf(words);
+      const all = name + keywordsOf(item).map(keywordTails).join('');
+      return [item, { identity: identityOf(words), spaced: words.join(' '), name, all }];
+    }),
+  );
 
-  return (typed) => {
+  return (typed, among = items) => {
     const words = wordsOf(typed);
-    if (words.length === 0) return items;
-    const terms = words.map(termOf);
-    const typedLength = words.join('').length;
+    if (words.length === 0) return among;
+    const identity = identityOf(words);
+    const terms = words.map(singularOf).map((inner) => ({ inner, start: ` ${inner}` }));
     const ranks: [Item[], Item[], Item[], Item[]] = [[], [], [], []];
 
-    for (const { item, name, length, keywords } of entries) {
-      const inName = (term: Term): boolean => name.includes(term.anywhere);
-      if (!terms.every((term) => inName(term) || keywords.includes(term.atWordStart))) continue;
-      if (!terms.every(inName)) ranks[3].push(item);
-      else if (length <= typedLength) ranks[0].push(item);
-      else ranks[terms.every((term) => name.includes(term.atWordStart)) ? 1 : 2].push(item);
+    for (const item of among) {
+      const entry = entries.get(item);
+      if (!entry) continue;
+      const { spaced, name, all } = entry;
+      if (!terms.every(({ start, inner }) => all.includes(start) || spaced.includes(inner)))
+        continue;
+      if (entry.identity === identity) ranks[0].push(item);
+      else if (terms.every(({ start }) => name.includes(start))) ranks[1].push(item);
+      else ranks[terms.every(({ start }) => all.includes(start)) ? 2 : 3].push(item);
     }
     return ranks.flat();
   };

@@ -1,3 +1,47 @@
+import { libraryTopics, type Exercise } from '@spotset/core/library';
+import { refresh } from '../../data';
 import type { Feature } from '../../shell';
+import { KeepLibrary, ScanButton } from './entries';
+import { ExerciseScreen } from './exercise-screen';
+import { ExercisesPane } from './exercises-pane';
+import { t } from './locales';
+import { MachineScreen } from './machine-screen';
+import { MachinesScreen } from './machines-screen';
+import { ScanScreen } from './scan-screen';
 
-export const library: Feature = {};
+declare module '../../shell/routes' {
+  interface Screens {
+    Exercise: { id: string };
+    Machine: { id: string };
+    Machines: undefined;
+    ScanMachine: undefined;
+  }
+}
+
+declare module '../../shell/slots' {
+  interface Slots {
+    /** At the end of an exercise's detail. */
+    exerciseExtras: { exercise: Exercise };
+    /** In the bar pinned under it. */
+    exerciseActions: { exercise: Exercise };
+    /** Under each exercise of a machine's sheet. */
+    machineExerciseAction: { exercise: Exercise };
+  }
+}
+
+export const library: Feature = {
+  screens: {
+    Exercise: { component: ExerciseScreen, link: 'exercises/:id' },
+    Machine: { component: MachineScreen, link: 'machines/:id' },
+    Machines: { component: MachinesScreen, link: 'machines' },
+    ScanMachine: { component: ScanScreen, link: 'scan' },
+  },
+  slots: {
+    trainTabs: [
+      { key: 'exercises', label: () => t('exercises'), component: ExercisesPane, order: 30 },
+    ],
+    trainButtons: [{ component: ScanButton, order: 10 }],
+  },
+  live: { [libraryTopics.changed]: () => refresh(['library']) },
+  mounted: [KeepLibrary],
+};

@@ -1,0 +1,85 @@
+import { HOUR, MAX_PAGE_SIZE, type Page } from '@spotset/core';
+import type { Removal } from '@spotset/core/library';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api, queryClient, refresh } from '../../data';
+
+export interface CatalogueItem {
+  id: string;
+  name: string;
+  archived: boolean;
+}
+
+interface Index<Item> {
+  /** What the club offers today, by name. */
+  offered: readonly Item[];
+  /** The archived ones too, for whatever still refers to them. */
+  byId: ReadonlyMap<string, Item>;
+}
+
+export interface CatalogueView<Item> extends Index<Item> {
+  query: UseQueryResult<Item[]>;
+}
+
+export interface Catalogue<Item> {
+  useView: () => CatalogueView<Item>;
+  /** Asks the server, whatever the phone holds. */
+  reread: () => Promise<Item[]>;
+  /** Without an id, it adds the item. */
+  save: (id: string | undefined, fields: Partial<Item> | { archived: false }) => Promise<void>;
+  remove: (id: string) => Promise<Removal>;
+}
+
+async function readWhole<Item>(path: string, signal: AbortSignal): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | null = null;
+  do {
+    const params: object = { withArchived: true, limit: MAX_PAGE_SIZE, cursor };
+    const page: Page<Item> = await api.get(path, { params, signal });
+    items.push(...page.items);
+    cursor = page.next;
+  } while (cursor);
+  return items;
+}
+
+/** One of the club's lists that the phone keeps whole, so that all of it works offline. */
+export function defineCatalogue<Item extends CatalogueItem>(
+  subject: string,
+  path: string,
+): Catalogue<Item> {
+  // Live events say when it changes, so opening a screen need not ask again.
+  const options = queryOptions({
+    queryKey: [subject, path],
+    queryFn: ({ signal }) => readWhole<Item>(path, signal),
+    staleTime: HOUR,
+  });
+  const nothing: Item[] = [];
+  const indexes = new WeakMap<Item[], Index<Item>>();
+
+  function indexOf(items = nothing): Index<Item> {
+    const index = indexes.get(items) ?? {
+      offered: items.filter(({ archived }) => !archived),
+      byId: new Map(items.map((item) => [item.id, item])),
+    };
+    indexes.set(items, index);
+    return index;
+  }
+
+  function useView(): CatalogueView<Item> {
+    const query = useQuery(options);
+    return { ...indexOf(query.data), query };
+  }
+
+  return {
+    useView,
+    reread: () => queryClient.fetchQuery({ ...options, staleTime: 0 }),
+    async save(id, fields) {
+      await (id ? api.patch(`${path}/${id}`, fields) : api.post(path, fields));
+      await refresh([subject]);
+    },
+    async remove(id) {
+      const removal = await api.delete<Removal>(`${path}/${id}`);
+      await refresh([subject]);
+      return removal;
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import type { Exercise } from '@spotset/core/library';
+import type { ReactElement } from 'react';
+import { Slot, type ScreenProps } from '../../shell';
+import { Banner, Row, Screen, Section } from '../../ui';
+import { CatalogueScreen } from './catalogue-screen';
+import { ExerciseMedia } from './exercise-media';
+import { equipmentName } from './exercise-words';
+import { MusclesCard } from './figure/muscles-card';
+import { useT } from './locales';
+import { missingExercise } from './missing';
+import { NumberedSteps } from './numbered-steps';
+import { useExercises } from './use-exercises';
+import { useMachines } from './use-machines';
+
+function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactElement {
+  const t = useT();
+  const { name, steps, mistake, mediaUrl, mediaKind, machineId } = exercise;
+  const machine = useMachines().offered.find(({ id }) => id === machineId);
+  const muscles = (
+    <MusclesCard primary={exercise.muscleGroupIds} secondary={exercise.secondaryMuscleGroupIds} />
+  );
+
+  return (
+    <Screen
+      compact
+      title={name}
+      eyebrow={equipmentName(exercise.equipment)}
+      footer={<Slot name="exerciseActions" props={{ exercise }} />}
+    >
+      {exercise.archived && <Banner message={t('exercise.archived')} />}
+      {mediaUrl ? (
+        <ExerciseMedia key={mediaUrl} name={name} address={mediaUrl} kind={mediaKind} />
+      ) : (
+        muscles
+      )}
+      <Section title={t('exercise.steps')}>
+        <NumberedSteps steps={steps} />
+      </Section>
+      {!!mistake && (
+        <Banner
+          tone="wait"
+          icon="warning-outline"
+          title={t('exercise.mistake')}
+          message={mistake}
+        />
+      )}
+      {machine && (
+        <Section title={t('machine.title')} gap="none">
+          <Row
+            icon="qr-code-outline"
+            title={machine.name}
+            subtitle={t('machine.howTo')}
+            onPress={() => navigate('Machine', { id: machine.id })}
+          />
+        </Section>
+      )}
+      {!!mediaUrl && <Section title={t('exercise.muscles')}>{muscles}</Section>}
+      <Slot name="exerciseExtras" props={{ exercise }} />
+    </Screen>
+  );
+}
+
+export function ExerciseScreen({ route }: ScreenProps<'Exercise'>): ReactElement {
+  const t = useT();
+  return (
+    <CatalogueScreen
+      view={useExercises()}
+      id={route.params.id}
+      title={t('exercise.title')}
+      missing={missingExercise()}
+    >
+      {(exercise) => <ExerciseDetail exercise={exercise} />}
+    </CatalogueScreen>
+  );
+}

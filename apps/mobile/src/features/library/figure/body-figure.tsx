@@ -1,0 +1,43 @@
+import { muscleGroupIds, type BodySide, type MuscleGroupId } from '@spotset/core/library';
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { colors } from '../../../ui';
+import { musclesPath, silhouettePath } from './body-map';
+import { BODY_FRAME } from './body-shapes';
+
+/** How strongly a muscle is inked when it only helps, or does not work at all. */
+export const muscleOpacity = { secondary: 0.5, resting: 0.45 } as const;
+
+interface BodyFigureProps {
+  side: BodySide;
+  primary?: readonly MuscleGroupId[];
+  secondary?: readonly MuscleGroupId[];
+  /** The part of the body to show. */
+  frame?: typeof BODY_FRAME;
+  /** Draws the unlit muscles as things to tap. */
+  inviting?: boolean;
+}
+
+/** Fills its parent. */
+export function BodyFigure(props: BodyFigureProps): ReactElement {
+  const { side, primary = [], secondary = [], frame = BODY_FRAME, inviting } = props;
+  const resting = muscleGroupIds.filter((id) => !primary.includes(id) && !secondary.includes(id));
+  const layers = [
+    { groups: resting, fill: colors.border, opacity: inviting ? 1 : muscleOpacity.resting },
+    { groups: secondary, fill: colors.accent, opacity: muscleOpacity.secondary },
+    { groups: primary, fill: colors.accent, opacity: 1 },
+  ];
+  return (
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={`${frame.x} ${frame.y} ${frame.width} ${frame.height}`}
+    >
+      <Path d={silhouettePath} fill={colors.surface3} />
+      {layers.map(({ groups, fill, opacity }, index) => {
+        const path = musclesPath(side, groups);
+        return path ? <Path key={index} d={path} fill={fill} fillOpacity={opacity} /> : null;
+      })}
+    </Svg>
+  );
+}
