@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, textSchema } from '../index.ts';
-import { mediaAddressSchema, mediaKindSchema } from '../media/index.ts';
+import { mediaAddressSchema } from '../media/index.ts';
 import { muscleGroupIdSchema } from './muscle-groups.ts';
 
 export const equipmentKinds = [
@@ -47,7 +47,6 @@ const fields = {
 export const exerciseSchema = z.object({
   id: idSchema,
   ...fields,
-  mediaKind: mediaKindSchema.nullable(),
   /** No longer offered, but still named wherever it was used. */
   archived: z.boolean(),
 });
@@ -62,5 +61,5 @@ export const newExerciseSchema = z.object({
 });
 export type NewExercise = z.infer<typeof newExerciseSchema>;
 
-export const exerciseChangeSchema = exerciseSchema.omit({ id: true, mediaKind: true }).partial();
+export const exerciseChangeSchema = exerciseSchema.omit({ id: true }).partial();
 export type ExerciseChange = z.infer<typeof exerciseChangeSchema>;

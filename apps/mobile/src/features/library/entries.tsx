@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { navigate } from '../../shell';
-import { IconButton } from '../../ui';
+import { IconButton, Row } from '../../ui';
 import { useT } from './locales';
 import { useExercises } from './use-exercises';
 import { useMachines } from './use-machines';
@@ -8,6 +8,20 @@ import { useMachines } from './use-machines';
 export function ScanButton(): ReactElement {
   const t = useT();
   return <IconButton icon="scan" label={t('scan.title')} onPress={() => navigate('ScanMachine')} />;
+}
+
+export function ManageRows(): ReactElement {
+  const t = useT();
+  return (
+    <>
+      <Row icon="body-outline" title={t('exercises')} onPress={() => navigate('ManageExercises')} />
+      <Row
+        icon="qr-code-outline"
+        title={t('machines')}
+        onPress={() => navigate('ManageMachines')}
+      />
+    </>
+  );
 }
 
 /** Brings the library onto the phone at sign-in, before she is anywhere without a signal. */

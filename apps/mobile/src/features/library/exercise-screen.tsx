@@ -1,9 +1,10 @@
 import type { Exercise } from '@spotset/core/library';
 import type { ReactElement } from 'react';
-import { Slot, type ScreenProps } from '../../shell';
+import { useOnline } from '../../data';
+import { navigate, Slot, type ScreenProps } from '../../shell';
 import { Banner, Row, Screen, Section } from '../../ui';
+import { MediaPreview } from '../media/media-preview';
 import { CatalogueScreen } from './catalogue-screen';
-import { ExerciseMedia } from './exercise-media';
 import { equipmentName } from './exercise-words';
 import { MusclesCard } from './figure/muscles-card';
 import { useT } from './locales';
@@ -14,7 +15,9 @@ import { useMachines } from './use-machines';
 
 function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactElement {
   const t = useT();
-  const { name, steps, mistake, mediaUrl, mediaKind, machineId } = exercise;
+  const { name, steps, mistake, machineId } = exercise;
+  // Videos and pictures are streamed, so without the server the figure takes their place.
+  const mediaUrl = useOnline() ? exercise.mediaUrl : null;
   const machine = useMachines().offered.find(({ id }) => id === machineId);
   const muscles = (
     <MusclesCard primary={exercise.muscleGroupIds} secondary={exercise.secondaryMuscleGroupIds} />
@@ -28,11 +31,7 @@ function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactElement {
       footer={<Slot name="exerciseActions" props={{ exercise }} />}
     >
       {exercise.archived && <Banner message={t('exercise.archived')} />}
-      {mediaUrl ? (
-        <ExerciseMedia key={mediaUrl} name={name} address={mediaUrl} kind={mediaKind} />
-      ) : (
-        muscles
-      )}
+      {mediaUrl ? <MediaPreview address={mediaUrl} title={name} /> : muscles}
       <Section title={t('exercise.steps')}>
         <NumberedSteps steps={steps} />
       </Section>

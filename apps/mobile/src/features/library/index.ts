@@ -1,7 +1,11 @@
 import { libraryTopics, type Exercise } from '@spotset/core/library';
 import { refresh } from '../../data';
 import type { Feature } from '../../shell';
-import { KeepLibrary, ScanButton } from './entries';
+import { ExerciseFormScreen } from './admin/exercise-form';
+import { MachineFormScreen } from './admin/machine-form';
+import { ManageExercisesScreen } from './admin/manage-exercises-screen';
+import { ManageMachinesScreen } from './admin/manage-machines-screen';
+import { KeepLibrary, ManageRows, ScanButton } from './entries';
 import { ExerciseScreen } from './exercise-screen';
 import { ExercisesPane } from './exercises-pane';
 import { t } from './locales';
@@ -15,6 +19,10 @@ declare module '../../shell/routes' {
     Machine: { id: string };
     Machines: undefined;
     ScanMachine: undefined;
+    ManageExercises: undefined;
+    ExerciseForm: { id?: string } | undefined;
+    ManageMachines: undefined;
+    MachineForm: { id?: string } | undefined;
   }
 }
 
@@ -35,12 +43,25 @@ export const library: Feature = {
     Machine: { component: MachineScreen, link: 'machines/:id' },
     Machines: { component: MachinesScreen, link: 'machines' },
     ScanMachine: { component: ScanScreen, link: 'scan' },
+    ManageExercises: {
+      component: ManageExercisesScreen,
+      link: 'manage/exercises',
+      roles: ['admin'],
+    },
+    ExerciseForm: {
+      component: ExerciseFormScreen,
+      link: 'manage/exercises/edit',
+      roles: ['admin'],
+    },
+    ManageMachines: { component: ManageMachinesScreen, link: 'manage/machines', roles: ['admin'] },
+    MachineForm: { component: MachineFormScreen, link: 'manage/machines/edit', roles: ['admin'] },
   },
   slots: {
     trainTabs: [
       { key: 'exercises', label: () => t('exercises'), component: ExercisesPane, order: 30 },
     ],
     trainButtons: [{ component: ScanButton, order: 10 }],
+    manageTraining: [{ component: ManageRows, order: 10 }],
   },
   live: { [libraryTopics.changed]: () => refresh(['library']) },
   mounted: [KeepLibrary],

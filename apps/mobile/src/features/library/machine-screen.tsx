@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useUser } from '../../data';
 import { openLink, Slot, type ScreenProps } from '../../shell';
 import { Banner, Button, Screen, Section, Stack, Text, VideoPlayer } from '../../ui';
-import { mediaUri } from '../media/media-uri';
+import { mediaUrl } from '../media/media-url';
 import { CatalogueScreen } from './catalogue-screen';
 import { ExerciseRow } from './exercise-row';
 import { useT } from './locales';
@@ -20,7 +20,7 @@ function MachineSheet({ machine }: { machine: Machine }): ReactElement {
   const [firstVideo, ...moreVideos] = machine.videoUrls.map((address, index) => (
     <VideoPlayer
       key={`${index} ${address}`}
-      source={mediaUri(address)}
+      source={mediaUrl(address)}
       title={index === 0 ? name : t('machine.video', { name, number: index + 1 })}
     />
   ));

@@ -105,7 +105,6 @@ export const de: typeof en = {
     name: 'Name',
     current: 'Aktuell',
     archived: 'Archiviert',
-    noneArchived: 'Nichts archiviert',
     isArchived: 'Archiviert: Mitgliedern wird das nicht mehr angeboten.',
     restore: 'Wiederherstellen',
     restored: 'Wiederhergestellt',

@@ -102,7 +102,6 @@ export const en = {
     name: 'Name',
     current: 'Current',
     archived: 'Archived',
-    noneArchived: 'Nothing is archived',
     isArchived: 'Archived: members are no longer offered it.',
     restore: 'Restore',
     restored: 'Restored',

@@ -103,7 +103,6 @@ export const es: typeof en = {
     name: 'Nombre',
     current: 'Actuales',
     archived: 'Archivo',
-    noneArchived: 'No hay nada archivado',
     isArchived: 'Está en el archivo: ya no se ofrece a los socios.',
     restore: 'Restaurar',
     restored: 'Se ha restaurado',

@@ -105,7 +105,6 @@ export const fr: typeof en = {
     name: 'Nom',
     current: 'Actuels',
     archived: 'Archives',
-    noneArchived: 'Aucun élément archivé',
     isArchived: 'Cet élément archivé n’est plus proposé aux membres.',
     restore: 'Restaurer',
     restored: 'Élément restauré',
