@@ -1,0 +1,108 @@
+import type { BuiltInExercises } from './built-in-exercise.js';
+
+export const adductors = {
+  'hip-adduction-machine': {
+    name: 'Hip adduction machine',
+    equipment: 'machine',
+    kind: 'weighted',
+    primary: ['adductors'],
+    secondary: [],
+    steps: [
+      'Set the pads inside your knees at a width that gives a mild stretch.',
+      'Squeeze your legs together until the pads meet.',
+      'Let them part over three seconds.',
+    ],
+    mistake: 'Starting wider than the hips can comfortably open.',
+  },
+  'cable-hip-adduction': {
+    name: 'Cable hip adduction',
+    equipment: 'cable',
+    kind: 'weighted',
+    primary: ['adductors'],
+    secondary: ['obliques'],
+    steps: [
+      'Cuff the ankle nearer to a low pulley and step away from it.',
+      'Sweep that leg in and across your standing foot.',
+      'Let it travel out again with your hips square.',
+    ],
+    mistake: 'Turning the pelvis to drag the leg across.',
+  },
+  'sumo-squat': {
+    name: 'Sumo squat',
+    equipment: 'dumbbell',
+    kind: 'weighted',
+    primary: ['adductors', 'glutes'],
+    secondary: ['quadriceps'],
+    steps: [
+      'Stand very wide with your toes out and one dumbbell hanging between your legs.',
+      'Sit straight down, with your knees following your toes.',
+      'Rise by pressing through your heels and inner thighs.',
+    ],
+    mistake: 'Turning the feet out further than the knees can follow.',
+  },
+  'lateral-lunge': {
+    name: 'Lateral lunge',
+    equipment: 'dumbbell',
+    kind: 'weighted',
+    primary: ['adductors', 'quadriceps'],
+    secondary: ['glutes'],
+    steps: [
+      'Hold a dumbbell at your chest and take a big step to one side.',
+      'Sit back over that foot while the other leg stays straight.',
+      'Push off firmly to bring your feet together.',
+    ],
+    mistake: 'Lifting the heel of the bent leg.',
+  },
+  'cossack-squat': {
+    name: 'Cossack squat',
+    equipment: 'bodyweight',
+    kind: 'bodyweight',
+    primary: ['adductors', 'quadriceps'],
+    secondary: ['glutes', 'hamstrings'],
+    steps: [
+      'Stand twice shoulder-width with your arms forward for balance.',
+      "Sink deep onto one leg, letting the other foot's toes point up.",
+      'Come up through the middle and sink to the other side.',
+    ],
+    mistake: 'Forcing depth by rounding the back.',
+  },
+  'copenhagen-plank': {
+    name: 'Copenhagen plank',
+    equipment: 'bodyweight',
+    kind: 'timed',
+    primary: ['adductors', 'obliques'],
+    secondary: ['abs'],
+    steps: [
+      'Lie on your side and rest your top knee on a bench.',
+      'Prop yourself on your forearm and press that knee down to lift your hips.',
+      'Raise the lower leg towards the bench and hold.',
+    ],
+    mistake: 'Starting with only the ankle supported, which is far harder on the groin.',
+  },
+  'side-lying-hip-adduction': {
+    name: 'Side-lying hip adduction',
+    equipment: 'bodyweight',
+    kind: 'bodyweight',
+    primary: ['adductors'],
+    secondary: [],
+    steps: [
+      'Lie on your side and plant your top foot in front of the lower knee.',
+      'Lift the straight lower leg as high as it goes.',
+      'Lower it to a hover.',
+    ],
+    mistake: "Rolling onto the back so that the thigh's front does the work.",
+  },
+  'adductor-ball-squeeze': {
+    name: 'Adductor ball squeeze',
+    equipment: 'ball',
+    kind: 'timed',
+    primary: ['adductors'],
+    secondary: ['abs'],
+    steps: [
+      'Lie with bent knees and a soft ball between them.',
+      'Build up to a firm squeeze over a few seconds.',
+      'Keep the pressure even while you breathe normally.',
+    ],
+    mistake: 'Clamping with full force straight away.',
+  },
+} satisfies BuiltInExercises;
