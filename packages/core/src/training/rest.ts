@@ -1,15 +1,14 @@
 import { SECOND } from '../index.ts';
 import { trainingLimits } from './fields.ts';
-import type { Rest, Workout } from './workout.ts';
+import type { Countdown, Workout } from './workout.ts';
 
 export const REST_STEP_SEC = 15;
 
-/** A rest is a deadline, so nothing that happens to the app can pause it. */
-export function restOf(totalSec: number, now: Date): Rest | null {
+export function countdownOf(totalSec: number, now: Date): Countdown | null {
   return totalSec > 0 ? { endsAt: now.getTime() + totalSec * SECOND, totalSec } : null;
 }
 
-export function restLeftSec(rest: Rest | null, now: Date): number {
+export function restLeftSec(rest: Countdown | null, now: Date): number {
   if (!rest) return 0;
   return Math.min(rest.totalSec, Math.max(0, Math.ceil((rest.endsAt - now.getTime()) / SECOND)));
 }

@@ -2,7 +2,7 @@ import { HOUR, MINUTE } from '../index.ts';
 import { clamp, DEFAULT_REPS, MAX_EXERCISES, trainingLimits } from './fields.ts';
 import type { HistoryRecord } from './history.ts';
 import { numberSets, setsByExercise, workingSets } from './set-lists.ts';
-import { defaultItem, sessionItemSchema, type SessionItem } from './workout-session.ts';
+import { sessionItemSchema, type SessionItem } from './workout-session.ts';
 import { loggedSets, type Workout } from './workout.ts';
 
 /** So long without a set, and the workout was left running. */
@@ -13,7 +13,8 @@ export function lastActivity(workout: Workout): Date {
 }
 
 export function isForgotten(workout: Workout, now: Date): boolean {
-  return now.getTime() - lastActivity(workout).getTime() >= FORGOTTEN_AFTER;
+  const last = loggedSets(workout).at(-1);
+  return last !== undefined && now.getTime() - last.at >= FORGOTTEN_AFTER;
 }
 
 /** Milliseconds of training so far. A stretch in which it was forgotten does not count. */
@@ -52,7 +53,7 @@ export function planOf({ plan, sets }: HistoryRecord): SessionItem[] {
   return [...setsByExercise(workingSets(sets))]
     .slice(0, MAX_EXERCISES)
     .map(([exerciseId, done]) => ({
-      ...defaultItem(exerciseId),
+      ...sessionItemSchema.parse({ exerciseId }),
       sets: clamp(done.length, trainingLimits.targetSets),
       reps: done[0]?.reps ?? DEFAULT_REPS,
       durationSec: done[0]?.durationSec ?? null,

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { idSchema, pageQuerySchema } from '../index.ts';
+import type { Exercise } from '../library/index.ts';
 import {
+  DEFAULT_DURATION_SEC,
   DEFAULT_REPS,
   DEFAULT_REST_SEC,
   DEFAULT_SETS,
@@ -51,6 +53,7 @@ export const workoutSessionQuerySchema = pageQuerySchema.extend({
 });
 export type WorkoutSessionQuery = z.infer<typeof workoutSessionQuerySchema>;
 
-export function defaultItem(exerciseId: string): SessionItem {
-  return sessionItemSchema.parse({ exerciseId });
+export function itemFor({ id, kind }: Pick<Exercise, 'id' | 'kind'>): SessionItem {
+  const durationSec = kind === 'timed' ? DEFAULT_DURATION_SEC : null;
+  return sessionItemSchema.parse({ exerciseId: id, durationSec });
 }

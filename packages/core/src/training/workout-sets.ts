@@ -1,6 +1,6 @@
 import { SECOND } from '../index.ts';
 import { clamp, MAX_SETS_PER_ENTRY, trainingLimits } from './fields.ts';
-import { restOf } from './rest.ts';
+import { countdownOf } from './rest.ts';
 import { groupOf } from './supersets.ts';
 import {
   changeExercise,
@@ -9,6 +9,7 @@ import {
   isDone,
   loggedSets,
   setsLeft,
+  type Countdown,
   type LoggedSet,
   type Workout,
 } from './workout.ts';
@@ -49,8 +50,8 @@ export function logSet(workout: Workout, set: NewSet, now: Date): Workout {
   const logged = [...exercise.logged, { weightKg, reps, durationSec, warmUp, at }];
   const resting = {
     ...changeExercise(workout, exercise.key, { logged, skipped: false }),
-    rest: restOf(exercise.restSec, now),
-    timingSince: null,
+    rest: countdownOf(exercise.restSec, now),
+    hold: null,
   };
   return warmUp ? resting : afterWorkingSet(resting);
 }
@@ -74,15 +75,16 @@ export function undoSet(workout: Workout): Workout {
   return last ? { ...goTo(deleteSet(workout, last.at), last.key), rest: null } : workout;
 }
 
-export function startTiming(workout: Workout, now: Date): Workout {
-  return { ...workout, timingSince: now.getTime(), rest: null };
+export function startHold(workout: Workout, targetSec: number, now: Date): Workout {
+  return { ...workout, hold: countdownOf(targetSec, now), rest: null };
 }
 
-export function stopTiming(workout: Workout): Workout {
-  return { ...workout, timingSince: null };
+export function cancelHold(workout: Workout): Workout {
+  return { ...workout, hold: null };
 }
 
-/** The duration that a set timed from that moment has, if it is logged now. */
-export function timedSec(since: number, now: Date): number {
-  return clamp(Math.floor((now.getTime() - since) / SECOND), trainingLimits.durationSec);
+/** The duration that a timed set has if it is logged now. */
+export function heldSec({ endsAt, totalSec }: Countdown, now: Date): number {
+  const seconds = totalSec + Math.floor((now.getTime() - endsAt) / SECOND);
+  return clamp(seconds, trainingLimits.durationSec);
 }

@@ -21,8 +21,9 @@ const workoutExerciseSchema = sessionItemSchema.extend({
 });
 export type WorkoutExercise = z.infer<typeof workoutExerciseSchema>;
 
-const restSchema = z.object({ endsAt: z.number(), totalSec: z.number() });
-export type Rest = z.infer<typeof restSchema>;
+/** It is a deadline, so nothing that happens to the app can pause it. */
+const countdownSchema = z.object({ endsAt: z.number(), totalSec: z.number() });
+export type Countdown = z.infer<typeof countdownSchema>;
 
 /**
  * A running workout, as the phone stores it after every change. Times are in milliseconds. A field
@@ -40,9 +41,9 @@ export const workoutSchema = z.object({
   currentKey: z.number(),
   /** She asked for one set beyond the current exercise's target. */
   extraSet: z.boolean(),
-  rest: restSchema.nullable(),
-  /** When the stopwatch of a timed set was started. */
-  timingSince: z.number().nullable(),
+  rest: countdownSchema.nullable(),
+  /** A timed set under way. She may hold on past its end. */
+  hold: countdownSchema.nullable(),
 });
 export type Workout = z.infer<typeof workoutSchema>;
 
@@ -70,7 +71,7 @@ export function startWorkout(id: string, start: WorkoutStart, now: Date): Workou
     currentKey: 0,
     extraSet: false,
     rest: null,
-    timingSince: null,
+    hold: null,
   };
 }
 
@@ -110,5 +111,5 @@ export function changeExercise(
 }
 
 export function goTo(workout: Workout, key: number): Workout {
-  return { ...workout, currentKey: key, extraSet: false, timingSince: null };
+  return { ...workout, currentKey: key, extraSet: false, hold: null };
 }

@@ -1,0 +1,12 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import chime from '../../assets/chime.wav';
+
+let player: AudioPlayer | undefined;
+
+/** Sounds over her music without stopping it. */
+export async function playChime(): Promise<void> {
+  await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: true });
+  player ??= createAudioPlayer(chime);
+  await player.seekTo(0);
+  player.play();
+}

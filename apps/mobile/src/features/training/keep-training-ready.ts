@@ -1,0 +1,14 @@
+import { useRecords } from '../../data/sync';
+import { noteRecords } from './record-types';
+import { usePasts } from './use-history';
+import { usePreferences } from './use-preferences';
+import { useWorkoutSessions } from './use-workout-sessions';
+
+/** Holds in memory what the player opens with, and has the club's sessions ready for offline use. */
+export function KeepTrainingReady(): null {
+  usePreferences();
+  usePasts();
+  useRecords(noteRecords);
+  useWorkoutSessions();
+  return null;
+}

@@ -1,0 +1,93 @@
+import {
+  isFull,
+  mayLogSet,
+  prefillOf,
+  recordsBroken,
+  suggestedWeightKg,
+  todaysSets,
+  type ExercisePast,
+  type SetFacts,
+  type Workout,
+  type WorkoutExercise,
+} from '@spotset/core/training';
+import type { ReactElement, ReactNode } from 'react';
+import { Banner, Screen } from '../../../ui';
+import { useExercises } from '../../library/use-exercises';
+import { ExerciseNote } from '../exercise/exercise-note';
+import { useT } from '../locales';
+import { useTypedSet } from '../sets/use-typed-set';
+import { usePreferences } from '../use-preferences';
+import { useTrainingWords } from '../use-training-words';
+import { ExerciseTools } from './exercise-tools';
+import { HoldBar } from './hold-bar';
+import { LogBar } from './log-bar';
+import { NextBar } from './next-bar';
+import { Plates } from './plates';
+import { RecordCheer } from './record-cheer';
+import { RestCard } from './rest-card';
+import { SetCounter } from './set-counter';
+import { SetTable } from './set-table';
+import { useSetLogger } from './use-set-logger';
+
+interface ExerciseStageProps {
+  workout: Workout;
+  exercise: WorkoutExercise;
+  past: ExercisePast | undefined;
+  actions: ReactNode;
+  onAdd: () => void;
+  onFinish: () => unknown;
+}
+
+/** The player on one exercise: where she stands above, and her next move under her thumb. */
+export function ExerciseStage(props: ExerciseStageProps): ReactElement {
+  const { workout, exercise, past, actions, onAdd, onFinish } = props;
+  const { exerciseId, key, logged } = exercise;
+  const t = useT();
+  const words = useTrainingWords();
+  const { unit } = usePreferences();
+  const usesBar = useExercises().byId.get(exerciseId)?.equipment === 'barbell';
+
+  const kind = words.kindOf(exerciseId);
+  const facts: SetFacts = { kind, target: exercise, today: todaysSets(workout, exerciseId), past };
+  const fields = useTypedSet(prefillOf(facts), kind, `${key} ${logged.length}`);
+  const logger = useSetLogger();
+  const records = recordsBroken(facts.today, past?.bests, kind);
+  const suggestedKg = suggestedWeightKg(facts, unit);
+  const isLogging = mayLogSet(workout);
+
+  function footer(): ReactElement {
+    if (workout.hold) return <HoldBar hold={workout.hold} logger={logger} />;
+    if (isLogging || logger.justLogged) return <LogBar key={key} {...{ facts, fields, logger }} />;
+    return <NextBar {...{ workout, onAdd, onFinish }} />;
+  }
+
+  const place = { place: workout.exercises.indexOf(exercise) + 1, of: workout.exercises.length };
+  return (
+    <Screen
+      eyebrow={t('player.place', place)}
+      title={words.nameOf(exerciseId)}
+      actions={actions}
+      footer={footer()}
+    >
+      <SetCounter workout={workout} exercise={exercise} />
+      <RecordCheer workout={workout} />
+      {workout.rest && <RestCard rest={workout.rest} />}
+      {isFull(workout) && <Banner tone="wait" message={t('player.full')} />}
+      <ExerciseNote exerciseId={exerciseId} />
+      {suggestedKg !== undefined && (
+        <Banner
+          tone="accent"
+          icon="trending-up"
+          message={t('player.hint')}
+          action={{
+            label: t('player.tryWeight', { weight: words.weight(suggestedKg) }),
+            onPress: () => fields.setWeight(suggestedKg),
+          }}
+        />
+      )}
+      {usesBar && isLogging && <Plates weightKg={fields.effort?.weightKg ?? 0} />}
+      <SetTable exercise={exercise} facts={facts} records={records} />
+      <ExerciseTools exercise={exercise} />
+    </Screen>
+  );
+}

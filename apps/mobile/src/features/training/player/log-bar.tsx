@@ -1,0 +1,74 @@
+import {
+  isSameEffort,
+  sameSetLastTime,
+  startHold,
+  type Effort,
+  type SetFacts,
+} from '@spotset/core/training';
+import { useState, type ReactElement } from 'react';
+import { Button, Chip, Inline } from '../../../ui';
+import { useT } from '../locales';
+import { changeWorkout } from '../running-workout';
+import { Stepper } from '../sets/stepper';
+import type { TypedSetFields } from '../sets/use-typed-set';
+import { useTrainingWords } from '../use-training-words';
+import type { SetLogger } from './use-set-logger';
+
+interface LogBarProps {
+  facts: SetFacts;
+  fields: TypedSetFields;
+  logger: SetLogger;
+}
+
+/** The fields of the next set and the button that logs it. Nothing here moves between sets. */
+export function LogBar({ facts, fields, logger }: LogBarProps): ReactElement {
+  const t = useT();
+  const words = useTrainingWords();
+  const [warmUp, setWarmUp] = useState(false);
+  const { justLogged } = logger;
+  const lastTime = sameSetLastTime(facts);
+  const offersLastTime = lastTime && !warmUp && !(fields.effort && isSameEffort(lastTime, fields.effort));
+
+  function log(effort: Effort | undefined): void {
+    if (!effort) return;
+    logger.log({ ...effort, warmUp });
+    setWarmUp(false);
+  }
+
+  function startTimer(): void {
+    const targetSec = fields.check()?.durationSec;
+    if (targetSec) changeWorkout((workout, now) => startHold(workout, targetSec, now));
+  }
+
+  const logLabel = warmUp ? t('player.logWarmUp') : t('player.log');
+  return (
+    <>
+      <Inline>
+        {facts.kind === 'timed' ? (
+          <Chip icon="play" label={t('hold.start')} onPress={startTimer} />
+        ) : (
+          <Chip label={t('set.warmUp')} selected={warmUp} onPress={() => setWarmUp(!warmUp)} />
+        )}
+        {offersLastTime && (
+          <Button
+            small
+            grow
+            kind="secondary"
+            label={t('player.lastTime', { set: words.effort(lastTime, facts.target.exerciseId) })}
+            disabled={justLogged}
+            onPress={() => log(lastTime)}
+          />
+        )}
+      </Inline>
+      {fields.steppers.map((stepper) => (
+        <Stepper key={stepper.label} {...stepper} />
+      ))}
+      <Button
+        icon="checkmark"
+        label={justLogged ? t('player.logged') : logLabel}
+        disabled={justLogged}
+        onPress={() => log(fields.check())}
+      />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  groupOf,
+  isDone,
+  loggedSets,
+  setsDone,
+  undoSet,
+  type Workout,
+  type WorkoutExercise,
+} from '@spotset/core/training';
+import type { ReactElement } from 'react';
+import { Badge, Beads, IconButton, Inline, Stack, Text, type BadgeProps } from '../../../ui';
+import { t, useT } from '../locales';
+import { changeWorkout } from '../running-workout';
+import { useTrainingWords } from '../use-training-words';
+
+interface ExerciseBeadsProps {
+  exercise: WorkoutExercise;
+  size: 'sm' | 'lg';
+}
+
+export function ExerciseBeads({ exercise, size }: ExerciseBeadsProps): ReactElement {
+  const t = useT();
+  const [done, count] = [setsDone(exercise), exercise.sets];
+  return <Beads done={done} target={count} size={size} label={t('player.beads', { done, count })} />;
+}
+
+export function statusBadge(exercise: WorkoutExercise): BadgeProps | null {
+  if (isDone(exercise)) return { label: t('player.done'), tone: 'good', icon: 'checkmark' };
+  return exercise.skipped ? { label: t('player.skipped') } : null;
+}
+
+interface SetCounterProps {
+  workout: Workout;
+  exercise: WorkoutExercise;
+}
+
+export function SetCounter({ workout, exercise }: SetCounterProps): ReactElement {
+  const t = useT();
+  const words = useTrainingWords();
+  const status = statusBadge(exercise);
+  const partners = groupOf(workout.exercises, exercise)
+    .filter((other) => other !== exercise && !other.skipped)
+    .map(({ exerciseId }) => words.nameOf(exerciseId));
+  return (
+    <Stack gap="xs">
+      <Inline>
+        <Inline gap="md" wrap grow>
+          <ExerciseBeads key={exercise.key} exercise={exercise} size="lg" />
+          {status && <Badge {...status} />}
+        </Inline>
+        <IconButton
+          icon="arrow-undo"
+          label={t('player.undo')}
+          disabled={loggedSets(workout).length === 0}
+          onPress={() => changeWorkout(undoSet)}
+        />
+      </Inline>
+      <Text color="secondary">{words.target(exercise)}</Text>
+      {partners.length > 0 && (
+        <Badge tone="accent" icon="link" label={t('player.supersetWith', { names: partners.join(', ') })} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,40 @@
+import { logSet, type NewSet } from '@spotset/core/training';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { haptics } from '../../../device/haptics';
+import { changeWorkout } from '../running-workout';
+
+/** Longer than a double tap, and far shorter than any set. */
+const SECOND_TAP_MS = 600;
+
+export interface SetLogger {
+  log: (set: NewSet) => void;
+  /** A set was logged a moment ago, and no other is taken yet. */
+  justLogged: boolean;
+}
+
+export function useSetLogger(): SetLogger {
+  // The second tap may come before the state has reached the button.
+  const locked = useRef(false);
+  const [justLogged, setJustLogged] = useState(false);
+
+  useEffect(() => {
+    if (!justLogged) return undefined;
+    const timer = setTimeout(() => {
+      locked.current = false;
+      setJustLogged(false);
+    }, SECOND_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [justLogged]);
+
+  function log(set: NewSet): void {
+    if (locked.current) return;
+    locked.current = true;
+    setJustLogged(true);
+    changeWorkout((workout, now) => logSet(workout, set, now));
+    haptics.tick();
+    Keyboard.dismiss();
+  }
+
+  return { log, justLogged };
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import {
+  discardChange,
+  saveRecord,
+  type LocalRecord,
+  type RecordType,
+  type SyncState,
+} from '../../data/sync';
+import { errorCodeText, fieldErrorText } from '../../i18n';
+import { Badge, Banner, Button, confirm, Inline, useAction, type BadgeProps } from '../../ui';
+import { t, useT } from './locales';
+
+export function syncBadge(state: SyncState | undefined): BadgeProps | null {
+  if (state === 'pending') return { label: t('sync.pending'), tone: 'wait', icon: 'time-outline' };
+  if (state === 'refused') return { label: t('sync.refused'), tone: 'bad', icon: 'alert-circle' };
+  return null;
+}
+
+interface SyncNoticeProps<Fields> {
+  type: RecordType<Fields>;
+  local: LocalRecord<Fields>;
+}
+
+/** Says that a record is not on the server yet and, if it was refused, why and what she can do. */
+export function SyncNotice<Fields>({ type, local }: SyncNoticeProps<Fields>): ReactNode {
+  const t = useT();
+  const { id, record, state, refusal } = local;
+  const retry = useAction(() => saveRecord(type, id, record));
+  const discard = useAction(async () => {
+    const agreed = await confirm({
+      title: t('sync.discardTitle'),
+      message: t('sync.discardMessage'),
+      confirmLabel: t('sync.discard'),
+      danger: true,
+    });
+    if (agreed) await discardChange(type, id);
+  });
+
+  if (state !== 'refused') {
+    const badge = syncBadge(state);
+    return badge && <Badge {...badge} />;
+  }
+  const [fault] = Object.values(refusal?.fields ?? {});
+  const reason = [errorCodeText(refusal?.code ?? 'unknown'), fault && fieldErrorText(fault)];
+  return (
+    <>
+      <Banner tone="bad" title={t('sync.refusedTitle')} message={reason.join(' ').trim()} />
+      <Inline align="stretch">
+        <Button small grow kind="secondary" label={t('sync.retry')} onPress={retry.run} />
+        <Button small grow kind="danger" label={t('sync.discard')} onPress={discard.run} />
+      </Inline>
+    </>
+  );
+}
