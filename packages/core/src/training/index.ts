@@ -1,3 +1,4 @@
+export * from './entries.ts';
 export * from './errors.ts';
 export * from './fields.ts';
 export * from './history.ts';

@@ -8,6 +8,7 @@ import {
   type FieldErrors,
 } from '../index.ts';
 import type { ExerciseKind } from '../library/index.ts';
+import { trainingFieldErrors } from './errors.ts';
 import { repsSchema, trainingLimits, type Range } from './fields.ts';
 import type { Effort } from './history.ts';
 import type { WeightUnit } from './own-records.ts';
@@ -64,10 +65,7 @@ const holdSchema: z.ZodType<Effort> = z
   .transform(({ minutes, seconds }) => minutes * 60 + seconds)
   .refine(
     (total) => total >= trainingLimits.durationSec.min && total <= trainingLimits.durationSec.max,
-    failsAs(
-      { code: 'duration_out_of_range', message: 'A set lasts from a second to four hours.' },
-      { path: ['seconds'] },
-    ),
+    failsAs(trainingFieldErrors.duration_out_of_range, { path: ['seconds'] }),
   )
   .transform((durationSec) => ({ weightKg: 0, reps: null, durationSec }));
 

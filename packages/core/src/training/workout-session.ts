@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { idSchema, pageQuerySchema } from '../index.ts';
+import { failsAs, idSchema, pageQuerySchema } from '../index.ts';
 import type { Exercise } from '../library/index.ts';
+import { trainingFieldErrors } from './errors.ts';
 import {
   DEFAULT_DURATION_SEC,
   DEFAULT_REPS,
@@ -34,7 +35,10 @@ export type SessionItem = z.infer<typeof sessionItemSchema>;
 /** What the session builder makes: a member's sync record, or the body for a club session. */
 export const sessionPlanSchema = z.object({
   name: titleSchema,
-  items: z.array(sessionItemSchema).min(1).max(MAX_EXERCISES),
+  items: z
+    .array(sessionItemSchema)
+    .max(MAX_EXERCISES)
+    .refine((items) => items.length > 0, failsAs(trainingFieldErrors.no_exercises)),
 });
 export type SessionPlan = z.infer<typeof sessionPlanSchema>;
 

@@ -37,7 +37,9 @@ function eachMeasure(score: (measure: string) => string): string {
 }
 
 const BEST_OF_GROUP = eachMeasure((name) => `max(bests ->> '${name}')`);
-const BEST_OF_BOTH = eachMeasure((name) => `max(bests ->> '${name}', excluded.bests ->> '${name}')`);
+const BEST_OF_BOTH = eachMeasure(
+  (name) => `max(bests ->> '${name}', excluded.bests ->> '${name}')`,
+);
 
 function daysOf({ id, record }: RecordUpdate<HistoryRecord>): ExerciseDay[] {
   if (!record) return [];

@@ -50,7 +50,12 @@ export function SettingsRow(): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Row icon="barbell-outline" title={t('settings.title')} value={unit} onPress={() => setOpen(true)} />
+      <Row
+        icon="barbell-outline"
+        title={t('settings.title')}
+        value={unit}
+        onPress={() => setOpen(true)}
+      />
       {open && <SettingsSheet onClose={() => setOpen(false)} />}
     </>
   );

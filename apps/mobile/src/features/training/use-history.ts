@@ -1,5 +1,10 @@
 import type { Bests, ExercisePast, HistoryRecord } from '@spotset/core/training';
-import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { PagedList } from '../../data';
 import { listRecords, ownStore, readsRecords, useRecords, type LocalRecord } from '../../data/sync';
@@ -18,7 +23,8 @@ export function useHistory(): PagedList<LocalEntry> {
     queryFn: ({ pageParam }) =>
       listRecords(ownStore(), historyRecords, { limit: PAGE_SIZE, offset: pageParam }),
     initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) => (page.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
+    getNextPageParam: (page, _pages, offset) =>
+      page.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
     select: ({ pages }) => pages.flat(),
   });
 }

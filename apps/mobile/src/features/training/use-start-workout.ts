@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import {
   loggedSets,
   planOf,
@@ -8,7 +9,7 @@ import {
 } from '@spotset/core/training';
 import { randomUUID } from 'expo-crypto';
 import { clock } from '../../data';
-import { navigate, replace } from '../../shell';
+import { navigationRef, replace } from '../../shell';
 import { confirm } from '../../ui';
 import { t } from './locales';
 import { runningWorkout } from './running-workout';
@@ -28,8 +29,15 @@ function startOf({ session, program, entry }: WorkoutSource): WorkoutStart {
   return { ...start, kind: 'program', refId: program.enrolmentId, programIndex: program.index };
 }
 
+/** Returns to the player if it lies under this screen, so that there are never two. */
+export function openPlayer(): void {
+  navigationRef.dispatch(CommonActions.navigate('Workout', undefined, { pop: true }));
+}
+
 /** Opens the player. A running workout that has sets is never replaced: she is led back to it. */
-export function useStartWorkout({ inPlace = false } = {}): (source?: WorkoutSource) => Promise<void> {
+export function useStartWorkout({ inPlace = false } = {}): (
+  source?: WorkoutSource,
+) => Promise<void> {
   return async (source = {}) => {
     const running = runningWorkout.get();
     if (running && loggedSets(running).length > 0) {
@@ -42,6 +50,7 @@ export function useStartWorkout({ inPlace = false } = {}): (source?: WorkoutSour
     } else {
       runningWorkout.set(startWorkout(randomUUID(), startOf(source), clock.now()));
     }
-    (inPlace ? replace : navigate)('Workout');
+    if (inPlace) replace('Workout');
+    else openPlayer();
   };
 }

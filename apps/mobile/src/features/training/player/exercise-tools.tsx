@@ -49,7 +49,10 @@ export function ExerciseTools({ exercise }: { exercise: WorkoutExercise }): Reac
       <ChipRow wrap label={t('tools.label')}>
         <Chip label={t('tools.swap')} onPress={() => setTool('swap')} />
         {setsLeft(exercise) > 0 && (
-          <Chip label={t('tools.skip')} onPress={() => changeWorkout((workout) => skipExercise(workout, key))} />
+          <Chip
+            label={t('tools.skip')}
+            onPress={() => changeWorkout((workout) => skipExercise(workout, key))}
+          />
         )}
         <Chip label={t('tools.note')} onPress={() => setTool('note')} />
         <Chip label={t('tools.more')} onPress={() => setTool('more')} />
@@ -57,9 +60,17 @@ export function ExerciseTools({ exercise }: { exercise: WorkoutExercise }): Reac
       {tool === 'more' && (
         <Sheet title={name} onClose={close}>
           <Rows>
-            <Row icon="options-outline" title={t('target.title')} onPress={() => setTool('target')} />
+            <Row
+              icon="options-outline"
+              title={t('target.title')}
+              onPress={() => setTool('target')}
+            />
             <Row icon="body-outline" title={t('tools.howTo')} onPress={showHow} />
-            <Row icon="barbell-outline" title={t('settings.title')} onPress={() => setTool('settings')} />
+            <Row
+              icon="barbell-outline"
+              title={t('settings.title')}
+              onPress={() => setTool('settings')}
+            />
             <Row danger icon="trash-outline" title={t('tools.remove')} onPress={remove} />
           </Rows>
         </Sheet>
@@ -68,7 +79,9 @@ export function ExerciseTools({ exercise }: { exercise: WorkoutExercise }): Reac
         <ExercisePicker
           visible
           alternativesTo={byId.get(exerciseId)}
-          onPick={([other]) => other && changeWorkout((workout) => swapExercise(workout, key, other.id))}
+          onPick={([other]) =>
+            other && changeWorkout((workout) => swapExercise(workout, key, other.id))
+          }
           onClose={close}
         />
       )}

@@ -28,7 +28,12 @@ export function ForgottenWorkout({ workout, onGoOn }: ForgottenWorkoutProps): Re
   );
   return (
     <Screen title={workout.title} footer={footer}>
-      <Empty icon="moon-outline" tone="accent" title={t('forgotten.title')} message={t('forgotten.message', facts)} />
+      <Empty
+        icon="moon-outline"
+        tone="accent"
+        title={t('forgotten.title')}
+        message={t('forgotten.message', facts)}
+      />
     </Screen>
   );
 }

@@ -24,7 +24,12 @@ export function HoldBar({ hold, logger }: { hold: Countdown; logger: SetLogger }
       <Text variant="caption" color="muted" align="center">
         {target}
       </Text>
-      <Button small kind="quiet" label={t('hold.cancel')} onPress={() => changeWorkout(cancelHold)} />
+      <Button
+        small
+        kind="quiet"
+        label={t('hold.cancel')}
+        onPress={() => changeWorkout(cancelHold)}
+      />
       <Button
         icon="stop"
         label={t('hold.stop')}

@@ -27,7 +27,8 @@ export function LogBar({ facts, fields, logger }: LogBarProps): ReactElement {
   const [warmUp, setWarmUp] = useState(false);
   const { justLogged } = logger;
   const lastTime = sameSetLastTime(facts);
-  const offersLastTime = lastTime && !warmUp && !(fields.effort && isSameEffort(lastTime, fields.effort));
+  const offersLastTime =
+    lastTime && !warmUp && !(fields.effort && isSameEffort(lastTime, fields.effort));
 
   function log(effort: Effort | undefined): void {
     if (!effort) return;

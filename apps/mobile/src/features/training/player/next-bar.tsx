@@ -21,7 +21,13 @@ export function NextBar({ workout, onAdd, onFinish }: NextBarProps): ReactElemen
   return (
     <>
       <Inline align="stretch">
-        <Button small grow kind="secondary" label={t('player.extraSet')} onPress={() => changeWorkout(allowExtraSet)} />
+        <Button
+          small
+          grow
+          kind="secondary"
+          label={t('player.extraSet')}
+          onPress={() => changeWorkout(allowExtraSet)}
+        />
         {!next && <Button small grow kind="secondary" label={t('addExercises')} onPress={onAdd} />}
       </Inline>
       {next ? (

@@ -32,7 +32,9 @@ export function Plates({ weightKg }: { weightKg: number }): ReactNode {
         ))}
       </View>
       <Stack gap="none" grow>
-        <Text variant="bodyStrong">{plates ? t('plates.perSide', { plates }) : t('plates.barOnly')}</Text>
+        <Text variant="bodyStrong">
+          {plates ? t('plates.perSide', { plates }) : t('plates.barOnly')}
+        </Text>
         <Text variant="caption" color={short > 0 ? 'wait' : 'muted'}>
           {short > 0 ? t('plates.short', { bar, short, unit }) : t('plates.bar', { bar, unit })}
         </Text>

@@ -19,7 +19,15 @@ import { useTrainingWords } from '../use-training-words';
 
 const POP_FROM = 0.8;
 
-function Cheer({ at, title, message }: { at: number; title: string; message: string }): ReactElement {
+function Cheer({
+  at,
+  title,
+  message,
+}: {
+  at: number;
+  title: string;
+  message: string;
+}): ReactElement {
   const scale = useSharedValue(POP_FROM);
   useEffect(() => {
     scale.set(withSpring(1, motion.spring));
@@ -47,7 +55,10 @@ export function RecordCheer({ workout }: { workout: Workout }): ReactNode {
   const sets = todaysSets(workout, exerciseId);
   const lines = recordsBroken(sets, pasts?.[exerciseId]?.bests, words.kindOf(exerciseId))
     .filter(({ set }) => set.at === at)
-    .map(({ measure, set }) => `${t(`measure.${measure}`)} ${words.score(measure, scoreOf(set, measure))}`);
+    .map(
+      ({ measure, set }) =>
+        `${t(`measure.${measure}`)} ${words.score(measure, scoreOf(set, measure))}`,
+    );
   if (lines.length === 0) return null;
   const named = latest.key === current?.key ? lines : [words.nameOf(exerciseId), ...lines];
   return <Cheer key={at} at={at} title={t('records.new')} message={named.join(' · ')} />;

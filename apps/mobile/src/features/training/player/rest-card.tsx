@@ -1,12 +1,29 @@
 import { SECOND } from '@spotset/core';
-import { adjustRest, endRest, REST_STEP_SEC, restLeftSec, type Countdown } from '@spotset/core/training';
+import {
+  adjustRest,
+  endRest,
+  REST_STEP_SEC,
+  restLeftSec,
+  type Countdown,
+} from '@spotset/core/training';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useNow } from '../../../data';
 import { explainThenAsk, useAlertPermission } from '../../../device/alerts';
 import { useFormat } from '../../../i18n';
-import { Button, Card, colors, confirm, Inline, sizes, space, Stack, Text, tones } from '../../../ui';
+import {
+  Button,
+  Card,
+  colors,
+  confirm,
+  Inline,
+  sizes,
+  space,
+  Stack,
+  Text,
+  tones,
+} from '../../../ui';
 import { useT } from '../locales';
 import { changeWorkout } from '../running-workout';
 import { TICK_MS } from './tick';
@@ -47,11 +64,20 @@ function RestRing({ rest }: { rest: Countdown }): ReactElement {
 function AlertOffer(): ReactNode {
   const t = useT();
   const explain = (): Promise<boolean> =>
-    confirm({ title: t('rest.askTitle'), message: t('rest.askMessage'), confirmLabel: t('rest.askAllow') });
+    confirm({
+      title: t('rest.askTitle'),
+      message: t('rest.askMessage'),
+      confirmLabel: t('rest.askAllow'),
+    });
   if (useAlertPermission() !== 'unasked') return null;
   return (
     <View style={styles.offer}>
-      <Button kind="link" icon="notifications-outline" label={t('rest.offer')} onPress={() => explainThenAsk(explain)} />
+      <Button
+        kind="link"
+        icon="notifications-outline"
+        label={t('rest.offer')}
+        onPress={() => explainThenAsk(explain)}
+      />
     </View>
   );
 }
@@ -67,10 +93,27 @@ export function RestCard({ rest }: { rest: Countdown }): ReactElement {
         <RestRing rest={rest} />
         <Stack gap="sm" grow>
           <Inline>
-            <Button small grow kind="secondary" label={t('rest.shorter', step)} onPress={() => adjust(-REST_STEP_SEC)} />
-            <Button small grow kind="secondary" label={t('rest.longer', step)} onPress={() => adjust(REST_STEP_SEC)} />
+            <Button
+              small
+              grow
+              kind="secondary"
+              label={t('rest.shorter', step)}
+              onPress={() => adjust(-REST_STEP_SEC)}
+            />
+            <Button
+              small
+              grow
+              kind="secondary"
+              label={t('rest.longer', step)}
+              onPress={() => adjust(REST_STEP_SEC)}
+            />
           </Inline>
-          <Button small kind="secondary" label={t('rest.skip')} onPress={() => changeWorkout(endRest)} />
+          <Button
+            small
+            kind="secondary"
+            label={t('rest.skip')}
+            onPress={() => changeWorkout(endRest)}
+          />
         </Stack>
       </Inline>
       <AlertOffer />

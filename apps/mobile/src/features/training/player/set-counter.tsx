@@ -21,7 +21,9 @@ interface ExerciseBeadsProps {
 export function ExerciseBeads({ exercise, size }: ExerciseBeadsProps): ReactElement {
   const t = useT();
   const [done, count] = [setsDone(exercise), exercise.sets];
-  return <Beads done={done} target={count} size={size} label={t('player.beads', { done, count })} />;
+  return (
+    <Beads done={done} target={count} size={size} label={t('player.beads', { done, count })} />
+  );
 }
 
 export function statusBadge(exercise: WorkoutExercise): BadgeProps | null {
@@ -57,7 +59,11 @@ export function SetCounter({ workout, exercise }: SetCounterProps): ReactElement
       </Inline>
       <Text color="secondary">{words.target(exercise)}</Text>
       {partners.length > 0 && (
-        <Badge tone="accent" icon="link" label={t('player.supersetWith', { names: partners.join(', ') })} />
+        <Badge
+          tone="accent"
+          icon="link"
+          label={t('player.supersetWith', { names: partners.join(', ') })}
+        />
       )}
     </Stack>
   );

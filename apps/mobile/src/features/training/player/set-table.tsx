@@ -31,7 +31,9 @@ export function SetTable({ exercise, facts, records }: SetTableProps): ReactElem
   const working = workingSets(logged);
   const coming = Array.from({ length: setsLeft(exercise) }, (_, index) => {
     const before = facts.past?.sets[facts.today.length + index];
-    return before ? t('player.before', { set: words.effort(before, exerciseId) }) : t('player.toDo');
+    return before
+      ? t('player.before', { set: words.effort(before, exerciseId) })
+      : t('player.toDo');
   });
 
   return (

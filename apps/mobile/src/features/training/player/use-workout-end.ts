@@ -1,7 +1,6 @@
 import { finishWorkout, loggedSets, setsLeft } from '@spotset/core/training';
 import { clock } from '../../../data';
 import { saveRecord } from '../../../data/sync';
-import { haptics } from '../../../device/haptics';
 import { goBack, replace } from '../../../shell';
 import { confirm, useAction } from '../../../ui';
 import { useT } from '../locales';

@@ -50,7 +50,11 @@ function Player({ workout, pasts }: { workout: Workout; pasts: Pasts }): ReactEl
           actions={actions}
           footer={<Button icon="add" label={t('addExercises')} onPress={add} />}
         >
-          <Empty icon="barbell-outline" title={t('player.emptyTitle')} message={t('player.emptyMessage')} />
+          <Empty
+            icon="barbell-outline"
+            title={t('player.emptyTitle')}
+            message={t('player.emptyMessage')}
+          />
         </Screen>
       )}
       {sheet === 'overview' && <OverviewSheet workout={workout} onAdd={add} onClose={close} />}

@@ -1,6 +1,16 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, Field, Icon, Pressable, radius, sizes, space, Text, typography } from '../../../ui';
+import {
+  colors,
+  Field,
+  Icon,
+  Pressable,
+  radius,
+  sizes,
+  space,
+  Text,
+  typography,
+} from '../../../ui';
 import { useT } from '../locales';
 
 export interface StepperProps {
@@ -26,7 +36,11 @@ export function Stepper(props: StepperProps): ReactElement {
   return (
     <Field label={label} hideLabel error={error}>
       <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
-        <Pressable aria-label={t('set.less', { label })} onPress={() => onStep(-1)} style={styles.step}>
+        <Pressable
+          aria-label={t('set.less', { label })}
+          onPress={() => onStep(-1)}
+          style={styles.step}
+        >
           <Icon name="remove" size="lg" />
         </Pressable>
         <TextInput
@@ -56,7 +70,11 @@ export function Stepper(props: StepperProps): ReactElement {
         >
           {unit}
         </Text>
-        <Pressable aria-label={t('set.more', { label })} onPress={() => onStep(1)} style={styles.step}>
+        <Pressable
+          aria-label={t('set.more', { label })}
+          onPress={() => onStep(1)}
+          style={styles.step}
+        >
           <Icon name="add" size="lg" />
         </Pressable>
       </View>

@@ -55,7 +55,8 @@ export function useTypedSet(base: Effort, kind: ExerciseKind, setKey = ''): Type
   function stepperOf(field: SetField): StepperProps {
     const text = typing.typed[field] ?? write(shown[field]);
     const fault = typing.checked ? errors?.[field] : undefined;
-    const name = field === 'weight' && (kind === 'bodyweight' || kind === 'assisted') ? kind : field;
+    const name =
+      field === 'weight' && (kind === 'bodyweight' || kind === 'assisted') ? kind : field;
     return {
       label: t(`set.labels.${name}`),
       unit: t(`set.units.${name}`, { unit }),

@@ -1,0 +1,52 @@
+import {
+  recordsBroken,
+  scoreOf,
+  setsByExercise,
+  standingRecords,
+  volumeKg,
+  workingSets,
+  type HistoryRecord,
+} from '@spotset/core/training';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../../i18n';
+import { Figures, IconDisc, Row, Rows } from '../../../ui';
+import { useT } from '../locales';
+import { useBestsBefore } from '../use-history';
+import { useTrainingWords } from '../use-training-words';
+
+/** What an entry amounts to, and the records that it set on its day. */
+export function EntryFigures({ record }: { record: HistoryRecord }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const words = useTrainingWords();
+  const before = useBestsBefore(record);
+  const sets = workingSets(record.sets);
+  const records = [...setsByExercise(sets)].flatMap(([exerciseId, done]) =>
+    standingRecords(recordsBroken(done, before?.[exerciseId], words.kindOf(exerciseId))),
+  );
+
+  const duration = [{ label: t('history.duration'), value: format.minutes(record.durationMin) }];
+  const ofSets = [
+    { label: t('target.sets'), value: sets.length },
+    { label: t('history.volume'), value: words.weight(volumeKg(sets, words.kindOf), 0) },
+    { label: t('records.title'), value: records.length },
+  ];
+  return (
+    <>
+      <Figures
+        figures={[...(record.durationMin > 0 ? duration : []), ...(sets.length > 0 ? ofSets : [])]}
+      />
+      <Rows>
+        {records.map(({ measure, set }) => (
+          <Row
+            key={`${set.exerciseId} ${measure}`}
+            leading={<IconDisc name="trophy" tone="wait" />}
+            title={words.nameOf(set.exerciseId)}
+            subtitle={t(`measure.${measure}`)}
+            value={words.score(measure, scoreOf(set, measure))}
+          />
+        ))}
+      </Rows>
+    </>
+  );
+}

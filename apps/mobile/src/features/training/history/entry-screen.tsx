@@ -1,0 +1,71 @@
+import { planOf } from '@spotset/core/training';
+import type { ReactElement } from 'react';
+import { deleteRecord } from '../../../data/sync';
+import { useFormat } from '../../../i18n';
+import { goBack, navigate, type ScreenProps } from '../../../shell';
+import { Button, confirm, IconButton, Screen, useAction } from '../../../ui';
+import { useT } from '../locales';
+import { historyRecords } from '../record-types';
+import { SyncNotice } from '../sync-state';
+import type { LocalEntry } from '../use-history';
+import { useStartWorkout } from '../use-start-workout';
+import { EntryFigures } from './entry-figures';
+import { EntrySets } from './entry-sets';
+import { KeepAsSession } from './keep-as-session';
+import { WithEntry } from './with-entry';
+
+function Entry({ entry }: { entry: LocalEntry }): ReactElement {
+  const { id, record } = entry;
+  const t = useT();
+  const format = useFormat();
+  const start = useStartWorkout();
+  const remove = useAction(async () => {
+    const agreed = await confirm({
+      title: t('deleteTitle', { name: record.title }),
+      message: t('history.deleteMessage'),
+      confirmLabel: t('history.delete'),
+      danger: true,
+    });
+    if (!agreed) return;
+    goBack();
+    await deleteRecord(historyRecords, id);
+  });
+
+  const actions = (
+    <>
+      <IconButton
+        icon="pencil"
+        label={t('history.edit')}
+        onPress={() => navigate('HistoryForm', { id })}
+      />
+      <IconButton
+        kind="danger"
+        icon="trash-outline"
+        label={t('history.delete')}
+        onPress={remove.run}
+      />
+    </>
+  );
+  return (
+    <Screen
+      eyebrow={t(`kind.${record.kind}`)}
+      title={record.title}
+      subtitle={format.dayTime(record.date)}
+      actions={actions}
+      footer={
+        planOf(record).length > 0 && (
+          <Button icon="repeat" label={t('start.again')} onPress={() => start({ entry: record })} />
+        )
+      }
+    >
+      <SyncNotice type={historyRecords} local={entry} />
+      <EntryFigures record={record} />
+      <EntrySets entry={entry} />
+      <KeepAsSession record={record} />
+    </Screen>
+  );
+}
+
+export function EntryScreen({ route }: ScreenProps<'HistoryEntry'>): ReactElement {
+  return <WithEntry id={route.params.id}>{(entry) => <Entry entry={entry} />}</WithEntry>;
+}

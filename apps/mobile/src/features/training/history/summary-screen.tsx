@@ -1,0 +1,42 @@
+import { useEffect, type ReactElement } from 'react';
+import { useOnline } from '../../../data';
+import { haptics } from '../../../device/haptics';
+import { useFormat } from '../../../i18n';
+import { goBack, type ScreenProps } from '../../../shell';
+import { Banner, Button, IconDisc, Screen } from '../../../ui';
+import { useT } from '../locales';
+import { historyRecords } from '../record-types';
+import { SyncNotice } from '../sync-state';
+import { EntryFigures } from './entry-figures';
+import { EntrySets } from './entry-sets';
+import { KeepAsSession } from './keep-as-session';
+import { WithEntry } from './with-entry';
+
+export function SummaryScreen({ route }: ScreenProps<'WorkoutSummary'>): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const online = useOnline();
+  useEffect(() => haptics.success(), []);
+  return (
+    <WithEntry id={route.params.id}>
+      {(entry) => (
+        <Screen
+          back={false}
+          hero={<IconDisc name="checkmark" tone="good" large />}
+          eyebrow={t('finish.complete')}
+          title={entry.record.title}
+          subtitle={format.dayTime(entry.record.date)}
+          footer={<Button label={t('finish.close')} onPress={goBack} />}
+        >
+          {entry.state === 'pending' && !online && (
+            <Banner icon="cloud-offline-outline" message={t('sync.keptHere')} />
+          )}
+          {entry.state === 'refused' && <SyncNotice type={historyRecords} local={entry} />}
+          <EntryFigures record={entry.record} />
+          <EntrySets entry={entry} />
+          <KeepAsSession record={entry.record} />
+        </Screen>
+      )}
+    </WithEntry>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useFormat } from '../../i18n';
+import { navigate } from '../../shell';
+import { Card, Icon, IconDisc, Inline, Stack, Text } from '../../ui';
+import { useT } from './locales';
+import { runningWorkout } from './running-workout';
+import { useHistory } from './use-history';
+
+export function StartWorkoutCard(): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const running = runningWorkout.useValue();
+  const last = useHistory().data?.find(({ record }) => record.sets.length > 0)?.record;
+  const invitation = last
+    ? t('start.last', { title: last.title, day: format.day(last.date) })
+    : t('start.invitation');
+  return (
+    <Card onPress={() => navigate(running ? 'Workout' : 'StartWorkout')}>
+      <Inline gap="md">
+        <IconDisc name={running ? 'play' : 'barbell'} tone="accent" />
+        <Stack gap="xxs" grow>
+          <Text variant="row">{running ? t('start.resume') : t('start.title')}</Text>
+          <Text color="secondary">{running?.title ?? invitation}</Text>
+        </Stack>
+        <Icon name="chevron-forward" size="sm" color="muted" />
+      </Inline>
+    </Card>
+  );
+}

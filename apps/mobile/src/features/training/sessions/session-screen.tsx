@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { deleteRecord } from '../../../data/sync';
+import { goBack, navigate, type ScreenProps } from '../../../shell';
+import { Button, confirm, IconButton, Row, Rows, Screen, useAction } from '../../../ui';
+import { useT } from '../locales';
+import { sessionRecords } from '../record-types';
+import { SyncNotice } from '../sync-state';
+import { useStartWorkout } from '../use-start-workout';
+import { useTrainingWords } from '../use-training-words';
+import type { KnownSession } from '../use-workout-sessions';
+import { ItemThumb, supersetBadge } from './item-parts';
+import { sizeOf } from './session-row';
+import { WithSession } from './with-session';
+
+function Session({ session }: { session: KnownSession }): ReactElement {
+  const { id, name, items, local } = session;
+  const t = useT();
+  const words = useTrainingWords();
+  const start = useStartWorkout();
+  const remove = useAction(async () => {
+    const agreed = await confirm({
+      title: t('deleteTitle', { name }),
+      message: t('sessions.deleteMessage'),
+      confirmLabel: t('sessions.delete'),
+      danger: true,
+    });
+    if (!agreed) return;
+    goBack();
+    await deleteRecord(sessionRecords, id);
+  });
+
+  const actions = local ? (
+    <>
+      <IconButton
+        icon="pencil"
+        label={t('sessions.edit')}
+        onPress={() => navigate('SessionBuilder', { id })}
+      />
+      <IconButton
+        kind="danger"
+        icon="trash-outline"
+        label={t('sessions.delete')}
+        onPress={remove.run}
+      />
+    </>
+  ) : (
+    <Button
+      small
+      kind="secondary"
+      icon="copy-outline"
+      label={t('sessions.copy')}
+      onPress={() => navigate('SessionBuilder', { copyOf: id })}
+    />
+  );
+  return (
+    <Screen
+      eyebrow={local ? undefined : t('sessions.ofClub')}
+      title={name}
+      subtitle={sizeOf(items)}
+      actions={actions}
+      footer={<Button icon="play" label={t('start.action')} onPress={() => start({ session })} />}
+    >
+      {local && <SyncNotice type={sessionRecords} local={local} />}
+      <Rows>
+        {items.map((item, index) => (
+          <Row
+            key={index}
+            leading={<ItemThumb exerciseId={item.exerciseId} />}
+            title={words.nameOf(item.exerciseId)}
+            subtitle={words.target(item)}
+            badge={supersetBadge(items, item)}
+            onPress={() => navigate('Exercise', { id: item.exerciseId })}
+          />
+        ))}
+      </Rows>
+    </Screen>
+  );
+}
+
+export function SessionScreen({ route }: ScreenProps<'WorkoutSession'>): ReactElement {
+  return (
+    <WithSession id={route.params.id}>{(session) => <Session session={session} />}</WithSession>
+  );
+}
