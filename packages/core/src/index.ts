@@ -7,3 +7,4 @@ export * from './base/language.ts';
 export * from './base/live.ts';
 export * from './base/paging.ts';
 export * from './base/typed-text.ts';
+export * from './base/weeks.ts';
