@@ -1,0 +1,117 @@
+import { describe, expect, it, vi } from 'vitest';
+import { z } from 'zod';
+import { memorySqlite } from '../support/memory-sqlite';
+import { person } from './people';
+
+const ana = person('Ana', '0001');
+const ben = person('Ben', '0002');
+
+/** A phone, as a function that starts the app on it with nothing in memory. */
+async function newPhone(secret: string | null = null) {
+  const driver = await memorySqlite();
+  return async function launch() {
+    vi.resetModules();
+    const app = {
+      ...(await import('../../src/data/database')),
+      ...(await import('../../src/data/device-memory')),
+      ...(await import('../../src/data/query-cache')),
+      ...(await import('../../src/data/sign-in')),
+      ...(await import('../../src/data/stored')),
+    };
+    app.setDatabase(await app.openDatabase(driver));
+    await app.openDeviceMemory({ get: async () => secret, set: async (_, value) => void (secret = value) });
+    await app.resumeSignIn();
+    return {
+      ...app,
+      draft: app.defineStored('draft', z.string(), ''),
+      written: () => app.database.run('SELECT 1'),
+    };
+  };
+}
+
+async function anasPhone() {
+  const launch = await newPhone();
+  const app = await launch();
+  await app.beginSignIn(ana);
+  await app.queryClient.fetchQuery({ queryKey: ['bookings', { when: 'upcoming' }], queryFn: () => ['Yoga'] });
+  app.draft.of('thread').set('My locker is broken');
+  await app.written();
+  return { launch, app };
+}
+
+describe('after a restart with no network', () => {
+  it('she is signed in, with what she saw and typed', async () => {
+    const app = await (await anasPhone()).launch();
+    expect(app.currentUser()).toEqual(ana.user);
+    expect(app.queryClient.getQueryState(['bookings', { when: 'upcoming' }])).toMatchObject({ data: ['Yoga'], isInvalidated: true });
+    expect(app.draft.of('thread').get()).toBe('My locker is broken');
+  });
+
+  it('searches, removed queries and cleared drafts are gone', async () => {
+    const { launch, app } = await anasPhone();
+    await app.queryClient.fetchQuery({ queryKey: ['search'], queryFn: () => [1], ...app.notKept });
+    app.queryClient.removeQueries({ queryKey: ['bookings'] });
+    app.draft.of('thread').clear();
+    await app.written();
+
+    const again = await launch();
+    expect(again.queryClient.getQueriesData({})).toEqual([]);
+    expect(again.draft.of('thread').get()).toBe('');
+  });
+
+  it('a value of another shape gives the fallback', async () => {
+    const app = await (await anasPhone()).launch();
+    expect(app.defineStored('draft', z.number(), 7).of('thread').get()).toBe(7);
+  });
+
+  it.each(['{"signedIn":{"user":1}}', 'not json', 'null'])('a stored sign-in of %s is none', async (secret) => {
+    const app = await (await newPhone(secret))();
+    expect(app.currentUser()).toBeNull();
+  });
+});
+
+describe('the next person on the phone', () => {
+  it.each(['asked', 'expired', 'no sign-out'] as const)('sees nothing of the last (%s)', async (how) => {
+    const { launch, app } = await anasPhone();
+    const after = vi.fn();
+    app.signOutHooks.add({ after });
+    if (how !== 'no sign-out') await app.endSignIn(how);
+    await app.beginSignIn(ben);
+
+    expect(after.mock.calls).toEqual([[ana.user.id, how === 'expired' ? 'expired' : 'asked']]);
+    for (const his of [app, await launch()]) {
+      expect(his.currentUser()).toEqual(ben.user);
+      expect(his.queryClient.getQueriesData({})).toEqual([]);
+      expect(his.draft.of('thread').get()).toBe('');
+      expect(await his.database.all('SELECT * FROM queries')).toEqual([]);
+    }
+  });
+});
+
+describe('when she leaves', () => {
+  it('her tokens go, and her number and drafts wait for her', async () => {
+    const { launch, app } = await anasPhone();
+    await app.endSignIn('asked');
+
+    const again = await launch();
+    expect(again.recall()).toMatchObject({ signedIn: null, memberNo: '0001' });
+    await again.beginSignIn(ana);
+    expect(again.draft.of('thread').get()).toBe('My locker is broken');
+  });
+
+  it('deleting the account erases her rows and her number', async () => {
+    const { app } = await anasPhone();
+    await app.endSignIn('deleted');
+    expect(await app.database.all('SELECT * FROM stored')).toEqual([]);
+    expect(app.recall().memberNo).toBe('');
+  });
+
+  it('a feature that fails to clean up stops no other', async () => {
+    const { app } = await anasPhone();
+    const logged = vi.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    app.signOutHooks.add({ after: () => Promise.reject(new Error('broken')) });
+    await app.endSignIn('asked');
+    expect(app.queryClient.getQueriesData({})).toEqual([]);
+    expect(logged).toHaveBeenCalledOnce();
+  });
+});

@@ -1,0 +1,3 @@
+import { formatCases } from './format-cases';
+
+formatCases();
