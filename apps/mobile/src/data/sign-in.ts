@@ -45,8 +45,7 @@ function show(signedIn: SignedIn): void {
   useSignIn.setState({ signedIn: replaceEqualDeep(currentSignIn(), signedIn), endedBy: null });
 }
 
-async function close(cause: SignOutCause): Promise<void> {
-  const accountId = currentUser()?.id;
+async function close(cause: SignOutCause, accountId = currentUser()?.id): Promise<void> {
   if (accountId === undefined) return;
   const forgotten = remember({ signedIn: null, ...(cause === 'deleted' && { memberNo: '' }) });
   useSignIn.setState({ signedIn: null, endedBy: cause });
@@ -90,7 +89,12 @@ export async function updateUser(user: User): Promise<void> {
   if (current) await renewSignIn({ ...current, user });
 }
 
-/** Her cache goes. Her unsent work, drafts and preferences wait for her, unless she is deleted. */
-export function endSignIn(cause: SignOutCause): Promise<void> {
+/** Her cache goes. Her unsent work, drafts and preferences wait for her. */
+export function endSignIn(cause: 'asked' | 'expired'): Promise<void> {
   return inTurn(() => close(cause));
+}
+
+/** Erases all of a deleted account, also when the server has ended its sign-in a moment before. */
+export function forgetAccount(accountId: string): Promise<void> {
+  return inTurn(() => close('deleted', accountId));
 }

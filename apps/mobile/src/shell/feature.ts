@@ -14,6 +14,8 @@ export interface ScreenEntry<Name extends ScreenName = ScreenName> {
   link: string;
   /** By default, every role. */
   roles?: readonly Audience[];
+  /** Where the app opens for an audience that has no tabs. */
+  first?: boolean;
   /** Rises from the bottom, and cannot be swiped away. */
   modal?: boolean;
 }
@@ -32,5 +34,7 @@ export interface Feature {
   live?: Record<string, LiveHandler>;
   /** Mounted over the screens for as long as someone is signed in and set up. */
   mounted?: ComponentType[];
+  /** Called once the local data is open, signed in or not, even when no screen is drawn. */
+  started?: () => void;
   signOut?: SignOutHooks;
 }

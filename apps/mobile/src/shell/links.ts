@@ -27,7 +27,7 @@ const hasTabs = (audience: Audience): boolean => admits({}, audience);
 /** The screen at the bottom of the stack, which Back leads to in the end. */
 export function firstScreen(audience: Audience): ScreenName | undefined {
   if (hasTabs(audience)) return 'Tabs';
-  return allScreens().find(([, entry]) => admits(entry, audience))?.[0];
+  return allScreens().find(([, entry]) => entry.first && admits(entry, audience))?.[0];
 }
 
 function configFor(audience: Audience): Linking['config'] {

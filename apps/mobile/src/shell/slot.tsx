@@ -1,5 +1,6 @@
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { useUser } from '../data';
+import { ErrorBoundary } from './error-boundary';
 import { admits, installedFeatures } from './registry';
 import type { PartOf, SlotName, Slots } from './slots';
 
@@ -24,6 +25,10 @@ type SlotProps<Name extends keyof Slots> = { name: Name } & (object extends Slot
 export function Slot<Name extends keyof Slots>({ name, props }: SlotProps<Name>): ReactNode {
   return useSlot<keyof Slots>(name).map(({ component }, index) => {
     const Part = component as ComponentType<object>;
-    return <Part key={index} {...props} />;
+    return (
+      <ErrorBoundary key={index} fallback={() => null}>
+        <Part {...props} />
+      </ErrorBoundary>
+    );
   });
 }

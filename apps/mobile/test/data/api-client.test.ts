@@ -11,11 +11,15 @@ type Handler = (request: IncomingMessage, response: ServerResponse) => unknown;
 const ana = person('Ana', '0001');
 const renewed = { ...ana, accessToken: 'Ana-access-1', refreshToken: 'Ana-refresh-1' };
 
-const json = (status: number, body: unknown): Handler => (_, response) =>
-  response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+const json =
+  (status: number, body: unknown): Handler =>
+  (_, response) =>
+    response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
 const refuse = (status: number, code: string) => json(status, { code, message: code });
-const page = (status: number): Handler => (_, response) =>
-  response.writeHead(status, { 'content-type': 'text/html' }).end('<h1>Not Spotset</h1>');
+const page =
+  (status: number): Handler =>
+  (_, response) =>
+    response.writeHead(status, { 'content-type': 'text/html' }).end('<h1>Not Spotset</h1>');
 const hangUp: Handler = (request) => request.socket.destroy();
 const guarded: Handler = (request, response) =>
   (request.headers.authorization === `Bearer ${renewed.accessToken}`
@@ -53,7 +57,9 @@ beforeEach(() => {
 describe('an expired access token', () => {
   it('is refreshed once for five calls that get a 401 together', async () => {
     const paths = ['/a', '/b', '/c', '/d', '/e'];
-    expect(await Promise.all(paths.map((path) => api.get(path)))).toEqual(paths.map((path) => ({ path })));
+    expect(await Promise.all(paths.map((path) => api.get(path)))).toEqual(
+      paths.map((path) => ({ path })),
+    );
     expect(refreshes).toBe(1);
     expect(signedIn).toEqual(renewed);
   });
@@ -98,17 +104,21 @@ describe('an expired access token', () => {
 
   it('is not what a wrong password means', async () => {
     onCall = refuse(401, 'wrong_credentials');
-    await expect(api.post('/auth/login', {}, { anonymous: true })).rejects.toMatchObject({ code: 'wrong_credentials' });
+    await expect(api.post('/auth/login', {}, { anonymous: true })).rejects.toMatchObject({
+      code: 'wrong_credentials',
+    });
     expect(refreshes).toBe(0);
   });
 });
 
 describe('when someone else signs in meanwhile', () => {
   const ben = person('Ben', '0002');
-  const afterSwitch = (handler: Handler): Handler => (request, response) => {
-    signedIn = ben;
-    handler(request, response);
-  };
+  const afterSwitch =
+    (handler: Handler): Handler =>
+    (request, response) => {
+      signedIn = ben;
+      handler(request, response);
+    };
 
   it('her answer is dropped', async () => {
     onCall = afterSwitch(json(200, { secret: 'of Ana' }));
@@ -125,11 +135,14 @@ describe('when someone else signs in meanwhile', () => {
     expect(tokens).toEqual([`Bearer ${ana.accessToken}`]);
   });
 
-  it.each([json(200, renewed), refuse(401, 'refresh_refused')])('her refresh leaves his sign-in alone (%#)', async (answer) => {
-    onRefresh = afterSwitch(answer);
-    await expect(api.get('/a')).rejects.toMatchObject({ status: 401 });
-    expect(signedIn).toEqual(ben);
-  });
+  it.each([json(200, renewed), refuse(401, 'refresh_refused')])(
+    'her refresh leaves his sign-in alone (%#)',
+    async (answer) => {
+      onRefresh = afterSwitch(answer);
+      await expect(api.get('/a')).rejects.toMatchObject({ status: 401 });
+      expect(signedIn).toEqual(ben);
+    },
+  );
 });
 
 describe('offline', () => {

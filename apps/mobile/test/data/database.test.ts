@@ -16,7 +16,9 @@ it('runs only the steps that a later release added, and none if one fails', asyn
 
   defineTables('counts', [first, second, (tx) => tx.run('UPDATE counts SET n = n * 2')]);
   await openDatabase(driver);
-  expect(await (await openDatabase(driver)).all('SELECT * FROM counts')).toEqual([{ n: 10, unit: 'kg' }]);
+  expect(await (await openDatabase(driver)).all('SELECT * FROM counts')).toEqual([
+    { n: 10, unit: 'kg' },
+  ]);
 });
 
 it('keeps exactly the transactions that succeed, however many run at once', async () => {
@@ -33,7 +35,9 @@ it('keeps exactly the transactions that succeed, however many run at once', asyn
           }),
         ),
       );
-      expect(await database.first('SELECT n FROM counts')).toEqual({ n: outcomes.filter(Boolean).length });
+      expect(await database.first('SELECT n FROM counts')).toEqual({
+        n: outcomes.filter(Boolean).length,
+      });
     }),
     { numRuns: 30 },
   );

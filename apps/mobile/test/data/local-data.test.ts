@@ -19,7 +19,10 @@ async function newPhone(secret: string | null = null) {
       ...(await import('../../src/data/stored')),
     };
     app.setDatabase(await app.openDatabase(driver));
-    await app.openDeviceMemory({ get: async () => secret, set: async (_, value) => void (secret = value) });
+    await app.openDeviceMemory({
+      get: async () => secret,
+      set: async (_, value) => void (secret = value),
+    });
     await app.resumeSignIn();
     return {
       ...app,
@@ -33,7 +36,10 @@ async function anasPhone() {
   const launch = await newPhone();
   const app = await launch();
   await app.beginSignIn(ana);
-  await app.queryClient.fetchQuery({ queryKey: ['bookings', { when: 'upcoming' }], queryFn: () => ['Yoga'] });
+  await app.queryClient.fetchQuery({
+    queryKey: ['bookings', { when: 'upcoming' }],
+    queryFn: () => ['Yoga'],
+  });
   app.draft.of('thread').set('My locker is broken');
   await app.written();
   return { launch, app };
@@ -43,7 +49,10 @@ describe('after a restart with no network', () => {
   it('she is signed in, with what she saw and typed', async () => {
     const app = await (await anasPhone()).launch();
     expect(app.currentUser()).toEqual(ana.user);
-    expect(app.queryClient.getQueryState(['bookings', { when: 'upcoming' }])).toMatchObject({ data: ['Yoga'], isInvalidated: true });
+    expect(app.queryClient.getQueryState(['bookings', { when: 'upcoming' }])).toMatchObject({
+      data: ['Yoga'],
+      isInvalidated: true,
+    });
     expect(app.draft.of('thread').get()).toBe('My locker is broken');
   });
 
@@ -64,28 +73,34 @@ describe('after a restart with no network', () => {
     expect(app.defineStored('draft', z.number(), 7).of('thread').get()).toBe(7);
   });
 
-  it.each(['{"signedIn":{"user":1}}', 'not json', 'null'])('a stored sign-in of %s is none', async (secret) => {
-    const app = await (await newPhone(secret))();
-    expect(app.currentUser()).toBeNull();
-  });
+  it.each(['{"signedIn":{"user":1}}', 'not json', 'null'])(
+    'a stored sign-in of %s is none',
+    async (secret) => {
+      const app = await (await newPhone(secret))();
+      expect(app.currentUser()).toBeNull();
+    },
+  );
 });
 
 describe('the next person on the phone', () => {
-  it.each(['asked', 'expired', 'no sign-out'] as const)('sees nothing of the last (%s)', async (how) => {
-    const { launch, app } = await anasPhone();
-    const after = vi.fn();
-    app.signOutHooks.add({ after });
-    if (how !== 'no sign-out') await app.endSignIn(how);
-    await app.beginSignIn(ben);
+  it.each(['asked', 'expired', 'no sign-out'] as const)(
+    'sees nothing of the last (%s)',
+    async (how) => {
+      const { launch, app } = await anasPhone();
+      const after = vi.fn();
+      app.signOutHooks.add({ after });
+      if (how !== 'no sign-out') await app.endSignIn(how);
+      await app.beginSignIn(ben);
 
-    expect(after.mock.calls).toEqual([[ana.user.id, how === 'expired' ? 'expired' : 'asked']]);
-    for (const his of [app, await launch()]) {
-      expect(his.currentUser()).toEqual(ben.user);
-      expect(his.queryClient.getQueriesData({})).toEqual([]);
-      expect(his.draft.of('thread').get()).toBe('');
-      expect(await his.database.all('SELECT * FROM queries')).toEqual([]);
-    }
-  });
+      expect(after.mock.calls).toEqual([[ana.user.id, how === 'expired' ? 'expired' : 'asked']]);
+      for (const his of [app, await launch()]) {
+        expect(his.currentUser()).toEqual(ben.user);
+        expect(his.queryClient.getQueriesData({})).toEqual([]);
+        expect(his.draft.of('thread').get()).toBe('');
+        expect(await his.database.all('SELECT * FROM queries')).toEqual([]);
+      }
+    },
+  );
 });
 
 describe('when she leaves', () => {
@@ -101,7 +116,7 @@ describe('when she leaves', () => {
 
   it('deleting the account erases her rows and her number', async () => {
     const { app } = await anasPhone();
-    await app.endSignIn('deleted');
+    await app.forgetAccount(ana.user.id);
     expect(await app.database.all('SELECT * FROM stored')).toEqual([]);
     expect(app.recall().memberNo).toBe('');
   });

@@ -1,7 +1,14 @@
 import { beforeEach, expect, it } from 'vitest';
 import { ApiError, offlineError } from '../../src/data/api-error';
 import { setTimeSource } from '../../src/data/clock';
-import { currentFormat, deviceLanguage, errorText, fieldErrorText, setLanguage, setRegion } from '../../src/i18n';
+import {
+  currentFormat,
+  deviceLanguage,
+  errorText,
+  fieldErrorText,
+  setLanguage,
+  setRegion,
+} from '../../src/i18n';
 
 const TUESDAY_CLASS = '2027-03-30T16:30:00.000Z';
 const plain = (text: string) => text.replace(/\s/g, ' ');
@@ -39,14 +46,21 @@ export function formatCases() {
     expect(onDevice('en-US', 'Europe/Berlin').clubTime(TUESDAY_CLASS)).toBe('18:30');
   });
 
-  it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])('never shifts a calendar date in %s', (zone) => {
-    setRegion({ clubTimeZone: zone });
-    expect(onDevice('en-GB', zone).date('2027-01-01')).toBe('1 Jan 2027');
-  });
+  it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+    'never shifts a calendar date in %s',
+    (zone) => {
+      setRegion({ clubTimeZone: zone });
+      expect(onDevice('en-GB', zone).date('2027-01-01')).toBe('1 Jan 2027');
+    },
+  );
 
   it('writes days, lengths and distances in time', () => {
     const format = onDevice('en-GB');
-    expect(['2027-03-29', '2027-03-31', '2026-12-31'].map((date) => format.day(date))).toEqual(['Yesterday', 'Tomorrow', '31 Dec 2026']);
+    expect(['2027-03-29', '2027-03-31', '2026-12-31'].map((date) => format.day(date))).toEqual([
+      'Yesterday',
+      'Tomorrow',
+      '31 Dec 2026',
+    ]);
     expect([1, 7].map((weekday) => format.weekday(weekday))).toEqual(['Monday', 'Sunday']);
     expect([45, 60, 75].map(format.minutes)).toEqual(['45 min', '1 h', '1 h 15 min']);
     expect([-1, 90, 3725].map(format.stopwatch)).toEqual(['0:00', '1:30', '1:02:05']);
@@ -58,7 +72,11 @@ export function formatCases() {
   it("translates errors by their code, and never shows the server's words", () => {
     onDevice('fr-CA');
     expect(errorText(offlineError())).toBe('Vous êtes hors ligne');
-    expect(errorText(new ApiError(418, { code: 'new_code', message: 'Raw' }))).toMatch(/^Un problème/);
-    expect(fieldErrorText({ code: 'out_of_range', params: { min: 0.5, max: 2027 } })).toBe('Doit être compris entre 0,5 et 2027.');
+    expect(errorText(new ApiError(418, { code: 'new_code', message: 'Raw' }))).toMatch(
+      /^Un problème/,
+    );
+    expect(fieldErrorText({ code: 'out_of_range', params: { min: 0.5, max: 2027 } })).toBe(
+      'Doit être compris entre 0,5 et 2027.',
+    );
   });
 }

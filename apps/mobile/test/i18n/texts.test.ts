@@ -10,7 +10,10 @@ const core = path.resolve(app, '../../../packages/core/src');
 function sourcesIn(root: string) {
   return readdirSync(root, { recursive: true, encoding: 'utf8' })
     .filter((file) => /\.tsx?$/.test(file))
-    .map((file) => ({ file: file.replaceAll(path.sep, '/'), code: readFileSync(path.join(root, file), 'utf8') }));
+    .map((file) => ({
+      file: file.replaceAll(path.sep, '/'),
+      code: readFileSync(path.join(root, file), 'utf8'),
+    }));
 }
 
 function flatten(tree: TextTree, prefix = ''): [string, string][] {
@@ -20,7 +23,8 @@ function flatten(tree: TextTree, prefix = ''): [string, string][] {
 }
 
 const stemOf = (key: string) => key.replace(/_(zero|one|other)$/, '');
-const matches = (text: string, pattern: RegExp) => [...text.matchAll(pattern)].map((match) => match[1]!);
+const matches = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map((match) => match[1]!);
 
 const sources = sourcesIn(app);
 const namespaces = await Promise.all(
@@ -43,7 +47,9 @@ describe.each(namespaces)('the texts of $folder', ({ folder, texts }) => {
   it.each(languages)('are complete in %s, with the same placeholders', (language) => {
     /** A singular may spell its number out. */
     const outline = ([key, text]: [string, string]) => {
-      const names = matches(text, /{{\s*(\w+)/g).filter((name) => name !== 'count' || !/_(zero|one)$/.test(key));
+      const names = matches(text, /{{\s*(\w+)/g).filter(
+        (name) => name !== 'count' || !/_(zero|one)$/.test(key),
+      );
       return `${key}: ${text.trim() ? [...new Set(names)].sort() : 'is empty'}`;
     };
     const outlines = [...texts[language]].map(outline).sort();
@@ -53,18 +59,26 @@ describe.each(namespaces)('the texts of $folder', ({ folder, texts }) => {
 
   it('have both forms of each plural', () => {
     const plurals = keys.filter((key) => key !== stemOf(key)).map(stemOf);
-    expect(plurals.filter((stem) => !texts.en.has(`${stem}_one`) || !texts.en.has(`${stem}_other`))).toEqual([]);
+    expect(
+      plurals.filter((stem) => !texts.en.has(`${stem}_one`) || !texts.en.has(`${stem}_other`)),
+    ).toEqual([]);
   });
 
   it('are all used', () => {
     const code = sources
       .filter(({ file }) => !file.includes('/locales/'))
-      .filter(({ file, code }) => file.startsWith(`${folder}/`) || code.includes(`/${path.basename(folder)}/locales'`))
+      .filter(
+        ({ file, code }) =>
+          file.startsWith(`${folder}/`) || code.includes(`/${path.basename(folder)}/locales'`),
+      )
       .map((source) => source.code)
       .join('\n');
     const literals = new Set(matches(code, /['"]([\w.-]+)['"]/g));
     const templates = matches(code, /`([\w.]+\$\{[^`}]+\}(?:[\w.]|\$\{[^`}]+\})*)`/g).map(
-      (template) => new RegExp(`^${template.replace(/\$\{[^}]+\}|\./g, (part) => (part === '.' ? '\\.' : '[\\w.-]+'))}$`),
+      (template) =>
+        new RegExp(
+          `^${template.replace(/\$\{[^}]+\}|\./g, (part) => (part === '.' ? '\\.' : '[\\w.-]+'))}$`,
+        ),
     );
     const unused = keys
       .map(stemOf)
@@ -75,10 +89,17 @@ describe.each(namespaces)('the texts of $folder', ({ folder, texts }) => {
 });
 
 describe('error codes', () => {
-  const coreCode = sourcesIn(core).map(({ code }) => code).join('\n');
-  const appCode = sources.filter(({ file }) => !file.includes('/locales/')).map(({ code }) => code).join('\n');
+  const coreCode = sourcesIn(core)
+    .map(({ code }) => code)
+    .join('\n');
+  const appCode = sources
+    .filter(({ file }) => !file.includes('/locales/'))
+    .map(({ code }) => code)
+    .join('\n');
   const translated = namespaces.flatMap(({ texts }) =>
-    [...new Set([...texts.en.keys()].map(stemOf))].filter((key) => /^(errors|fieldErrors)\./.test(key)),
+    [...new Set([...texts.en.keys()].map(stemOf))].filter((key) =>
+      /^(errors|fieldErrors)\./.test(key),
+    ),
   );
   const codeOf = (key: string) => key.slice(key.indexOf('.') + 1);
 
@@ -86,7 +107,9 @@ describe('error codes', () => {
     const codes = [
       ...commonFieldCodes,
       ...matches(coreCode, /^\s+(\w+): \[\s*[45]\d\d,\s*['"`]/gm),
-      ...matches(coreCode + appCode, /\bcode: '(\w+)',\s*message:/g).filter((code) => code !== 'custom'),
+      ...matches(coreCode + appCode, /\bcode: '(\w+)',\s*message:/g).filter(
+        (code) => code !== 'custom',
+      ),
     ];
     expect(codes).toEqual(expect.arrayContaining(['full', 'member_no_unknown', 'out_of_range']));
     expect(codes.filter((code) => !translated.map(codeOf).includes(code))).toEqual([]);
@@ -97,7 +120,8 @@ describe('error codes', () => {
   });
 
   it('all exist, if they are translated', () => {
-    const exists = (code: string) => new RegExp(`\\b${code}: \\[|['.]${code}'`).test(coreCode + appCode);
+    const exists = (code: string) =>
+      new RegExp(`\\b${code}: \\[|['.]${code}'`).test(coreCode + appCode);
     expect(translated.filter((key) => !exists(codeOf(key)))).toEqual([]);
   });
 });

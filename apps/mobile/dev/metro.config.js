@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const release = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts = release.resolver.assetExts;
+
+module.exports = config;

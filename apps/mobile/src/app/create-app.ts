@@ -1,0 +1,30 @@
+import * as SplashScreen from 'expo-splash-screen';
+import type { ComponentType } from 'react';
+import { onLive, report } from '../data';
+import { setApiUrl } from '../data/api';
+import { setTimeSource } from '../data/clock';
+import { signOutHooks } from '../data/sign-in';
+import { install, type AppParts } from '../shell/registry';
+import { whenStarted } from '../shell/start';
+import { App } from './app';
+import { features } from './features';
+import { watchDevice } from './watch-device';
+
+/** The one set-up that every entry calls. */
+export function createApp(parts: AppParts): ComponentType {
+  void SplashScreen.preventAutoHideAsync();
+  setApiUrl(parts.apiUrl);
+  setTimeSource(parts.clock);
+  install(parts, features);
+
+  for (const { live = {}, signOut } of features) {
+    for (const [topic, handler] of Object.entries(live)) onLive(topic, handler);
+    if (signOut) signOutHooks.add(signOut);
+  }
+
+  watchDevice();
+  whenStarted()
+    .then(() => features.forEach(({ started }) => started?.()))
+    .catch(report);
+  return App;
+}

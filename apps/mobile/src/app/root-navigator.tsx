@@ -1,0 +1,83 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useOptionalUser } from '../data';
+import { startLive } from '../data/live';
+import { goBack, navigationRef } from '../shell';
+import { ErrorBoundary } from '../shell/error-boundary';
+import { firstScreen, linkingFor, openWaitingLink } from '../shell/links';
+import { admits, allScreens, audienceOf, installedFeatures } from '../shell/registry';
+import type { ScreenParams } from '../shell/routes';
+import { navigationTheme } from '../ui';
+import { Failure } from './interruptions';
+import { TabNavigator } from './tab-navigator';
+
+const Stack = createNativeStackNavigator<ScreenParams>();
+const fromBelow = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
+function MountedParts(): ReactNode {
+  useEffect(openWaitingLink, []);
+  return installedFeatures()
+    .flatMap(({ mounted = [] }) => mounted)
+    .map((Part, index) => (
+      <ErrorBoundary key={index} fallback={() => null}>
+        <Part />
+      </ErrorBoundary>
+    ));
+}
+
+/** One stack, which holds only the screens that admit whoever is using the app. */
+export function RootNavigator(): ReactElement {
+  const user = useOptionalUser();
+  const accountId = user?.id;
+  const audience = audienceOf(user);
+  const first = firstScreen(audience);
+  const linking = useMemo(() => linkingFor(audience), [audience]);
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => (accountId ? startLive() : undefined), [accountId]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        initialRouteName={first}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, route }) => (
+          <ErrorBoundary
+            fallback={(retry) => (
+              <Failure
+                cause="screen"
+                onRetry={retry}
+                onBack={route.name === first ? undefined : goBack}
+              />
+            )}
+          >
+            {children}
+          </ErrorBoundary>
+        )}
+      >
+        {/* A new key drops every open screen, so nobody inherits another's. */}
+        <Stack.Group navigationKey={`${audience} ${accountId}`}>
+          {first === 'Tabs' && <Stack.Screen name="Tabs" component={TabNavigator} />}
+          {allScreens()
+            .filter(([, entry]) => admits(entry, audience))
+            .map(([name, { component, modal }]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                options={modal ? fromBelow : undefined}
+              />
+            ))}
+        </Stack.Group>
+      </Stack.Navigator>
+      {ready && first === 'Tabs' && <MountedParts key={accountId} />}
+    </NavigationContainer>
+  );
+}

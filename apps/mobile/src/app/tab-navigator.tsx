@@ -1,0 +1,92 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { Role } from '@spotset/core/accounts';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useUser } from '../data';
+import { Slot, type TabName } from '../shell';
+import { ErrorBoundary } from '../shell/error-boundary';
+import { tabEntry } from '../shell/registry';
+import { TabBar, tabIcon, type TabIconName } from '../ui';
+import { Failure } from './interruptions';
+import { useT } from './locales';
+
+const Tab = createBottomTabNavigator();
+
+const tabsByRole: Record<Role, readonly TabName[]> = {
+  member: ['Home', 'Classes', 'Train', 'Progress', 'Club'],
+  coach: ['Today', 'MyMembers', 'Train'],
+  admin: ['Today', 'Timetable', 'Members', 'Messages', 'Manage'],
+};
+
+const icons: Record<TabName, TabIconName> = {
+  Home: 'home',
+  Classes: 'calendar',
+  Train: 'barbell',
+  Progress: 'stats-chart',
+  Club: 'business',
+  Today: 'today',
+  MyMembers: 'people',
+  Timetable: 'calendar',
+  Members: 'people',
+  Messages: 'chatbubbles',
+  Manage: 'options',
+};
+
+interface BadgeReaderProps {
+  name: TabName;
+  useBadge: () => number | undefined;
+  onChange: (name: TabName, count: number | undefined) => void;
+}
+
+/** A tab shows its count before it has ever been opened, so its root cannot be what reads it. */
+function BadgeReader({ name, useBadge, onChange }: BadgeReaderProps): null {
+  const count = useBadge();
+  useEffect(() => onChange(name, count), [name, count, onChange]);
+  return null;
+}
+
+export function TabNavigator(): ReactElement {
+  const t = useT();
+  const [badges, setBadges] = useState<Partial<Record<TabName, number>>>({});
+  const setBadge = useCallback<BadgeReaderProps['onChange']>(
+    (name, count) => setBadges((counts) => ({ ...counts, [name]: count })),
+    [],
+  );
+  const tabs = tabsByRole[useUser().role].flatMap((name) => {
+    const entry = tabEntry(name);
+    return entry ? [{ name, ...entry }] : [];
+  });
+
+  return (
+    <>
+      <Tab.Navigator
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => (
+          <ErrorBoundary fallback={(retry) => <Failure cause="screen" onRetry={retry} />}>
+            {children}
+          </ErrorBoundary>
+        )}
+        tabBar={(props) => <TabBar {...props} above={<Slot name="aboveTabBar" />} />}
+      >
+        {tabs.map(({ name, component }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              title: t(`tabs.${name}`),
+              tabBarIcon: tabIcon(icons[name]),
+              tabBarBadge: badges[name],
+            }}
+          />
+        ))}
+      </Tab.Navigator>
+      {tabs.map(
+        ({ name, useBadge }) =>
+          useBadge && (
+            <BadgeReader key={name} name={name} useBadge={useBadge} onChange={setBadge} />
+          ),
+      )}
+    </>
+  );
+}

@@ -1,0 +1,152 @@
+import { logInSchema, magicSchema, type LogIn, type Magic } from '@spotset/core/accounts';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useOnline, useSignIn } from '../../../data';
+import { recall } from '../../../data/device-memory';
+import { errorCodeText } from '../../../i18n';
+import { appParts, navigate } from '../../../shell';
+import {
+  Banner,
+  Button,
+  FormSubmit,
+  FormText,
+  Inline,
+  Screen,
+  Stack,
+  Tabs,
+  Text,
+  useAppForm,
+  Wordmark,
+} from '../../../ui';
+import { askForSignInLink, logIn, logInWithCode } from '../auth-calls';
+import { LanguageChoice } from '../language-choice';
+import { useT } from '../locales';
+import { CodeStep } from './code-step';
+
+const ways = ['password', 'link'] as const;
+
+function Masthead(): ReactElement {
+  const t = useT();
+  return (
+    <Inline justify="between">
+      <Wordmark />
+      <LanguageChoice>
+        {(name, open) => (
+          <Button
+            kind="link"
+            icon="globe-outline"
+            label={name}
+            spokenLabel={`${t('language')}: ${name}`}
+            onPress={open}
+          />
+        )}
+      </LanguageChoice>
+    </Inline>
+  );
+}
+
+function Circumstance(): ReactNode {
+  const t = useT();
+  const online = useOnline();
+  const endedBy = useSignIn((state) => state.endedBy);
+  if (!online) {
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        title={errorCodeText('offline')}
+        message={t('signIn.offline')}
+      />
+    );
+  }
+  if (endedBy === 'expired')
+    return <Banner tone="wait" message={errorCodeText('refresh_refused')} />;
+  return endedBy === 'deleted' && <Banner tone="good" message={t('deletion.done')} />;
+}
+
+export function SignInScreen(): ReactElement {
+  const t = useT();
+  const { SignInExtras } = appParts();
+  const [way, setWay] = useState<(typeof ways)[number]>('password');
+  const [mailed, setMailed] = useState<Magic | null>(null);
+  const byPassword = way === 'password';
+  const form = useAppForm<Magic & Partial<LogIn>>({
+    schema: byPassword ? logInSchema : magicSchema,
+    defaults: { email: '', memberNo: recall().memberNo, password: '' },
+    guard: false,
+    onSubmit: async ({ password, ...who }) => {
+      if (password) return logIn({ ...who, password });
+      await askForSignInLink(who);
+      setMailed(who);
+    },
+  });
+
+  if (mailed) {
+    return (
+      <CodeStep
+        title={t('code.checkMail')}
+        message={t('signIn.mailed', { email: mailed.email })}
+        submitLabel={t('signIn.action')}
+        onSubmit={({ code }) => logInWithCode({ ...mailed, code })}
+        onResend={() => askForSignInLink(mailed)}
+        onBack={() => setMailed(null)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      hero={<Masthead />}
+      title={t('signIn.title')}
+      gap="lg"
+      footer={
+        <>
+          <FormSubmit form={form} label={t(byPassword ? 'signIn.action' : 'signIn.sendLink')} />
+          <Inline justify="center" wrap>
+            <Text color="secondary">{t('signIn.newHere')}</Text>
+            <Button kind="link" label={t('signUp.title')} onPress={() => navigate('SignUp')} />
+          </Inline>
+        </>
+      }
+    >
+      {!form.error && <Circumstance />}
+      {SignInExtras && <SignInExtras />}
+      <Tabs
+        kind="segmented"
+        options={ways.map((value) => ({ value, label: t(`signIn.ways.${value}`) }))}
+        value={way}
+        onChange={setWay}
+      />
+      <FormText
+        form={form}
+        name="email"
+        kind="email"
+        label={t('email')}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('memberNo')}
+      />
+      <FormText
+        form={form}
+        name="memberNo"
+        kind="reference"
+        label={t('memberNo')}
+        hint={t('signIn.memberNoHint')}
+        enterKeyHint={byPassword ? 'next' : 'send'}
+        onSubmitEditing={byPassword ? () => form.setFocus('password') : form.submit}
+      />
+      <Stack gap="none">
+        {byPassword && (
+          <FormText
+            form={form}
+            name="password"
+            kind="password"
+            label={t('password.label')}
+            enterKeyHint="go"
+            onSubmitEditing={form.submit}
+          />
+        )}
+        <Inline>
+          <Button kind="link" label={t('forgot.link')} onPress={() => navigate('Forgot')} />
+        </Inline>
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { lastNameSchema, nameSchema, type ProfileChange } from '@spotset/core/accounts';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { useUser } from '../../../data';
+import { FormSubmit, FormText, Screen, toast, useAppForm, useClose } from '../../../ui';
+import { useT } from '../locales';
+import { changeProfile } from '../me-calls';
+import { aboutMemberSchema, MemberFields } from './member-fields';
+
+const staffNameSchema = z.object({ firstName: nameSchema, lastName: lastNameSchema });
+
+function useSave(): (change: ProfileChange) => Promise<void> {
+  const t = useT();
+  const close = useClose();
+  return async (change) => {
+    await changeProfile(change);
+    toast(t('profile.saved'));
+    close();
+  };
+}
+
+function MemberProfileForm(): ReactElement {
+  const t = useT();
+  const form = useAppForm({
+    schema: aboutMemberSchema(),
+    defaults: useUser(),
+    onSubmit: useSave(),
+  });
+  return (
+    <Screen
+      title={t('profile.edit')}
+      subtitle={t('profile.editHint')}
+      gap="card"
+      footer={<FormSubmit form={form} />}
+    >
+      <MemberFields form={form} />
+    </Screen>
+  );
+}
+
+function StaffProfileForm(): ReactElement {
+  const t = useT();
+  const form = useAppForm({ schema: staffNameSchema, defaults: useUser(), onSubmit: useSave() });
+  return (
+    <Screen title={t('profile.edit')} gap="card" footer={<FormSubmit form={form} />}>
+      <FormText form={form} name="firstName" kind="name" label={t('firstName')} />
+      <FormText form={form} name="lastName" kind="name" label={t('lastName')} optional />
+    </Screen>
+  );
+}
+
+export function EditProfileScreen(): ReactElement {
+  return useUser().role === 'member' ? <MemberProfileForm /> : <StaffProfileForm />;
+}

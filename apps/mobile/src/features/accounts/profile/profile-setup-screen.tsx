@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { report, useUser } from '../../../data';
+import { explainThenAsk } from '../../../device/alerts';
+import { useLanguage } from '../../../i18n';
+import {
+  Button,
+  ChoiceField,
+  FormSubmit,
+  Screen,
+  SwitchField,
+  useAction,
+  useAppForm,
+} from '../../../ui';
+import { chooseLanguage, languageOptions } from '../language-choice';
+import { askThenSignOut } from '../leaving';
+import { useT } from '../locales';
+import { changeProfile } from '../me-calls';
+import { aboutMemberSchema, MemberFields } from './member-fields';
+
+export function ProfileSetupScreen(): ReactElement {
+  const t = useT();
+  const user = useUser();
+  const language = useLanguage();
+  const [notificationConsent, setConsent] = useState(user.notificationConsent);
+  const signOut = useAction(askThenSignOut);
+  const form = useAppForm({
+    schema: aboutMemberSchema(),
+    defaults: user,
+    guard: false,
+    onSubmit: (about) => changeProfile({ ...about, language, notificationConsent }),
+  });
+
+  const changeConsent = (given: boolean): void => {
+    setConsent(given);
+    // The switch's own text has explained why.
+    if (given) explainThenAsk(async () => true).catch(report);
+  };
+
+  return (
+    <Screen
+      title={t('setup.title')}
+      subtitle={t('setup.intro')}
+      gap="card"
+      footer={<FormSubmit form={form} label={t('setup.finish')} />}
+    >
+      <MemberFields form={form} />
+      <ChoiceField
+        label={t('language')}
+        options={languageOptions}
+        value={language}
+        onChange={chooseLanguage}
+      />
+      <SwitchField
+        label={t('setup.notify')}
+        hint={t('setup.notifyHint')}
+        value={notificationConsent}
+        onChange={changeConsent}
+      />
+      <Button
+        kind="quiet"
+        small
+        label={t('signOut.action')}
+        busy={signOut.busy}
+        onPress={signOut.run}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export const en = {
+  greeting: 'Hi, {{name}}',
+  offline: 'Your card, timetable and workouts still work.',
+};

@@ -1,0 +1,6 @@
+import type { en } from './en';
+
+export const es: typeof en = {
+  greeting: 'Hola, {{name}}',
+  offline: 'Tu carné, el horario y tus entrenamientos siguen disponibles.',
+};
