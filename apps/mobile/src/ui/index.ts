@@ -40,7 +40,7 @@ export { useAppForm, type AppForm, type Draft } from './form/use-app-form';
 export { useFormField, type FieldBinding } from './form/use-form-field';
 export { useUnsavedGuard } from './form/use-unsaved-guard';
 
-export type { FieldSpec } from './frames/described-field';
+export type { FieldSpec, StockFieldSpec } from './frames/described-field';
 export { FormFrame, type FieldSpecs } from './frames/form-frame';
 export { ListFrame } from './frames/list-frame';
 

@@ -34,16 +34,17 @@ export type Tone = keyof typeof tones;
 /** Covers for things that have no picture. A white icon reads on each. */
 export const gradients = [
   ['#6D6EF0', '#23235F'],
-  ['#E8663C', '#5A1A12'],
-  ['#17A589', '#083B38'],
-  ['#D6478F', '#4A1138'],
-  ['#2F8FE0', '#0E2A55'],
-  ['#C98A1B', '#4A2A08'],
-  ['#9B59E0', '#32155C'],
-  ['#5E9E3A', '#173514'],
-  ['#D94452', '#47101E'],
-  ['#1D9DB8', '#0A3345'],
   ['#74839C', '#1E2532'],
+  ['#E8663C', '#5A1A12'],
+  ['#C98A1B', '#4A2A08'],
+  ['#5E9E3A', '#173514'],
+  ['#1D9DB8', '#0A3345'],
+  ['#D94452', '#47101E'],
+  ['#D6478F', '#4A1138'],
+  ['#17A589', '#083B38'],
+  ['#9B59E0', '#32155C'],
+  ['#B9776A', '#42221F'],
+  ['#2F8FE0', '#0E2A55'],
 ] as const;
 
 export const typography = {

@@ -24,7 +24,7 @@ interface PropsByType {
   time: TimeFieldProps;
 }
 
-type StockField<Values> = {
+export type StockFieldSpec<Values> = {
   [Type in keyof PropsByType]: { type: Type; name: Path<Values> } & bound.Unbound<
     PropsByType[Type]
   >;
@@ -38,9 +38,9 @@ interface CustomField<Values extends FieldValues, Name extends Path<Values>> {
 
 /** How a subject describes one part of its form. */
 export type FieldSpec<Values extends FieldValues> =
-  | StockField<Values>
+  | StockFieldSpec<Values>
   | { [Name in Path<Values>]: CustomField<Values, Name> }[Path<Values>]
-  | { type: 'pair'; name?: undefined; fields: readonly StockField<Values>[] }
+  | { type: 'pair'; name?: undefined; fields: readonly StockFieldSpec<Values>[] }
   | { type: 'section'; name?: undefined; title: string }
   | { type: 'content'; name?: undefined; content: ReactNode };
 
@@ -63,7 +63,7 @@ function withoutType<Spec extends { type: string }>({ type, ...props }: Spec): O
 function Stock<Values extends FieldValues>({
   form,
   spec,
-}: DescribedProps<Values, StockField<Values>>): ReactNode {
+}: DescribedProps<Values, StockFieldSpec<Values>>): ReactNode {
   switch (spec.type) {
     case 'text':
       return <bound.FormText form={form} {...withoutType(spec)} />;

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Stack } from '../base/layout';
 import { Text } from '../base/text';
@@ -26,6 +26,8 @@ export interface ListProps<Item> {
   /** A heading is drawn wherever this changes from one item to the next. */
   sectionOf?: (item: Item) => string;
   onEndReached?: () => void;
+  /** What is being listed, such as a day or a tab. A new one starts at the top. */
+  showing?: string;
 }
 
 function NextPage({ query }: { query: QueryLike | undefined }): ReactNode {
@@ -37,6 +39,8 @@ function NextPage({ query }: { query: QueryLike | undefined }): ReactNode {
 /** The virtualised body of a screen. */
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, keyOf, renderItem, query, empty, header, kind = 'rows', sectionOf } = props;
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [props.showing]);
 
   const headingAt = (item: Item, index: number): string | undefined => {
     const before = items?.[index - 1];
@@ -52,6 +56,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
 
   return (
     <FlatList
+      ref={list}
       tabIndex={0}
       data={items}
       keyExtractor={keyOf}

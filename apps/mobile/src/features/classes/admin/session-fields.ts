@@ -1,0 +1,59 @@
+import { fullName } from '@spotset/core/accounts';
+import { changeScopes, type Impact } from '@spotset/core/classes';
+import { useQuery } from '@tanstack/react-query';
+import { useToday } from '../../../data';
+import type { Draft, Option, StockFieldSpec } from '../../../ui';
+import { t, useT } from '../locales';
+import { coachesQuery } from '../queries';
+import type { EditSessionForm } from './session-form';
+
+type Shared = Omit<EditSessionForm, 'scope'>;
+type Fields = (StockFieldSpec<Shared> | false)[];
+
+/** The fields that adding a session and editing one have in common. */
+export function useSessionFields(): { when: Fields; setup: (values: Draft<Shared>) => Fields } {
+  const t = useT();
+  const today = useToday();
+  const coaches = useQuery(coachesQuery).data ?? [];
+  return {
+    when: [
+      { type: 'date', name: 'startDate', label: t('form.date'), min: today },
+      { type: 'time', name: 'time', label: t('form.time'), hint: t('form.timeHint') },
+    ],
+    setup: ({ coachId }) => [
+      { type: 'text', name: 'room', label: t('form.room'), optional: true },
+      {
+        type: 'picker',
+        name: 'coachId',
+        label: t('form.coach'),
+        optional: true,
+        options: coaches.map((coach) => ({ value: coach.id, label: fullName(coach) })),
+      },
+      !coachId && {
+        type: 'text',
+        kind: 'name',
+        name: 'coachName',
+        label: t('form.guest'),
+        hint: t('form.guestHint'),
+        optional: true,
+      },
+      { type: 'number', name: 'capacity', label: t('form.capacity'), whole: true },
+      {
+        type: 'number',
+        name: 'bookingOpensHours',
+        label: t('form.opens'),
+        unit: t('form.opensUnit'),
+        whole: true,
+      },
+    ],
+  };
+}
+
+export function scopeOptions(): Option[] {
+  return changeScopes.map((value) => ({ value, label: t(`scope.${value}`) }));
+}
+
+export function impactText({ members, sessions }: Impact): string {
+  const told = members === 0 ? t('impact.nobody') : t('impact.told', { count: members });
+  return sessions > 1 ? `${t('impact.sessions', { sessions })} ${told}` : told;
+}

@@ -1,0 +1,37 @@
+import type { Booking } from '@spotset/core/classes';
+import { queryClient } from '../../../data';
+import { currentFormat } from '../../../i18n';
+import { confirm, toast } from '../../../ui';
+import { bookingCalls } from '../calls';
+import { t } from '../locales';
+import { thenRefresh, upcomingBookingsQuery } from '../queries';
+import { applyOwnBooking } from '../session-cache';
+
+/** Gives up a place or a queue place, after a question. Answers whether she did. */
+export async function askAndCancel({
+  id,
+  status,
+  session,
+}: Pick<Booking, 'id' | 'status' | 'session'>): Promise<boolean> {
+  const kind = status === 'waitlisted' ? 'queue' : 'place';
+  const which = { name: session.className, when: currentFormat().dateTime(session.startAt) };
+  const confirmed = await confirm({
+    title: t(`giveUp.${kind}.title`),
+    message: t(`giveUp.${kind}.message`, which),
+    confirmLabel: t(`giveUp.${kind}.action`),
+    cancelLabel: t(`giveUp.${kind}.keep`),
+    danger: true,
+  });
+  if (!confirmed) return false;
+
+  await thenRefresh(
+    bookingCalls.cancel(id).then(() => {
+      applyOwnBooking(session.id, null);
+      queryClient.setQueryData(upcomingBookingsQuery.queryKey, (bookings) =>
+        bookings?.filter((booking) => booking.id !== id),
+      );
+    }),
+  );
+  toast(t(`giveUp.${kind}.done`));
+  return true;
+}

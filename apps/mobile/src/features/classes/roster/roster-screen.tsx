@@ -1,0 +1,110 @@
+import { changeRefusal, placesLeft, type Roster } from '@spotset/core/classes';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useNow, useUser } from '../../../data';
+import { errorCodeText, useFormat } from '../../../i18n';
+import { navigate, type ScreenProps } from '../../../shell';
+import {
+  Badge,
+  Banner,
+  Button,
+  Figures,
+  IconButton,
+  ListScreen,
+  QueryScreen,
+  Tabs,
+} from '../../../ui';
+import { CancelSessionSheet } from '../admin/cancel-session-sheet';
+import { useT } from '../locales';
+import { movedText, whenText, whereText } from '../parts/session-words';
+import { useStaleNotice } from '../parts/use-stale-notice';
+import { rosterQuery } from '../queries';
+import { RosterRow } from './roster-row';
+import { WalkInButton } from './walk-in-button';
+
+const lists = ['booked', 'waitlist'] as const;
+
+function RosterList({ roster, query }: { roster: Roster; query: UseQueryResult }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const now = useNow();
+  const { role, clubTimeZone } = useUser();
+  const [list, setList] = useState<(typeof lists)[number]>('booked');
+  const [cancelling, setCancelling] = useState(false);
+  const staleNotice = useStaleNotice(query);
+  const { session } = roster;
+  const cancelled = session.status === 'cancelled';
+  const moved = movedText(session, format, clubTimeZone);
+  const attended = roster.booked.filter(({ status }) => status === 'attended');
+
+  const adminActions = role === 'admin' && !changeRefusal(session, now) && (
+    <>
+      <Button
+        small
+        kind="secondary"
+        label={t('edit.open')}
+        onPress={() => navigate('EditClassSession', { id: session.id })}
+      />
+      <IconButton
+        kind="danger"
+        icon="ban-outline"
+        label={t('cancel.action')}
+        onPress={() => setCancelling(true)}
+      />
+    </>
+  );
+  const header = (
+    <>
+      {moved !== null && <Badge tone="wait" label={moved} />}
+      {cancelled && <Banner tone="bad" message={errorCodeText('session_cancelled')} />}
+      {staleNotice}
+      <Figures
+        kind="row"
+        figures={[
+          { label: t('figures.booked'), value: session.bookedCount },
+          { label: t('figures.attended'), value: attended.length },
+          { label: t('figures.waiting'), value: session.waitlistCount },
+          { label: t('figures.free'), value: placesLeft(session) },
+        ]}
+      />
+      <Tabs
+        options={lists.map((value) => ({ value, label: t(`roster.${value}.title`) }))}
+        value={list}
+        onChange={setList}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <ListScreen
+        wide
+        title={session.className}
+        subtitle={[whenText(session, format), whereText(session)].join('\n').trim()}
+        actions={adminActions}
+        header={header}
+        query={query}
+        items={roster[list]}
+        keyOf={(entry) => entry.id}
+        renderItem={(entry) => <RosterRow entry={entry} session={session} now={now} />}
+        empty={{ icon: 'people-outline', title: t(`roster.${list}.empty`) }}
+        footer={!cancelled && <WalkInButton session={session} />}
+      />
+      {cancelling && <CancelSessionSheet session={session} onClose={() => setCancelling(false)} />}
+    </>
+  );
+}
+
+export function RosterPane({ id }: { id: string }): ReactElement {
+  const t = useT();
+  const query = useQuery(rosterQuery(id));
+  return (
+    <QueryScreen title={t('roster.title')} query={query}>
+      {(roster) => <RosterList roster={roster} query={query} />}
+    </QueryScreen>
+  );
+}
+
+export function RosterScreen({ route }: ScreenProps<'Roster'>): ReactElement {
+  return <RosterPane id={route.params.id} />;
+}

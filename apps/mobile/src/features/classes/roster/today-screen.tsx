@@ -1,0 +1,97 @@
+import { dateInZone, shiftDate } from '@spotset/core';
+import { changeRefusal, managesRoster, type ClassSession } from '@spotset/core/classes';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useNow, useToday, useUser } from '../../../data';
+import { useFormat } from '../../../i18n';
+import { openTab, Slot } from '../../../shell';
+import { Card, Figures, ListScreen, type EmptyProps } from '../../../ui';
+import { useT } from '../locales';
+import { SessionSummary } from '../parts/session-summary';
+import { occupancyBadge } from '../parts/session-words';
+import { useStaleNotice } from '../parts/use-stale-notice';
+import { weekQuery } from '../queries';
+import { useFortnight } from '../timetable/use-fortnight';
+import { WithRoster } from './with-roster';
+
+function DayFigures({ sessions }: { sessions: readonly ClassSession[] }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const running = sessions.filter(({ status }) => status !== 'cancelled');
+  const total = (count: 'bookedCount' | 'waitlistCount' | 'capacity'): number =>
+    running.reduce((sum, session) => sum + (session.bookingRequired ? session[count] : 0), 0);
+  return (
+    <Figures
+      figures={[
+        { label: t('title'), value: running.length },
+        { label: t('figures.booked'), value: total('bookedCount') },
+        {
+          label: t('figures.filled'),
+          value: format.percent(total('bookedCount') / (total('capacity') || 1)),
+        },
+        { label: t('figures.waiting'), value: total('waitlistCount') },
+      ]}
+    />
+  );
+}
+
+/** An admin sees the club's day. A coach, who has no timetable tab, sees her own week. */
+export function TodayScreen(): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const now = useNow();
+  const today = useToday();
+  const user = useUser();
+  const isAdmin = user.role === 'admin';
+  const week = useQuery(weekQuery(today));
+  const staleNotice = useStaleNotice(week);
+
+  const lastDay = isAdmin ? today : shiftDate(today, 6);
+  const sessions = useFortnight(today).filter((session) => {
+    const day = dateInZone(session.startAt, user.clubTimeZone);
+    return day >= today && day <= lastDay && managesRoster(user, session);
+  });
+  const empty: Omit<EmptyProps, 'icon'> = isAdmin
+    ? {
+        title: t('today.empty'),
+        action: { label: t('today.openTimetable'), onPress: () => openTab('Timetable') },
+      }
+    : { title: t('today.coachEmpty'), message: t('today.coachHint') };
+
+  return (
+    <WithRoster>
+      {(open, selectedId) => (
+        <ListScreen
+          title={t('today.title')}
+          eyebrow={format.date(today, 'short')}
+          actions={<Slot name="headerButtons" />}
+          kind="cards"
+          query={week}
+          items={week.data && sessions}
+          keyOf={(session) => session.id}
+          sectionOf={isAdmin ? undefined : (session) => format.day(session.startAt, 'long')}
+          renderItem={(session) => (
+            <Card
+              padding="md"
+              selected={session.id === selectedId}
+              onPress={() => open(session.id)}
+            >
+              <SessionSummary
+                session={session}
+                badge={occupancyBadge(session, now)}
+                faded={changeRefusal(session, now) !== null}
+              />
+            </Card>
+          )}
+          header={
+            <>
+              {staleNotice}
+              {isAdmin && sessions.length > 0 && <DayFigures sessions={sessions} />}
+            </>
+          }
+          empty={{ icon: 'calendar-clear-outline', ...empty }}
+        />
+      )}
+    </WithRoster>
+  );
+}

@@ -1,0 +1,105 @@
+import { shiftDate, type CalendarDate } from '@spotset/core';
+import { changeRefusal, type TimetableSession } from '@spotset/core/classes';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, type ReactElement } from 'react';
+import { useNow, useToday, useUser } from '../../../data';
+import { useFormat } from '../../../i18n';
+import { Card, List, Stack, useColumn, type BadgeProps, type EmptyProps } from '../../../ui';
+import { useT } from '../locales';
+import { SessionSummary } from '../parts/session-summary';
+import { availabilityBadge, bookingBadge, occupancyBadge } from '../parts/session-words';
+import { useStaleNotice } from '../parts/use-stale-notice';
+import { weekQuery } from '../queries';
+import { ClassFilter, clearClassFilter, useClassFilter } from './class-filter';
+import { DayChooser } from './day-chooser';
+import { byClubDate, stripDates } from './days';
+import { useFortnight } from './use-fortnight';
+
+interface TimetableProps {
+  date: CalendarDate;
+  onDateChange: (date: CalendarDate) => void;
+  onOpen: (sessionId: string) => void;
+  selectedId?: string | null;
+}
+
+/** The day strip, the filters and one day's sessions, for members and for staff. */
+export function Timetable({
+  date,
+  onDateChange,
+  onOpen,
+  selectedId,
+}: TimetableProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const now = useNow();
+  const today = useToday();
+  const { role, clubTimeZone } = useUser();
+  const filter = useClassFilter();
+  const week = useQuery(weekQuery(date));
+  const staleNotice = useStaleNotice(week);
+  const sessions = useFortnight(stripDates(date, today)[0] ?? date);
+  const days = useMemo(() => byClubDate(sessions, clubTimeZone), [sessions, clubTimeZone]);
+
+  const shownOn = (day: CalendarDate): TimetableSession[] =>
+    (days[day] ?? []).filter((one) => filter.length === 0 || filter.includes(one.classTypeId));
+  const bookedDays = Object.keys(days).filter((day) => days[day]?.some((one) => one.myBooking));
+  const marks = Object.fromEntries(bookedDays.map((day) => [day, t('timetable.hasBooking')]));
+
+  const badgeOf = (session: TimetableSession): BadgeProps => {
+    if (role !== 'member') return occupancyBadge(session, now);
+    if (session.myBooking) return bookingBadge(session.myBooking);
+    return availabilityBadge(session, now, format);
+  };
+
+  const emptyDay = (): EmptyProps => {
+    if (days[date]) {
+      return {
+        icon: 'options-outline',
+        title: t('timetable.filteredOut'),
+        action: { label: t('timetable.showAll'), onPress: clearClassFilter },
+      };
+    }
+    const next = Object.keys(days).find((day) => day > date && shownOn(day).length > 0);
+    return {
+      icon: 'calendar-clear-outline',
+      title: t('timetable.emptyDay'),
+      action: {
+        label: next
+          ? t('timetable.goTo', { day: format.date(next, 'long') })
+          : t('timetable.later'),
+        onPress: () => onDateChange(next ?? shiftDate(date, 7)),
+      },
+    };
+  };
+
+  return (
+    <>
+      <Stack gap="sm" style={useColumn()}>
+        <DayChooser date={date} today={today} marks={marks} onChange={onDateChange} />
+        <ClassFilter />
+      </Stack>
+      <List
+        showing={date}
+        kind="cards"
+        query={week}
+        items={week.data && shownOn(date)}
+        keyOf={(session) => session.id}
+        renderItem={(session) => (
+          <Card
+            padding="md"
+            selected={session.id === selectedId}
+            onPress={() => onOpen(session.id)}
+          >
+            <SessionSummary
+              session={session}
+              badge={badgeOf(session)}
+              faded={changeRefusal(session, now) !== null}
+            />
+          </Card>
+        )}
+        header={staleNotice}
+        empty={emptyDay()}
+      />
+    </>
+  );
+}
