@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { idSchema, instantSchema, pageQuerySchema } from '../index.ts';
 import { noticeKinds } from './notice.ts';
 
+export const INBOX_KEEPS_DAYS = 180;
+
 /** One entry of an inbox: a notice, worded in its reader's language and in club time. */
 export const announcementSchema = z.object({
   id: idSchema,

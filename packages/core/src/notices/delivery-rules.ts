@@ -69,7 +69,7 @@ export function quietUntil(quiet: QuietHours | null, at: Date, timeZone: string)
 
 /** Until when quiet hours hold a notice back, or null if it may go out at `at`. */
 export function heldUntil(
-  { classTime }: Pick<Announcement, 'classTime'>,
+  classTime: Announcement['classTime'],
   { quietHours }: Pick<NoticeSettings, 'quietHours'>,
   at: Date,
   timeZone: string,

@@ -98,14 +98,13 @@ export function sessionOf(notice: Notice): NoticeSession | undefined {
   return 'session' in notice ? notice.session : undefined;
 }
 
-/** Every time at which the reader might turn up for a class that the notice is about, in order. */
-export function classTimesOf(notice: Notice): Instant[] {
-  return [
+/** The earliest time at which the reader might turn up for a class that the notice is about. */
+export function classTimeOf(notice: Notice): Instant | null {
+  const times = [
     sessionOf(notice)?.startAt,
     notice.type === 'moved' ? notice.previousStartAt : undefined,
     notice.type === 'overlap' ? notice.other.startAt : undefined,
-    ...(notice.type === 'closure' ? (notice.lost ?? []).map(({ startAt }) => startAt) : []),
-  ]
-    .flatMap((time) => (time ? [new Date(time).toISOString()] : []))
-    .sort();
+    notice.type === 'closure' ? notice.lost?.[0]?.startAt : undefined,
+  ].flatMap((time) => (time ? [Date.parse(time)] : []));
+  return times.length > 0 ? new Date(Math.min(...times)).toISOString() : null;
 }

@@ -33,5 +33,8 @@ export interface PushChannel {
 export type PushSender = Pick<PushChannel, 'send'>;
 export type PushReceiver = Pick<PushChannel, 'register' | 'onMessage'>;
 
+/** For each user; the devices that registered longest ago make room. */
+export const MAX_PUSH_TOKENS = 10;
+
 export const pushTokenSchema = z.object({ token: textSchema(600, 16) });
 export type PushTokenInput = z.infer<typeof pushTokenSchema>;

@@ -14,5 +14,5 @@ export function reminderTime(
 ): Date | null {
   if (status !== 'booked' || !wantsAlert('reminder', wishes)) return null;
   const wanted = new Date(Date.parse(session.startAt) - wishes.settings.reminderLeadMin * MINUTE);
-  return heldUntil({ classTime: session.startAt }, wishes.settings, wanted, timeZone) ?? wanted;
+  return heldUntil(session.startAt, wishes.settings, wanted, timeZone) ?? wanted;
 }
