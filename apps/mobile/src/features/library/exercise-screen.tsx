@@ -8,7 +8,6 @@ import { CatalogueScreen } from './catalogue-screen';
 import { equipmentName } from './exercise-words';
 import { MusclesCard } from './figure/muscles-card';
 import { useT } from './locales';
-import { missingExercise } from './missing';
 import { NumberedSteps } from './numbered-steps';
 import { useExercises } from './use-exercises';
 import { useMachines } from './use-machines';
@@ -66,7 +65,7 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>): ReactElement
       view={useExercises()}
       id={route.params.id}
       title={t('exercise.title')}
-      missing={missingExercise()}
+      notFound={t('exercise.notFound')}
     >
       {(exercise) => <ExerciseDetail exercise={exercise} />}
     </CatalogueScreen>

@@ -1,13 +1,12 @@
 import type { Machine } from '@spotset/core/library';
 import type { ReactElement } from 'react';
 import { useUser } from '../../data';
-import { openLink, Slot, type ScreenProps } from '../../shell';
+import { openLink, replace, Slot, type ScreenProps } from '../../shell';
 import { Banner, Button, Screen, Section, Stack, Text, VideoPlayer } from '../../ui';
 import { mediaUrl } from '../media/media-url';
 import { CatalogueScreen } from './catalogue-screen';
 import { ExerciseRow } from './exercise-row';
 import { useT } from './locales';
-import { missingMachine } from './missing';
 import { NumberedSteps } from './numbered-steps';
 import { useExercises } from './use-exercises';
 import { useMachines } from './use-machines';
@@ -65,7 +64,8 @@ export function MachineScreen({ route }: ScreenProps<'Machine'>): ReactElement {
       view={useMachines()}
       id={route.params.id}
       title={t('machine.title')}
-      missing={missingMachine()}
+      notFound={t('machine.notFound')}
+      instead={{ label: t('scan.byName'), onPress: () => replace('Machines') }}
     >
       {(machine) => <MachineSheet machine={machine} />}
     </CatalogueScreen>

@@ -12,7 +12,6 @@ import { MediaField } from '../../media/media-field';
 import { CatalogueScreen } from '../catalogue-screen';
 import { equipmentName, muscleName } from '../exercise-words';
 import { useT } from '../locales';
-import { missingExercise } from '../missing';
 import { exerciseCatalogue, useExercises } from '../use-exercises';
 import { useMachines } from '../use-machines';
 import { ArchivedBanner, removalOf } from './archive';
@@ -105,7 +104,12 @@ export function ExerciseFormScreen({ route }: ScreenProps<'ExerciseForm'>): Reac
   const id = route.params?.id;
   if (!id) return <ExerciseForm />;
   return (
-    <CatalogueScreen view={view} id={id} title={t('exerciseForm.edit')} missing={missingExercise()}>
+    <CatalogueScreen
+      view={view}
+      id={id}
+      title={t('exerciseForm.edit')}
+      notFound={t('exercise.notFound')}
+    >
       {(exercise) => <ExerciseForm exercise={exercise} />}
     </CatalogueScreen>
   );

@@ -5,7 +5,6 @@ import { Card, FormFrame, QrCode, Section, sizes, Stack, Text } from '../../../u
 import { MediaListField } from '../../media/media-field';
 import { CatalogueScreen } from '../catalogue-screen';
 import { useT } from '../locales';
-import { missingMachine } from '../missing';
 import { machineCatalogue, useMachines } from '../use-machines';
 import { ArchivedBanner, removalOf } from './archive';
 import { MachineExercisesField } from './machine-exercises-field';
@@ -87,7 +86,12 @@ export function MachineFormScreen({ route }: ScreenProps<'MachineForm'>): ReactE
   const id = route.params?.id;
   if (!id) return <MachineForm />;
   return (
-    <CatalogueScreen view={view} id={id} title={t('machineForm.edit')} missing={missingMachine()}>
+    <CatalogueScreen
+      view={view}
+      id={id}
+      title={t('machineForm.edit')}
+      notFound={t('machine.notFound')}
+    >
       {(machine) => <MachineForm machine={machine} />}
     </CatalogueScreen>
   );

@@ -1,0 +1,81 @@
+import type { en } from './en';
+
+export const fr: typeof en = {
+  programs: 'Programmes',
+  program: 'Programme',
+  weeks_one: '{{count}} semaine',
+  weeks_other: '{{count}} semaines',
+  timesAWeek: '{{times}}× par semaine',
+  sex: {
+    any: 'Pour tout le monde',
+    female: 'Pour les femmes',
+    male: 'Pour les hommes',
+  },
+  list: {
+    forMe: 'Pour moi',
+    all: 'Tous les programmes',
+    none: 'Pas encore de programmes',
+    noneMessage: 'Vous pouvez toujours créer votre propre séance.',
+    buildOwn: 'Créer une séance',
+    noneForMe: 'Pas encore de programme pour votre objectif',
+    showAll: 'Voir tous les programmes',
+  },
+  detail: {
+    notFound: 'Programme introuvable',
+    weeks: 'Semaines',
+    perWeek: 'Par semaine',
+    sessions: 'Séances',
+    week: 'Semaine {{week}}',
+    done: 'Terminée',
+    next: 'À suivre',
+    start: 'Commencer le programme',
+    startAgain: 'Recommencer',
+    started: 'C’est parti. L’accueil affiche votre prochaine séance.',
+    switchTitle: 'Passer à « {{name}} » ?',
+    switchMessage:
+      'Cela met fin à « {{name}} ». Les séances déjà faites restent dans l’historique.',
+    switch: 'Changer de programme',
+    leave: 'Quitter le programme',
+    leaveTitle: 'Quitter « {{name}} » ?',
+    leaveMessage:
+      'Vos séances restent dans votre historique. Si vous revenez, vous reprendrez à la semaine 1.',
+  },
+  progress: {
+    yours: 'Votre programme',
+    place: 'Semaine {{week}} · Jour {{day}}',
+    done_one: 'Séances faites : {{done}} sur {{count}}',
+    done_other: 'Séances faites : {{done}} sur {{count}}',
+    assignedBy: 'Attribué par {{name}}',
+    startNext: 'Lancer la séance suivante',
+    complete: 'Programme terminé',
+    chooseNext: 'Choisir le prochain programme',
+  },
+  assign: {
+    action: 'Attribuer un programme',
+    title: 'Un programme pour {{name}}',
+    none: '{{name}} ne suit aucun programme.',
+    suits: 'Conseillé',
+    question: 'Attribuer « {{program}} » ?',
+    message: '{{name}} reçoit un message et trouve la première séance sur son accueil.',
+    confirm: 'Attribuer',
+    done: 'Programme attribué',
+  },
+  form: {
+    add: 'Nouveau programme',
+    edit: 'Modifier le programme',
+    name: 'Nom',
+    description: 'Description',
+    sex: 'Public',
+    goal: 'Objectif',
+    sessionsPerWeek: 'Séances par semaine',
+    sessionsHint:
+      'Les membres les enchaînent dans cet ordre, en boucle, jusqu’à la dernière semaine.',
+    addSession: 'Ajouter une séance',
+    removeSession: 'Retirer {{name}}',
+    removeMessage:
+      'Si quelqu’un l’a suivi, il passe dans les archives et peut encore être terminé. Sinon, il est supprimé.',
+  },
+  errors: {
+    program_archived: 'Le club ne propose plus ce programme.',
+  },
+};
