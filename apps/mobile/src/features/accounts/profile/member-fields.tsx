@@ -20,7 +20,7 @@ export function aboutMemberSchema(): z.ZodType<AboutMember> {
     .extend({ birthYear: birthYearSchema(clock.now()) });
 }
 
-const goalIcons: Record<Goal, IconName> = {
+export const goalIcons: Record<Goal, IconName> = {
   lose_weight: 'flame-outline',
   build_muscle: 'barbell-outline',
   tone: 'body-outline',
