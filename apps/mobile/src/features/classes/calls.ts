@@ -1,5 +1,4 @@
 import { MAX_PAGE_SIZE, type CalendarDate, type Page } from '@spotset/core';
-import type { Coach, MemberSummary } from '@spotset/core/accounts';
 import type {
   AttendanceMark,
   Booking,
@@ -50,7 +49,6 @@ export const sessionCalls = {
     api.patch(`/sessions/${id}`, change),
   impact: (id: string, scope: ChangeScope): Promise<Impact> =>
     api.get(`/sessions/${id}/impact`, { params: { scope } }),
-  coaches: (): Promise<Coach[]> => readAll('/coaches'),
 };
 
 export const bookingCalls = {
@@ -69,5 +67,4 @@ export const rosterCalls = {
     api.post(`/sessions/${sessionId}/roster`, { userId }),
   mark: (bookingId: string, status: AttendanceMark): Promise<BookingState> =>
     api.patch(`/bookings/${bookingId}`, { status }),
-  findMembers: (q: string): Promise<Page<MemberSummary>> => api.get('/members', { params: { q } }),
 };

@@ -60,12 +60,6 @@ export const bookingPolicyQuery = queryOptions({
   queryFn: bookingCalls.policy,
 });
 
-export const coachesQuery = queryOptions({
-  queryKey: [...classKeys.all, 'coaches'],
-  queryFn: sessionCalls.coaches,
-  staleTime: 0,
-});
-
 /** Reads again after a change, and after a refusal too: that means the screen was out of date. */
 export function thenRefresh<Answer>(change: Promise<Answer>): Promise<Answer> {
   return change.then(

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { motion } from '../tokens';
+import { pressesOnSpace } from './space-key';
 
 export interface PressableProps extends Omit<NativeProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -19,6 +20,7 @@ export function Pressable({ style, ...rest }: PressableProps): ReactElement {
   return (
     <NativePressable
       role="button"
+      {...pressesOnSpace(rest.role)}
       {...rest}
       style={({ pressed }) => [style, pressed && styles.dimmed, pressed && !still && styles.shrunk]}
     />

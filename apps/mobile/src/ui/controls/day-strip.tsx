@@ -67,7 +67,7 @@ export function DayStrip({ dates, value, today, marks, onChange }: DayStripProps
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row' },
+  strip: { flexDirection: 'row', gap: space.xxs, marginHorizontal: -space.xs },
   day: {
     flex: 1,
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { toNestErrors } from '@hookform/resolvers';
 import type { FieldErrors } from '@spotset/core';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -71,6 +71,16 @@ export function useAppForm<Values extends FieldValues>({
   const working = useRef(false);
   const unsaved = guard && Object.keys(form.formState.dirtyFields).length > 0;
   useUnsavedGuard(unsaved, () => working.current);
+
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && setError(null),
+      }),
+    [subscribe],
+  );
 
   async function unguarded(work: () => unknown): Promise<void> {
     if (working.current) return;

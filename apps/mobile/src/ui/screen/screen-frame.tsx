@@ -81,7 +81,13 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
           )}
           {!!sticky && <Column style={styles.sticky}>{sticky}</Column>}
           <View style={styles.fill}>
-            {props.children(titleInBar ? null : <ScreenTitle {...words} />)}
+            {props.children(
+              titleInBar ? null : (
+                <View style={styles.overContent}>
+                  <ScreenTitle {...words} />
+                </View>
+              ),
+            )}
           </View>
           {!!footer && (
             <View style={styles.rule}>
@@ -105,6 +111,7 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.xs,
   },
+  overContent: { marginBottom: space.xs },
   afterBack: { marginLeft: space.xs },
   sticky: { gap: space.sm, paddingVertical: space.xs },
   rule: { borderTopWidth: sizes.line, borderColor: colors.hairline },

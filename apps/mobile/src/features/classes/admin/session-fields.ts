@@ -1,10 +1,9 @@
 import { fullName } from '@spotset/core/accounts';
 import { changeScopes, type Impact } from '@spotset/core/classes';
-import { useQuery } from '@tanstack/react-query';
 import { useToday } from '../../../data';
 import type { Draft, Option, StockFieldSpec } from '../../../ui';
+import { useCoaches } from '../../members/staff-calls';
 import { t, useT } from '../locales';
-import { coachesQuery } from '../queries';
 import type { EditSessionForm } from './session-form';
 
 type Shared = Omit<EditSessionForm, 'scope'>;
@@ -14,7 +13,7 @@ type Fields = (StockFieldSpec<Shared> | false)[];
 export function useSessionFields(): { when: Fields; setup: (values: Draft<Shared>) => Fields } {
   const t = useT();
   const today = useToday();
-  const coaches = useQuery(coachesQuery).data ?? [];
+  const coaches = useCoaches().data ?? [];
   return {
     when: [
       { type: 'date', name: 'startDate', label: t('form.date'), min: today },

@@ -59,7 +59,6 @@ function ClassDetail({ session }: { session: SessionDetail }): ReactElement {
           cover
         )
       }
-      gap="lg"
       onRefresh={() => refresh(classKeys.all)}
       footer={role === 'member' && <BookingBar session={session} />}
     >

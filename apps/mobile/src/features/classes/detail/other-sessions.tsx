@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useNow, useToday } from '../../../data';
 import { useFormat } from '../../../i18n';
 import { replace } from '../../../shell';
-import { Row, Section } from '../../../ui';
+import { Badge, Row, Section } from '../../../ui';
 import { useT } from '../locales';
 import { availabilityBadge, bookingBadge, joined, whereText } from '../parts/session-words';
 import { useFortnight } from '../timetable/use-fortnight';
@@ -31,7 +31,7 @@ export function OtherSessions({ session }: { session: ClassSession }): ReactNode
             key={other.id}
             title={format.dayTime(other.startAt)}
             subtitle={joined(!badge.tone && badge.label, whereText(other))}
-            badge={badge.tone && badge}
+            trailing={badge.tone && <Badge {...badge} />}
             onPress={() => replace('ClassDetail', { id: other.id })}
           />
         );

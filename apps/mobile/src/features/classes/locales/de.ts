@@ -13,6 +13,8 @@ export const de: typeof en = {
     filteredOut: 'Keiner dieser Kurse an diesem Tag',
     showAll: 'Alle Kurse anzeigen',
     emptyDay: 'Keine Kurse an diesem Tag',
+    closed: 'Der Club ist geschlossen',
+    earlier: '{{sessions}} frühere Kurse anzeigen',
     goTo: '{{day}} ansehen',
     later: 'Eine Woche später ansehen',
   },
@@ -83,7 +85,7 @@ export const de: typeof en = {
   },
   chance: {
     title: 'Chance auf einen Platz',
-    history: 'Dieser Rang kam bei {{gotIn}} der letzten {{times}} Termine rein',
+    history: 'Dieser Rang rückte zuletzt {{gotIn}} von {{times}} Mal nach',
   },
   giveUp: {
     place: {

@@ -11,6 +11,8 @@ export const en = {
     filteredOut: 'None of those classes on this day',
     showAll: 'Show all classes',
     emptyDay: 'No classes on this day',
+    closed: 'The club is closed',
+    earlier: 'Show {{sessions}} earlier classes',
     goTo: 'See {{day}}',
     later: 'Look a week later',
   },

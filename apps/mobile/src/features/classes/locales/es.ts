@@ -13,6 +13,8 @@ export const es: typeof en = {
     filteredOut: 'Ninguna de esas clases este día',
     showAll: 'Ver todas las clases',
     emptyDay: 'No hay clases este día',
+    closed: 'El club está cerrado',
+    earlier: 'Ver {{sessions}} clases anteriores',
     goTo: 'Ver el {{day}}',
     later: 'Ver una semana después',
   },

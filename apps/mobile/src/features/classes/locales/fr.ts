@@ -13,6 +13,8 @@ export const fr: typeof en = {
     filteredOut: 'Aucun de ces cours ce jour-là',
     showAll: 'Voir tous les cours',
     emptyDay: 'Aucun cours ce jour-là',
+    closed: 'Le club est fermé',
+    earlier: 'Voir les {{sessions}} cours précédents',
     goTo: 'Voir {{day}}',
     later: 'Voir une semaine plus tard',
   },

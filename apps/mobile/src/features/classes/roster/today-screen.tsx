@@ -9,6 +9,7 @@ import { Card, Figures, ListScreen, type EmptyProps } from '../../../ui';
 import { useT } from '../locales';
 import { SessionSummary } from '../parts/session-summary';
 import { occupancyBadge } from '../parts/session-words';
+import { useFoldedPast } from '../parts/use-folded-past';
 import { useStaleNotice } from '../parts/use-stale-notice';
 import { weekQuery } from '../queries';
 import { useFortnight } from '../timetable/use-fortnight';
@@ -51,6 +52,7 @@ export function TodayScreen(): ReactElement {
     const day = dateInZone(session.startAt, user.clubTimeZone);
     return day >= today && day <= lastDay && managesRoster(user, session);
   });
+  const { shown, unfold } = useFoldedPast(sessions);
   const empty: Omit<EmptyProps, 'icon'> = isAdmin
     ? {
         title: t('today.empty'),
@@ -67,7 +69,7 @@ export function TodayScreen(): ReactElement {
           actions={<Slot name="headerButtons" />}
           kind="cards"
           query={week}
-          items={week.data && sessions}
+          items={week.data && shown}
           keyOf={(session) => session.id}
           sectionOf={isAdmin ? undefined : (session) => format.day(session.startAt, 'long')}
           renderItem={(session) => (
@@ -87,6 +89,7 @@ export function TodayScreen(): ReactElement {
             <>
               {staleNotice}
               {isAdmin && sessions.length > 0 && <DayFigures sessions={sessions} />}
+              {unfold}
             </>
           }
           empty={{ icon: 'calendar-clear-outline', ...empty }}

@@ -3,6 +3,7 @@ import { placesLeft, walkInRefusal, type ClassSession } from '@spotset/core/clas
 import { useState, type ReactElement } from 'react';
 import { useUser } from '../../../data';
 import { Button, PickerSheet, toast, useAction, type Option } from '../../../ui';
+import { searchMembers } from '../../members/membership-calls';
 import { rosterCalls } from '../calls';
 import { useT } from '../locales';
 import { joined } from '../parts/session-words';
@@ -15,8 +16,8 @@ export function WalkInButton({ session }: { session: ClassSession }): ReactEleme
   const full = placesLeft(session) === 0;
 
   const search = async (text: string): Promise<Option[]> => {
-    const { items } = await rosterCalls.findMembers(text);
-    return items.flatMap(({ userId, memberNo, validUntil, ...names }) => {
+    const members = await searchMembers(text, 'claimed');
+    return members.flatMap(({ userId, memberNo, validUntil, ...names }) => {
       const lapsed =
         walkInRefusal(session, validUntil, clubTimeZone) === 'booking_needs_membership';
       const detail = joined(memberNo, lapsed && t('bar.refused.booking_needs_membership'));

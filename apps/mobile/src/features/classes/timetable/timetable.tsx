@@ -1,13 +1,16 @@
 import { shiftDate, type CalendarDate } from '@spotset/core';
 import { changeRefusal, type TimetableSession } from '@spotset/core/classes';
+import { closureOn } from '@spotset/core/club';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { useNow, useToday, useUser } from '../../../data';
 import { useFormat } from '../../../i18n';
 import { Card, List, Stack, useColumn, type BadgeProps, type EmptyProps } from '../../../ui';
+import { useClub } from '../../club/club-api';
 import { useT } from '../locales';
 import { SessionSummary } from '../parts/session-summary';
 import { availabilityBadge, bookingBadge, occupancyBadge } from '../parts/session-words';
+import { useFoldedPast } from '../parts/use-folded-past';
 import { useStaleNotice } from '../parts/use-stale-notice';
 import { weekQuery } from '../queries';
 import { ClassFilter, clearClassFilter, useClassFilter } from './class-filter';
@@ -42,6 +45,8 @@ export function Timetable({
 
   const shownOn = (day: CalendarDate): TimetableSession[] =>
     (days[day] ?? []).filter((one) => filter.length === 0 || filter.includes(one.classTypeId));
+  const { shown, unfold } = useFoldedPast(shownOn(date), date === today);
+  const closure = closureOn(useClub().data?.closures ?? [], date);
   const bookedDays = Object.keys(days).filter((day) => days[day]?.some((one) => one.myBooking));
   const marks = Object.fromEntries(bookedDays.map((day) => [day, t('timetable.hasBooking')]));
 
@@ -62,7 +67,8 @@ export function Timetable({
     const next = Object.keys(days).find((day) => day > date && shownOn(day).length > 0);
     return {
       icon: 'calendar-clear-outline',
-      title: t('timetable.emptyDay'),
+      title: closure ? t('timetable.closed') : t('timetable.emptyDay'),
+      message: closure?.reason,
       action: {
         label: next
           ? t('timetable.goTo', { day: format.date(next, 'long') })
@@ -82,7 +88,7 @@ export function Timetable({
         showing={date}
         kind="cards"
         query={week}
-        items={week.data && shownOn(date)}
+        items={week.data && shown}
         keyOf={(session) => session.id}
         renderItem={(session) => (
           <Card
@@ -97,7 +103,14 @@ export function Timetable({
             />
           </Card>
         )}
-        header={staleNotice}
+        header={
+          (staleNotice ?? unfold) && (
+            <>
+              {staleNotice}
+              {unfold}
+            </>
+          )
+        }
         empty={emptyDay()}
       />
     </>
