@@ -31,9 +31,10 @@ export const commonErrors = defineErrors({
   unauthorized: [401, 'Sign in first.'],
   forbidden: [403, 'This account may not do that.'],
   not_found: [404, 'There is no such record.'],
+  conflict: [409, 'That clashes with another change. Look again, then retry.'],
   too_large: [413, 'The request is too large.'],
   invalid: [422, 'Some fields are not valid.'],
   rate_limited: [429, 'Too many tries. Wait a little, then try again.'],
-  internal: [500, 'The server failed. Nothing was changed.'],
+  internal: [500, 'The server failed. Try again.'],
   unavailable: [503, 'The server cannot reach its database. Try again shortly.'],
 });

@@ -1,0 +1,3 @@
+import type { Demo } from './demo.js';
+
+export async function loadPrograms(_demo: Demo): Promise<void> {}

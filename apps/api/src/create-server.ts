@@ -1,0 +1,40 @@
+import { join } from 'node:path';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { systemClock, type TimeSource } from '@spotset/core';
+import type { PushSender } from '@spotset/core/notices';
+import { AppModule } from './app.module.js';
+import { openDatabase } from './platform/database/open-database.js';
+import { setUpHttp, type HttpParts } from './platform/http/set-up-http.js';
+import { PlatformModule } from './platform/platform.module.js';
+import type { Settings } from './platform/settings.js';
+
+export interface ServerParts extends Partial<HttpParts> {
+  settings: Settings;
+  clock?: TimeSource;
+  pushChannel?: PushSender;
+}
+
+const RELEASE_BROWSER_APP = join(import.meta.dirname, '../../mobile/dist');
+
+/** Migrates the database, then serves at the settings' host and port. */
+export async function createServer(parts: ServerParts): Promise<NestExpressApplication> {
+  const {
+    settings,
+    clock = systemClock,
+    pushChannel = null,
+    browserAppDir = RELEASE_BROWSER_APP,
+  } = parts;
+  const platform = PlatformModule.with(settings, clock, await openDatabase(settings.databaseUrl));
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.on(platform, pushChannel),
+    {
+      bodyParser: false,
+      abortOnError: false,
+      logger: ['fatal', 'error', 'warn'],
+    },
+  );
+  setUpHttp(app, { ...parts, browserAppDir });
+  await app.listen(settings.port, settings.host);
+  return app;
+}

@@ -1,0 +1,74 @@
+import { StandardSchemaValidationPipe } from '@nestjs/common';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { commonErrors, fieldErrorsOf } from '@spotset/core';
+import compression from 'compression';
+import type { RequestHandler, Response } from 'express';
+import helmet from 'helmet';
+import type { z } from 'zod';
+import { ErrorsFilter } from '../errors/errors.filter.js';
+import { Refusal } from '../errors/refusal.js';
+import type { Settings } from '../settings.js';
+import { browserApp } from './browser-app.js';
+import { jsonBody } from './json-body.js';
+
+export interface HttpParts {
+  settings: Settings;
+  /** The folder of the browser build, served under `/app`. */
+  browserAppDir: string;
+  /** Origins of browser builds that are served from elsewhere. */
+  otherOrigins?: string[];
+}
+
+/** Longer than a reverse proxy's, so that it never reuses a connection that we are closing. */
+const KEEP_ALIVE_MS = 125_000;
+
+function securityHeaders({ publicUrl }: Settings): RequestHandler {
+  const secure = publicUrl.startsWith('https:');
+  return helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'", 'blob:', 'data:'],
+        connectSrc: ["'self'", 'blob:', 'data:', publicUrl.replace('http', 'ws')],
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        workerSrc: ["'self'", 'blob:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'self'"],
+      },
+    },
+    crossOriginResourcePolicy: { policy: 'same-site' },
+    strictTransportSecurity: secure && { includeSubDomains: false },
+  });
+}
+
+function describeApi(app: NestExpressApplication): void {
+  const outline = new DocumentBuilder().setTitle('Spotset').setVersion('1').addBearerAuth().build();
+  SwaggerModule.setup('docs', app, () => SwaggerModule.createDocument(app, outline), {
+    jsonDocumentUrl: 'openapi.json',
+    raw: ['json'],
+    customSiteTitle: 'Spotset API',
+  });
+}
+
+export function setUpHttp(app: NestExpressApplication, parts: HttpParts): void {
+  app.set('trust proxy', parts.settings.trustedProxies);
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
+  if (parts.otherOrigins) {
+    app.enableCors({ origin: parts.otherOrigins, exposedHeaders: '*', maxAge: 7200 });
+  }
+  app.use(securityHeaders(parts.settings), compression(), jsonBody());
+  app.use('/app', browserApp(parts.browserAppDir));
+  app.getHttpAdapter().get('/', (_request, response: Response) => response.redirect('/app/'));
+  app.useGlobalFilters(new ErrorsFilter());
+  app.useGlobalPipes(
+    new StandardSchemaValidationPipe({
+      exceptionFactory: (issues) =>
+        new Refusal(commonErrors.invalid, { fields: fieldErrorsOf(issues as z.core.$ZodIssue[]) }),
+    }),
+  );
+  describeApi(app);
+}
