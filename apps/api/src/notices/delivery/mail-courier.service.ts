@@ -1,0 +1,82 @@
+import { Injectable, Logger } from '@nestjs/common';
+import {
+  announcementLink,
+  isMailed,
+  MAIL_AFTER,
+  wantsMail,
+  type Notice,
+} from '@spotset/core/notices';
+import { DataSource } from 'typeorm';
+import { Clock } from '../../platform/clock.js';
+import type { Mail } from '../../platform/mail/mail.js';
+import { Mailer } from '../../platform/mail/mailer.service.js';
+import { Settings } from '../../platform/settings.js';
+import { UnsubscribeLinks } from '../unsubscribe-links.service.js';
+import { noticeTexts } from '../wording/notices.texts.js';
+import { toAnnouncement } from '../wording/to-announcement.js';
+import type { Courier, Parcel } from './courier.js';
+import { markMailed } from './parcels.queries.js';
+
+/** The SMTP status with which one address was refused, if that is what went wrong. */
+function addressRefusal(error: unknown): number | undefined {
+  const { command, responseCode } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' ? responseCode : undefined;
+}
+
+@Injectable()
+export class MailCourier implements Courier {
+  readonly name = 'mail';
+  readonly batchSize = 25;
+  readonly waitMs = MAIL_AFTER;
+  private readonly logger = new Logger('Notices');
+
+  constructor(
+    private readonly mailer: Mailer,
+    private readonly links: UnsubscribeLinks,
+    private readonly settings: Settings,
+    private readonly database: DataSource,
+    private readonly clock: Clock,
+  ) {}
+
+  carries(notice: Notice): boolean {
+    return isMailed(notice);
+  }
+
+  isOwed(parcel: Parcel): boolean {
+    return !parcel.mailed && !parcel.seen && wantsMail(parcel.notice, parcel);
+  }
+
+  /** One bad address never holds up the others. */
+  async deliver(parcels: Parcel[]): Promise<Parcel[]> {
+    const putOff: Parcel[] = [];
+    for (const parcel of parcels) {
+      try {
+        await this.mailer.send(this.mailOf(parcel));
+        await markMailed(this.database.manager, parcel.id, [parcel.userId], this.clock.now());
+      } catch (error) {
+        const status = addressRefusal(error);
+        if (status === undefined) throw error;
+        this.logger.warn(`The address of user ${parcel.userId} was refused with ${status}.`);
+        if (status < 500) putOff.push(parcel);
+      }
+    }
+    return putOff;
+  }
+
+  private mailOf(parcel: Parcel): Mail {
+    const { id, notice, userId, email, language } = parcel;
+    const { title, body } = toAnnouncement(parcel, language, this.clock.timeZone);
+    const texts = noticeTexts[language].mail;
+    return {
+      to: email,
+      language,
+      subject: title,
+      paragraphs: [body],
+      action: { label: texts.open, url: `${this.settings.publicUrl}/app${announcementLink(id)}` },
+      footnote: texts.why,
+      ...(notice.type === 'event' && {
+        unsubscribe: { label: texts.unsubscribe, url: this.links.urlFor(userId, language) },
+      }),
+    };
+  }
+}

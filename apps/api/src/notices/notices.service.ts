@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { SECOND } from '@spotset/core';
+import { INBOX_TOPIC, type InboxEvent, type Notice } from '@spotset/core/notices';
+import type { EntityManager } from 'typeorm';
+import { Clock } from '../platform/clock.js';
+import { statement } from '../platform/database/statement.js';
+import { LiveEvents } from '../platform/live/live-events.service.js';
+import { Deliveries } from './delivery/deliveries.service.js';
+
+/** Up to this many recipients are called by name, and fetch the notice at once. */
+const MAX_CALLED = 300;
+const SPREAD = { leastMs: 2 * SECOND, mostMs: 10 * SECOND, msEach: 0.2 };
+
+const store = statement(`
+  WITH announcement AS (
+    INSERT INTO announcements (id, notice, "clubWide", "sentAt", "transactionId", "aboutUserId")
+    VALUES ($1, $2::jsonb, $3, $4, pg_current_xact_id()::text::bigint, ($2::jsonb ->> 'memberId')::uuid)
+  )
+  INSERT INTO notice_recipients ("announcementId", "userId", "ownFacts")
+  SELECT $1, id, $6::jsonb -> id::text FROM users WHERE id = ANY($5::uuid[]) AND active`);
+
+interface Telling {
+  userIds: string[];
+  notice: Notice;
+  clubWide: boolean;
+  ownFacts?: Record<string, Partial<Notice>>;
+}
+
+/**
+ * How every subject tells people something. The notice, its live event, its push and its mail all
+ * commit with the caller's transaction, or none does.
+ */
+@Injectable()
+export class NoticesService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly live: LiveEvents,
+    private readonly deliveries: Deliveries,
+  ) {}
+
+  /** For these users alone. Answers the announcement's id, or null if there is nobody to tell. */
+  async tell(tx: EntityManager, userIds: string[], notice: Notice): Promise<string | null> {
+    return userIds.length > 0 ? this.write(tx, { userIds, notice, clubWide: false }) : null;
+  }
+
+  /** For everyone's inbox, alerting only these users. `ownFacts` adds to the notice, by user id. */
+  announce<Told extends Notice>(
+    tx: EntityManager,
+    userIds: string[],
+    notice: Told,
+    ownFacts?: Record<string, Partial<Told>>,
+  ): Promise<string> {
+    return this.write(tx, { userIds, notice, clubWide: true, ownFacts });
+  }
+
+  private async write(tx: EntityManager, telling: Telling): Promise<string> {
+    const { userIds, notice, clubWide, ownFacts } = telling;
+    const id = randomUUID();
+    await store(tx, id, notice, clubWide, this.clock.now(), userIds, ownFacts);
+    await this.wakeApps(tx, telling);
+    if (userIds.length > 0) await this.deliveries.start(tx, id, notice);
+    return id;
+  }
+
+  private async wakeApps(tx: EntityManager, { userIds, clubWide }: Telling): Promise<void> {
+    const few = userIds.length <= MAX_CALLED;
+    if (few) await this.live.publish(tx, { userIds }, { topic: INBOX_TOPIC });
+    if (few && !clubWide) return;
+    const wanted = Math.max(SPREAD.leastMs, userIds.length * SPREAD.msEach);
+    const data: InboxEvent = { spreadMs: Math.min(wanted, SPREAD.mostMs) };
+    await this.live.publish(tx, 'everyone', { topic: INBOX_TOPIC, data });
+  }
+}
