@@ -18,6 +18,9 @@ type Sport = keyof typeof sports;
 
 export type IconName = keyof typeof Ionicons.glyphMap | Sport;
 
+// Left alone, a browser fetches a font when its first icon is drawn, which may be offline.
+void Promise.allSettled([Ionicons.loadFont(), MaterialIcons.loadFont()]);
+
 function isSport(name: IconName): name is Sport {
   return name in sports;
 }
