@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, textSchema, wholeNumberSchema } from '../index.ts';
+import { mediaAddressSchema } from '../media/index.ts';
 
 /** What stands for a class that has no picture. */
 export const classIcons = [
@@ -19,12 +20,15 @@ export const classIcons = [
 export const classIconSchema = z.enum(classIcons);
 export type ClassIcon = z.infer<typeof classIconSchema>;
 
-const mediaAddress = textSchema(2000, 0).regex(/^(|\/media\/\S+|https?:\/\/\S+)$/);
+export const MAX_CLASS_MINUTES = 480;
+
+/** Empty and null both mean that there is none. */
+const mediaAddress = mediaAddressSchema.or(z.literal(''));
 
 const fields = {
   name: textSchema(80),
   description: textSchema(4000, 0),
-  durationMin: wholeNumberSchema(5, 480),
+  durationMin: wholeNumberSchema(5, MAX_CLASS_MINUTES),
   kcal: wholeNumberSchema(0, 5000),
   videoUrl: mediaAddress.nullable(),
   imageUrl: mediaAddress.nullable(),

@@ -8,6 +8,7 @@ import {
   idSchema,
   instantInZone,
   shiftDate,
+  timeInZone,
   type CalendarDate,
 } from '../index.ts';
 import { classFieldErrors } from './errors.ts';
@@ -32,6 +33,8 @@ export type NewSeries = z.infer<typeof newSeriesSchema>;
 export const seriesSchema = newSeriesSchema.safeExtend({ id: idSchema });
 export type Series = z.infer<typeof seriesSchema>;
 
+export type SeriesSchedule = Pick<Series, 'startDate' | 'time' | 'endDate'>;
+
 export interface Occurrence {
   /** Weeks since `startDate`. It names the session within its series, wherever that is moved. */
   week: number;
@@ -50,7 +53,7 @@ export function occurrenceOf(
 
 /** The series' next twelve weeks, or as many of them as come before its end. */
 export function upcomingOccurrences(
-  series: Pick<Series, 'startDate' | 'time' | 'endDate'>,
+  series: SeriesSchedule,
   { now, timeZone }: ClubMoment,
 ): Occurrence[] {
   const daysRun = daysBetween(series.startDate, dateInZone(now, timeZone));
@@ -60,4 +63,17 @@ export function upcomingOccurrences(
   )
     .filter(({ date, startAt }) => startAt > now && date <= (series.endDate ?? date))
     .slice(0, SERIES_WEEKS_AHEAD);
+}
+
+/** The schedule on which that week's session starts at `startAt`. It keeps its number of weeks. */
+export function movedSeries(
+  series: SeriesSchedule,
+  week: number,
+  startAt: Date,
+  timeZone: string,
+): SeriesSchedule {
+  const startDate = shiftDate(dateInZone(startAt, timeZone), -week * 7);
+  const endDate =
+    series.endDate && shiftDate(series.endDate, daysBetween(series.startDate, startDate));
+  return { startDate, time: timeInZone(startAt, timeZone), endDate };
 }

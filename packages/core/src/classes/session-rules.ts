@@ -78,3 +78,14 @@ export function changeRefusal(
   if (session.status === 'cancelled') return 'session_cancelled';
   return isOver(session, now) ? 'session_over' : null;
 }
+
+type Timing = Pick<ClassSession, 'startAt' | 'movedFrom' | 'status'>;
+
+/** The old time shown is always the one first published. Moving back to it clears the mark. */
+export function movedSession(session: Timing, to: Date): Timing {
+  const published = session.movedFrom ?? session.startAt;
+  const startAt = to.toISOString();
+  return Date.parse(published) === to.getTime()
+    ? { startAt, movedFrom: null, status: 'scheduled' }
+    : { startAt, movedFrom: published, status: 'moved' };
+}

@@ -1,0 +1,38 @@
+import type { SessionStatus } from '@spotset/core/classes';
+import { Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn, Unique } from 'typeorm';
+import { ClassSeries } from './class-series.entity.js';
+import { SessionSetupColumns } from './session-setup.columns.js';
+
+@Entity('class_sessions')
+@Check('class_sessions_not_overbooked', '"bookedCount" <= "capacity"')
+@Unique('class_sessions_start', ['startAt', 'id'])
+@Unique('class_sessions_series_week', ['seriesId', 'seriesWeek'])
+@Index('class_sessions_type_start', ['classTypeId', 'startAt'])
+@Index('class_sessions_coach_start', ['coachId', 'startAt'])
+export class ClassSession extends SessionSetupColumns {
+  @PrimaryGeneratedColumn('uuid')
+  id!: string;
+
+  @Column('uuid', { nullable: true })
+  @ForeignKey(() => ClassSeries)
+  seriesId!: string | null;
+
+  @Column('int', { nullable: true })
+  seriesWeek!: number | null;
+
+  @Column('timestamptz', { precision: 3 })
+  startAt!: Date;
+
+  @Column('timestamptz', { precision: 3, nullable: true })
+  movedFrom!: Date | null;
+
+  @Column('text', { default: 'scheduled' })
+  status!: SessionStatus;
+
+  /** Kept by a trigger on `bookings`, as `waitlistCount` is. Nothing else writes them. */
+  @Column('int', { default: 0, insert: false, update: false })
+  bookedCount!: number;
+
+  @Column('int', { default: 0, insert: false, update: false })
+  waitlistCount!: number;
+}
