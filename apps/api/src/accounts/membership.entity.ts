@@ -3,6 +3,7 @@ import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeo
 
 /** A line of the club's member list, whether or not anyone has claimed it. */
 @Entity('memberships')
+@Index('memberships_number_in_any_case', { synchronize: false })
 export class Membership {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
@@ -10,6 +11,7 @@ export class Membership {
   @Column('text', { unique: true })
   memberNo!: string;
 
+  @Index()
   @Column('text', { nullable: true })
   email!: string | null;
 

@@ -11,4 +11,15 @@ export class SignIn {
   @Column('uuid')
   @ForeignKey(() => User, { onDelete: 'CASCADE' })
   userId!: string;
+
+  /** Of the stem that all of this sign-in's refresh tokens begin with. */
+  @Column('text', { nullable: true, unique: true })
+  stemHash!: string | null;
+
+  /** Of the refresh tokens that work: the last one used, and the one given in return. */
+  @Column('text', { array: true, default: '{}' })
+  tokenHashes!: string[];
+
+  @Column('timestamptz', { default: () => 'now()' })
+  refreshedAt!: Date;
 }

@@ -1,13 +1,16 @@
 import type { Language } from '@spotset/core';
 import type { Goal, Role, Sex } from '@spotset/core/accounts';
-import { Column, Entity, JoinColumn, OneToOne, PrimaryGeneratedColumn } from 'typeorm';
+import { Column, Entity, Index, JoinColumn, OneToOne, PrimaryGeneratedColumn } from 'typeorm';
 import { Membership } from './membership.entity.js';
 
 @Entity('users')
+@Index('users_staff_email', ['email'], { unique: true, where: '"membershipId" IS NULL' })
 export class User {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
+  /** Members of one family may share it; each of the staff has her own. */
+  @Index()
   @Column('text')
   email!: string;
 
@@ -54,6 +57,10 @@ export class User {
 
   @Column('boolean', { default: true })
   active!: boolean;
+
+  /** Invited to the staff, and never signed in. */
+  @Column('boolean', { default: false })
+  invited!: boolean;
 
   @Column('timestamptz', { default: () => 'now()' })
   createdAt!: Date;

@@ -38,6 +38,8 @@ export type LogIn = z.infer<typeof logInSchema>;
 export const magicSchema = z.object({
   email: emailSchema,
   memberNo: optionalText(memberNoSchema),
+  /** For a listed member who has no account yet: the mail signs her up. */
+  language: languageSchema.optional(),
   code: codeSchema.optional(),
 });
 export type Magic = z.infer<typeof magicSchema>;

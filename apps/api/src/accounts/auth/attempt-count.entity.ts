@@ -1,0 +1,15 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+/** How often something was tried for one account, within one limit's period. */
+@Entity('attempt_counts')
+export class AttemptCount {
+  /** A hash of the limit's name and the account, so that no typed address is kept. */
+  @PrimaryColumn('text')
+  key!: string;
+
+  @Column('int')
+  count!: number;
+
+  @Column('timestamptz')
+  endsAt!: Date;
+}

@@ -1,0 +1,104 @@
+import { Injectable } from '@nestjs/common';
+import { DAY, MINUTE } from '@spotset/core';
+import { accountErrors, accountFieldErrors, type MailedLink } from '@spotset/core/accounts';
+import { DataSource, LessThan, MoreThan, type EntityManager, type FindOptionsWhere } from 'typeorm';
+import { Clock } from '../../platform/clock.js';
+import { Refusal } from '../../platform/errors/refusal.js';
+import { Jobs } from '../../platform/jobs/jobs.service.js';
+import { User } from '../user.entity.js';
+import { OneTimeCode } from './one-time-code.entity.js';
+import { digest, randomCode, randomToken, Secrets } from './secrets.service.js';
+
+export const codeLifetimes = { mailed: 15 * MINUTE, desk: DAY, invitation: 7 * DAY };
+const TRIES = 5;
+
+export interface IssuedCode extends MailedLink {
+  code: string;
+  expiresAt: Date;
+}
+
+type CodeFacts = Pick<OneTimeCode, 'purpose' | 'sentTo'> &
+  Partial<Pick<OneTimeCode, 'membershipId' | 'userId' | 'language' | 'referralCode'>>;
+
+function lifetimeOf({ purpose, sentTo }: CodeFacts): number {
+  if (purpose === 'invite') return codeLifetimes.invitation;
+  return sentTo ? codeLifetimes.mailed : codeLifetimes.desk;
+}
+
+@Injectable()
+export class OneTimeCodes {
+  constructor(
+    private readonly database: DataSource,
+    private readonly clock: Clock,
+    private readonly secrets: Secrets,
+    jobs: Jobs,
+  ) {
+    jobs.repeat('forget-expired-codes', '11 * * * *', () =>
+      database.manager.delete(OneTimeCode, { expiresAt: LessThan(clock.now()) }),
+    );
+  }
+
+  /** Earlier codes stay good: mail is slow at times, and the first to arrive is the one she types. */
+  async issue(tx: EntityManager, facts: CodeFacts): Promise<IssuedCode> {
+    const [code, token] = [randomCode(), randomToken()];
+    const expiresAt = new Date(this.clock.now().getTime() + lifetimeOf(facts));
+    await tx.insert(OneTimeCode, {
+      ...facts,
+      codeHash: this.secrets.derive('code', code),
+      tokenHash: digest(token),
+      triesLeft: TRIES,
+      expiresAt,
+    });
+    return { purpose: facts.purpose, code, token, expiresAt };
+  }
+
+  /** Costs each of these codes a try, so call it outside any transaction. */
+  async findByCode(among: FindOptionsWhere<OneTimeCode>, typed: string): Promise<OneTimeCode> {
+    const { raw } = await this.database
+      .createQueryBuilder()
+      .update(OneTimeCode, { triesLeft: () => '"triesLeft" - 1' })
+      .where({ ...among, triesLeft: MoreThan(0), expiresAt: MoreThan(this.clock.now()) })
+      .returning('*')
+      .execute();
+    const tried = raw as OneTimeCode[];
+    const typedHash = this.secrets.derive('code', typed);
+    const match = tried.find((code) => code.codeHash === typedHash);
+    if (match) return match;
+    const { code_wrong, code_expired } = accountFieldErrors;
+    throw Refusal.onField(
+      'code',
+      tried.some((code) => code.triesLeft > 0) ? code_wrong : code_expired,
+    );
+  }
+
+  async findByLink(token: string): Promise<OneTimeCode> {
+    const code = await this.database.manager.findOneBy(OneTimeCode, {
+      tokenHash: digest(token),
+      expiresAt: MoreThan(this.clock.now()),
+    });
+    if (!code) throw new Refusal(accountErrors.link_expired);
+    return code;
+  }
+
+  /** Also spends the others that were asked for to the same end. Of two calls at once, one wins. */
+  async spend(tx: EntityManager, { purpose, membershipId, userId }: OneTimeCode): Promise<void> {
+    const { affected } = await tx.delete(OneTimeCode, {
+      purpose,
+      ...(userId ? { userId } : { membershipId }),
+    });
+    if (!affected) throw new Refusal(accountErrors.link_expired);
+  }
+
+  /** Spends an account's code, and answers that account, locked. */
+  async spendForUser(tx: EntityManager, code: OneTimeCode): Promise<User> {
+    const lock = { mode: 'for_no_key_update' } as const;
+    const user = code.userId && (await tx.findOne(User, { where: { id: code.userId }, lock }));
+    if (!user) throw new Refusal(accountErrors.link_expired);
+    await this.spend(tx, code);
+    return user;
+  }
+
+  async voidFor(tx: EntityManager, where: FindOptionsWhere<OneTimeCode>): Promise<void> {
+    await tx.delete(OneTimeCode, where);
+  }
+}

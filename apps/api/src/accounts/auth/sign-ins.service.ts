@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { DAY } from '@spotset/core';
+import { accountErrors, accountTopics, type SignedIn } from '@spotset/core/accounts';
+import {
+  DataSource,
+  LessThan,
+  MoreThan,
+  Not,
+  type EntityManager,
+  type FindOptionsWhere,
+} from 'typeorm';
+import { Clock } from '../../platform/clock.js';
+import { Refusal } from '../../platform/errors/refusal.js';
+import { Jobs } from '../../platform/jobs/jobs.service.js';
+import { LiveEvents } from '../../platform/live/live-events.service.js';
+import { AccessTokens } from '../access-tokens.js';
+import { SignIn } from '../sign-in.entity.js';
+import { viewUser } from '../user-view.js';
+import { User } from '../user.entity.js';
+import { digest, randomToken, Secrets } from './secrets.service.js';
+
+const IDLE_LIFETIME = 180 * DAY;
+
+const stemOf = (refreshToken: string): string => refreshToken.replace(/\..*/s, '');
+
+/** Starts, refreshes and ends the sign-ins of devices. */
+@Injectable()
+export class SignIns {
+  constructor(
+    private readonly database: DataSource,
+    private readonly clock: Clock,
+    private readonly accessTokens: AccessTokens,
+    private readonly secrets: Secrets,
+    private readonly live: LiveEvents,
+    jobs: Jobs,
+  ) {
+    jobs.repeat('end-idle-sign-ins', '23 3 * * *', () =>
+      this.end(database.manager, { refreshedAt: LessThan(this.idleSince()) }),
+    );
+  }
+
+  async start(tx: EntityManager, user: User): Promise<SignedIn> {
+    if (!user.active) throw new Refusal(accountErrors.account_deactivated);
+    if (user.invited) {
+      await tx.update(User, user.id, { invited: false });
+      await this.live.publish(tx, { roles: ['admin'] }, { topic: accountTopics.staff });
+    }
+    const refreshToken = `${randomToken()}.${randomToken()}`;
+    const signIn = {
+      id: randomUUID(),
+      userId: user.id,
+      stemHash: digest(stemOf(refreshToken)),
+      tokenHashes: [digest(refreshToken)],
+      refreshedAt: this.clock.now(),
+    };
+    await tx.insert(SignIn, signIn);
+    return this.answer(tx, signIn, refreshToken);
+  }
+
+  /**
+   * A token always leads to the same next one, and works until that one is used, so an answer that
+   * is lost or overtaken does no harm. An older token shows that a copy is about: the sign-in ends.
+   */
+  async refresh(token: string): Promise<SignedIn> {
+    const signedIn = await this.database.transaction(async (tx) => {
+      const signIn = await tx.findOne(SignIn, {
+        where: { stemHash: digest(stemOf(token)), refreshedAt: MoreThan(this.idleSince()) },
+        lock: { mode: 'for_no_key_update' },
+      });
+      if (!signIn) return null;
+      if (!signIn.tokenHashes.includes(digest(token))) {
+        await this.end(tx, { id: signIn.id });
+        return null;
+      }
+      const next = `${stemOf(token)}.${this.secrets.derive('refresh', token)}`;
+      await tx.update(SignIn, signIn.id, {
+        tokenHashes: [digest(token), digest(next)],
+        refreshedAt: this.clock.now(),
+      });
+      return this.answer(tx, signIn, next);
+    });
+    if (!signedIn) throw new Refusal(accountErrors.refresh_refused);
+    return signedIn;
+  }
+
+  async signOut(refreshToken: string): Promise<void> {
+    await this.database.transaction((tx) =>
+      this.end(tx, { stemHash: digest(stemOf(refreshToken)) }),
+    );
+  }
+
+  async endAllOf(tx: EntityManager, userId: string, exceptId?: string): Promise<void> {
+    await this.end(tx, exceptId ? { userId, id: Not(exceptId) } : { userId });
+  }
+
+  private async end(tx: EntityManager, where: FindOptionsWhere<SignIn>): Promise<void> {
+    const { raw } = await tx
+      .createQueryBuilder()
+      .delete()
+      .from(SignIn)
+      .where(where)
+      .returning('id')
+      .execute();
+    await this.live.disconnect(
+      tx,
+      (raw as Pick<SignIn, 'id'>[]).map(({ id }) => id),
+    );
+  }
+
+  private async answer(tx: EntityManager, signIn: SignIn, refreshToken: string): Promise<SignedIn> {
+    return {
+      accessToken: this.accessTokens.sign(signIn.id, this.clock.now()),
+      refreshToken,
+      user: await viewUser(tx, signIn.userId, this.clock.timeZone),
+    };
+  }
+
+  private idleSince(): Date {
+    return new Date(this.clock.now().getTime() - IDLE_LIFETIME);
+  }
+}

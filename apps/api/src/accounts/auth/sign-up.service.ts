@@ -1,0 +1,123 @@
+import { Injectable } from '@nestjs/common';
+import {
+  accountErrors,
+  accountFieldErrors,
+  accountTopics,
+  type SignedIn,
+  type SignUp,
+  type SignUpStarted,
+} from '@spotset/core/accounts';
+import { DataSource, type EntityManager } from 'typeorm';
+import { Clock } from '../../platform/clock.js';
+import { Refusal } from '../../platform/errors/refusal.js';
+import { LiveEvents } from '../../platform/live/live-events.service.js';
+import { typedMembership } from '../find-membership.js';
+import { Membership } from '../membership.entity.js';
+import { SignUpReferrals } from '../sign-up-referrals.service.js';
+import { User } from '../user.entity.js';
+import { AccountMails } from './account-mails.service.js';
+import { Attempts } from './attempts.service.js';
+import type { OneTimeCode } from './one-time-code.entity.js';
+import { OneTimeCodes } from './one-time-codes.service.js';
+import { hashPassword } from './passwords.js';
+import { SignIns } from './sign-ins.service.js';
+
+type AccountFacts = Omit<SignUp, 'memberNo' | 'code'>;
+
+/** Enough for its owner to recognise, and of no use to someone who guessed the number. */
+function masked(email: string): string {
+  return email.replace(/^(.).*@(.).*(\.[^.]+)$/, '$1•••@$2•••$3');
+}
+
+/**
+ * Claims a membership. Anyone can start that, so nothing that gives access is kept from the first
+ * step: the address and password are those of whoever shows the code or the link.
+ */
+@Injectable()
+export class SignUpService {
+  constructor(
+    private readonly database: DataSource,
+    private readonly clock: Clock,
+    private readonly attempts: Attempts,
+    private readonly codes: OneTimeCodes,
+    private readonly mails: AccountMails,
+    private readonly signIns: SignIns,
+    private readonly referrals: SignUpReferrals,
+    private readonly live: LiveEvents,
+  ) {}
+
+  async start({ memberNo, referralCode, language = 'en' }: SignUp): Promise<SignUpStarted> {
+    const membership = await this.unclaimed(memberNo);
+    if (referralCode)
+      await this.referrals.check(this.database.manager, { referralCode, membership });
+    const { id: membershipId, email, firstName } = membership;
+    if (!email) return { sentTo: null };
+
+    await this.attempts.countMail(membershipId);
+    await this.database.transaction(async (tx) => {
+      const facts = { membershipId, sentTo: email, language, referralCode };
+      const issued = await this.codes.issue(tx, { purpose: 'signup', ...facts });
+      await this.mails.sendCode(tx, { email, firstName, language }, issued);
+    });
+    return { sentTo: masked(email) };
+  }
+
+  async finishWithCode({ memberNo, ...facts }: SignUp, typed: string): Promise<SignedIn> {
+    const membership = await this.unclaimed(memberNo);
+    const code = await this.codes.findByCode({ membershipId: membership.id }, typed);
+    return this.claim(membership, code, facts);
+  }
+
+  async finishWithLink(code: OneTimeCode, password: string | undefined): Promise<SignedIn> {
+    const { membershipId: id, sentTo, language, referralCode } = code;
+    const membership = id && (await this.database.manager.findOneBy(Membership, { id }));
+    if (!membership || !sentTo) throw new Refusal(accountErrors.link_expired);
+    return this.claim(membership, code, {
+      email: sentTo,
+      password,
+      language: language ?? undefined,
+      referralCode: referralCode ?? undefined,
+    });
+  }
+
+  private async unclaimed(memberNo: string): Promise<Membership> {
+    const membership = await typedMembership(this.database.manager, memberNo);
+    await this.refuseClaimed(this.database.manager, membership);
+    return membership;
+  }
+
+  private async refuseClaimed(manager: EntityManager, membership: Membership): Promise<void> {
+    if (await manager.existsBy(User, { membershipId: membership.id })) {
+      throw Refusal.onField('memberNo', accountFieldErrors.member_no_claimed);
+    }
+  }
+
+  private async claim(
+    membership: Membership,
+    code: OneTimeCode,
+    facts: AccountFacts,
+  ): Promise<SignedIn> {
+    const { email, password, language, referralCode } = facts;
+    const passwordHash = password ? await hashPassword(password) : null;
+    return this.database.transaction(async (tx) => {
+      await this.codes.spend(tx, code);
+      await this.refuseClaimed(tx, membership);
+      const user = await tx.save(
+        tx.create(User, {
+          role: 'member',
+          membershipId: membership.id,
+          firstName: membership.firstName,
+          lastName: membership.lastName,
+          email,
+          passwordHash,
+          language,
+          createdAt: this.clock.now(),
+        }),
+      );
+      if (referralCode)
+        await this.referrals.record(tx, { referralCode, membership, userId: user.id });
+      await this.live.publish(tx, { roles: ['admin'] }, { topic: accountTopics.memberships });
+      return this.signIns.start(tx, user);
+    });
+  }
+}

@@ -1,0 +1,81 @@
+import { Injectable } from '@nestjs/common';
+import { commonErrors, fieldErrorsOf } from '@spotset/core';
+import {
+  accountTopics,
+  birthYearSchema,
+  type ProfileChange,
+  type User as UserView,
+} from '@spotset/core/accounts';
+import { DataSource, type EntityManager } from 'typeorm';
+import { z } from 'zod';
+import { Clock } from '../../platform/clock.js';
+import { found, Refusal } from '../../platform/errors/refusal.js';
+import type { Actor } from '../../platform/http/access.js';
+import { LiveEvents } from '../../platform/live/live-events.service.js';
+import { lockUsers } from '../lock-users.js';
+import { Membership } from '../membership.entity.js';
+import { PersonalData } from '../personal-data.service.js';
+import { keepAnAdminBesides } from '../staff/last-admin.js';
+import { viewUser } from '../user-view.js';
+import { User } from '../user.entity.js';
+
+@Injectable()
+export class OwnAccount {
+  constructor(
+    private readonly database: DataSource,
+    private readonly clock: Clock,
+    private readonly personalData: PersonalData,
+    private readonly live: LiveEvents,
+  ) {}
+
+  view(actor: Actor, manager = this.database.manager): Promise<UserView> {
+    return viewUser(manager, actor.id, this.clock.timeZone);
+  }
+
+  async change(actor: Actor, { lastName, ...change }: ProfileChange): Promise<UserView> {
+    const born = z
+      .object({ birthYear: birthYearSchema(this.clock.now()).optional() })
+      .safeParse(change);
+    if (born.error)
+      throw new Refusal(commonErrors.invalid, { fields: fieldErrorsOf(born.error.issues) });
+
+    return this.database.transaction(async (tx) => {
+      await lockUsers(tx, [actor.id]);
+      const user = found(await tx.findOneBy(User, { id: actor.id }));
+      tx.merge(User, user, change, actor.role === 'member' ? {} : { lastName });
+      user.profileComplete ||= [user.sex, user.birthYear, user.goal].every(Boolean);
+      await tx.save(user);
+      await this.live.publish(tx, { userIds: [actor.id] }, { topic: accountTopics.account });
+      return this.view(actor, tx);
+    });
+  }
+
+  /** All that the club's server holds about her, as of one moment. */
+  export(actor: Actor): Promise<Record<string, unknown>> {
+    return this.database.transaction('REPEATABLE READ', async (tx) => {
+      const { membershipId, createdAt } = found(await tx.findOneBy(User, { id: actor.id }));
+      return {
+        version: 1,
+        exportedAt: this.clock.now(),
+        account: { ...(await this.view(actor, tx)), createdAt },
+        membership: membershipId && (await tx.findOneBy(Membership, { id: membershipId })),
+        ...(await this.personalData.export(tx, actor.id)),
+      };
+    });
+  }
+
+  /** Checks that the account may go, and holds it so that nothing is added to it meanwhile. */
+  async holdForErasure(tx: EntityManager, actor: Actor): Promise<void> {
+    if (actor.role !== 'member') await keepAnAdminBesides(tx, actor.id);
+    await lockUsers(tx, [actor.id]);
+  }
+
+  /** Her line on the member list is the club's record: it stays, and can be claimed again. */
+  async erase(tx: EntityManager, actor: Actor): Promise<void> {
+    await this.personalData.erase(tx, actor.id);
+    await tx.delete(User, actor.id);
+    await this.live.disconnect(tx, [actor.id]);
+    const topic = actor.role === 'member' ? accountTopics.memberships : accountTopics.staff;
+    await this.live.publish(tx, { roles: ['admin'] }, { topic });
+  }
+}

@@ -1,0 +1,32 @@
+import { IsNull, type DataSource } from 'typeorm';
+import { OneTimeCode } from '../auth/one-time-code.entity.js';
+import { hashPassword } from '../auth/passwords.js';
+import { SignIn } from '../sign-in.entity.js';
+import { User } from '../user.entity.js';
+
+/** For an address that is on the staff already, it is the way back into a club that is locked out. */
+export async function makeAdmin(
+  database: DataSource,
+  email: string,
+  password: string,
+): Promise<'created' | 'reset'> {
+  const passwordHash = await hashPassword(password);
+  const admin = {
+    role: 'admin',
+    active: true,
+    invited: false,
+    profileComplete: true,
+    passwordHash,
+  } as const;
+  return database.transaction(async (tx) => {
+    const known = await tx.findOneBy(User, { email, membershipId: IsNull() });
+    if (!known) {
+      await tx.insert(User, { ...admin, email, firstName: 'Admin' });
+      return 'created';
+    }
+    await tx.update(User, known.id, admin);
+    await tx.delete(SignIn, { userId: known.id });
+    await tx.delete(OneTimeCode, { userId: known.id });
+    return 'reset';
+  });
+}
