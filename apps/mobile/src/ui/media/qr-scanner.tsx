@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     borderRadius: radius.card,
     borderWidth: sizes.indicator,
-    borderColor: colors.text,
+    borderColor: colors.accent,
   },
 });

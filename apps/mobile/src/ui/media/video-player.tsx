@@ -1,7 +1,7 @@
 import { useEvent } from 'expo';
 import { NavigationContext } from '@react-navigation/native';
 import { useVideoPlayer, VideoView, type VideoSource } from 'expo-video';
-import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from '../base/icon';
 import { Stack } from '../base/layout';
@@ -20,8 +20,13 @@ function Playback({ source, onRetry }: { source: VideoSource; onRetry: () => voi
     created.audioMixingMode = 'mixWithOthers';
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  // A browser has nothing to play in until the view is mounted.
-  useEffect(() => player.play(), [player]);
+  const started = useRef(false);
+  // In a browser, playing any earlier does nothing, or throws if the video then fails to load.
+  useEffect(() => {
+    if (status !== 'readyToPlay' || started.current) return;
+    started.current = true;
+    player.play();
+  }, [player, status]);
   useEffect(() => navigation?.addListener('blur', () => player.pause()), [navigation, player]);
 
   if (status === 'error') {
