@@ -1,4 +1,4 @@
-export * from './archive.ts';
+export * from './catalogue.ts';
 export * from './exercise-rules.ts';
 export * from './exercise.ts';
 export * from './machine.ts';

@@ -1,5 +1,4 @@
 import { HOUR, MAX_PAGE_SIZE, type Page } from '@spotset/core';
-import type { Removal } from '@spotset/core/library';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api, queryClient, refresh } from '../../data';
 
@@ -26,7 +25,7 @@ export interface Catalogue<Item> {
   reread: () => Promise<Item[]>;
   /** Without an id, it adds the item. */
   save: (id: string | undefined, fields: Partial<Item> | { archived: false }) => Promise<void>;
-  remove: (id: string) => Promise<Removal>;
+  archive: (id: string) => Promise<void>;
 }
 
 async function readWhole<Item>(path: string, signal: AbortSignal): Promise<Item[]> {
@@ -76,10 +75,9 @@ export function defineCatalogue<Item extends CatalogueItem>(
       await (id ? api.patch(`${path}/${id}`, fields) : api.post(path, fields));
       await refresh([subject]);
     },
-    async remove(id) {
-      const removal = await api.delete<Removal>(`${path}/${id}`);
+    async archive(id) {
+      await api.delete(`${path}/${id}`);
       await refresh([subject]);
-      return removal;
     },
   };
 }

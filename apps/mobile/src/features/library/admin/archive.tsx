@@ -60,8 +60,8 @@ export function removalOf<Item extends CatalogueItem>(
     label: t('admin.remove'),
     question: { title: t('admin.removeTitle', { name: item.name }), message },
     run: async () => {
-      const { outcome } = await catalogue.remove(item.id);
-      toast(t(`admin.outcome.${outcome}`));
+      await catalogue.archive(item.id);
+      toast(t('admin.removed'));
     },
   };
 }

@@ -110,10 +110,7 @@ export const de: typeof en = {
     restored: 'Wiederhergestellt',
     remove: 'Entfernen',
     removeTitle: '„{{name}}“ entfernen?',
-    outcome: {
-      archived: 'Ins Archiv verschoben',
-      deleted: 'Gelöscht',
-    },
+    removed: 'Ins Archiv verschoben',
   },
   exerciseForm: {
     add: 'Neue Übung',

@@ -107,10 +107,7 @@ export const en = {
     restored: 'Restored',
     remove: 'Remove',
     removeTitle: 'Remove “{{name}}”?',
-    outcome: {
-      archived: 'Moved to the archive',
-      deleted: 'Deleted',
-    },
+    removed: 'Moved to the archive',
   },
   exerciseForm: {
     add: 'New exercise',

@@ -108,10 +108,7 @@ export const es: typeof en = {
     restored: 'Se ha restaurado',
     remove: 'Quitar',
     removeTitle: '¿Quitar «{{name}}»?',
-    outcome: {
-      archived: 'Se ha movido al archivo',
-      deleted: 'Se ha eliminado',
-    },
+    removed: 'Se ha movido al archivo',
   },
   exerciseForm: {
     add: 'Nuevo ejercicio',

@@ -110,10 +110,7 @@ export const fr: typeof en = {
     restored: 'Élément restauré',
     remove: 'Retirer',
     removeTitle: 'Retirer « {{name}} » ?',
-    outcome: {
-      archived: 'Déplacé dans les archives',
-      deleted: 'Élément supprimé',
-    },
+    removed: 'Déplacé dans les archives',
   },
   exerciseForm: {
     add: 'Nouvel exercice',

@@ -67,8 +67,7 @@ export const en = {
     sessionsHint: 'Members do them in this order, round and round until the weeks are over.',
     addSession: 'Add a session',
     removeSession: 'Remove {{name}}',
-    removeMessage:
-      'If anyone has followed it, it moves to the archive and they can still finish it. Otherwise it is deleted.',
+    removeMessage: 'It moves to the archive. Members who follow it can still finish it.',
   },
   errors: {
     program_archived: 'The club no longer offers this program.',

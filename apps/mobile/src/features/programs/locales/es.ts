@@ -69,8 +69,7 @@ export const es: typeof en = {
     sessionsHint: 'Los socios las hacen en este orden, una y otra vez, hasta la última semana.',
     addSession: 'Añadir una sesión',
     removeSession: 'Quitar {{name}}',
-    removeMessage:
-      'Si alguien lo ha seguido, pasa al archivo y aún podrá terminarlo. Si no, se elimina.',
+    removeMessage: 'Pasa al archivo. Los socios que lo siguen aún podrán terminarlo.',
   },
   errors: {
     program_archived: 'El club ya no ofrece este programa.',

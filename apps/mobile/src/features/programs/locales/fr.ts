@@ -73,7 +73,7 @@ export const fr: typeof en = {
     addSession: 'Ajouter une séance',
     removeSession: 'Retirer {{name}}',
     removeMessage:
-      'Si quelqu’un l’a suivi, il passe dans les archives et peut encore être terminé. Sinon, il est supprimé.',
+      'Il passe dans les archives. Les membres qui le suivent peuvent encore le terminer.',
   },
   errors: {
     program_archived: 'Le club ne propose plus ce programme.',

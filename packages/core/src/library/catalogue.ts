@@ -6,7 +6,3 @@ export const catalogueQuerySchema = pageQuerySchema.extend({
   withArchived: z.stringbool().default(false),
 });
 export type CatalogueQuery = z.infer<typeof catalogueQuerySchema>;
-
-/** What removing one did: whatever may be in use is only archived. */
-export const removalSchema = z.object({ outcome: z.enum(['deleted', 'archived']) });
-export type Removal = z.infer<typeof removalSchema>;
