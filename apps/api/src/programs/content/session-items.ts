@@ -1,11 +1,11 @@
-import { defaultItem, type SessionItem, type SessionPlan } from '@spotset/core/training';
+import { sessionItemSchema, type SessionItem, type SessionPlan } from '@spotset/core/training';
 import { exerciseIdOf, type ExerciseKey } from '../../library/content/index.js';
 
 /** A session's id is made from its key, so a key never changes. */
 export type BuiltInSessions = Record<string, SessionPlan>;
 
 export function lift(key: ExerciseKey, sets: number, reps: number, restSec: number): SessionItem {
-  return { ...defaultItem(exerciseIdOf(key)), sets, reps, restSec };
+  return sessionItemSchema.parse({ exerciseId: exerciseIdOf(key), sets, reps, restSec });
 }
 
 export function timed(
@@ -14,7 +14,7 @@ export function timed(
   durationSec: number,
   restSec: number,
 ): SessionItem {
-  return { ...defaultItem(exerciseIdOf(key)), sets, durationSec, restSec };
+  return sessionItemSchema.parse({ exerciseId: exerciseIdOf(key), sets, durationSec, restSec });
 }
 
 /** One unbroken stretch of cardio. */
