@@ -6,6 +6,9 @@ export const MAX_MEDIA_MB = 500;
 export const MAX_PICTURE_MB = 40;
 export const MAX_PRIVATE_PICTURE_MB = 15;
 
+export const videoTypes = ['video/mp4', 'video/x-m4v', 'video/quicktime', 'video/webm'];
+export const pictureTypes = ['image/jpeg', 'image/png', 'image/webp'];
+
 export const mediaKindSchema = z.enum(['video', 'image']);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 

@@ -3,6 +3,7 @@ import {
   MAX_PICTURE_MB,
   mediaErrors,
   MEGABYTE,
+  videoTypes,
   type Media,
 } from '@spotset/core/media';
 import { api, ApiError } from '../../data';
@@ -14,15 +15,21 @@ interface UploadOptions {
   signal: AbortSignal;
 }
 
-/** A file that is too large is refused before any of it is sent. */
-export async function uploadMedia(file: PickedFile, options: UploadOptions): Promise<Media> {
+/** A phone or browser shows the server's refusal only once it has sent the whole file. */
+function refuseEarly(file: PickedFile): void {
   const [tooLarge, maxMb] = file.mimeType.startsWith('image/')
     ? [mediaErrors.picture_too_large, MAX_PICTURE_MB]
     : [mediaErrors.media_too_large, MAX_MEDIA_MB];
   if ((file.size ?? 0) > maxMb * MEGABYTE) {
     throw new ApiError(tooLarge.status, { ...tooLarge, details: { maxMb } });
   }
+  if (file.mimeType.startsWith('video/') && !videoTypes.includes(file.mimeType)) {
+    throw new ApiError(mediaErrors.media_unsupported.status, mediaErrors.media_unsupported);
+  }
+}
 
+export async function uploadMedia(file: PickedFile, options: UploadOptions): Promise<Media> {
+  refuseEarly(file);
   const form = new FormData();
   form.append('file', file.part);
   return api.post<Media>('/media', form, {

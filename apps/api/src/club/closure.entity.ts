@@ -1,0 +1,19 @@
+import type { CalendarDate } from '@spotset/core';
+import { Check, Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+
+/** The club is closed from `date` to `lastDate`, both included. */
+@Entity('closures')
+@Check('date <= "lastDate"')
+export class Closure {
+  @PrimaryGeneratedColumn('uuid')
+  id!: string;
+
+  @Column('date')
+  date!: CalendarDate;
+
+  @Column('date')
+  lastDate!: CalendarDate;
+
+  @Column('text')
+  reason!: string;
+}
