@@ -10,6 +10,7 @@ const asset = (name) => path.join(__dirname, 'assets', name);
 const notifee = path.dirname(require.resolve('@notifee/react-native/package.json'));
 const cameraPermission = permissionTexts.en.NSCameraUsageDescription;
 const photosPermission = permissionTexts.en.NSPhotoLibraryUsageDescription;
+const calendarPermission = permissionTexts.en.NSCalendarsUsageDescription;
 const noMicrophone = { microphonePermission: false, recordAudioAndroid: false };
 
 /** @type {import('expo/config').ExpoConfig} */
@@ -40,6 +41,7 @@ module.exports = {
     permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM'],
     // Libraries declare these for parts of themselves that Spotset does not use.
     blockedPermissions: [
+      'ACCESS_NOTIFICATION_POLICY',
       'READ_CALENDAR',
       'WRITE_CALENDAR',
       'READ_EXTERNAL_STORAGE',
@@ -56,6 +58,16 @@ module.exports = {
     [
       'expo-build-properties',
       { android: { extraMavenRepos: [path.join(notifee, 'android/libs')] } },
+    ],
+    // From iOS 17 on, the system's own event form needs no permission.
+    [
+      'expo-calendar',
+      {
+        calendarPermission,
+        remindersPermission: false,
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+      },
     ],
     ['expo-camera', { ...noMicrophone, cameraPermission }],
     ['expo-image-picker', { microphonePermission: false, cameraPermission, photosPermission }],

@@ -3,10 +3,12 @@ import { systemClock } from '@spotset/core';
 import { registerRootComponent } from 'expo';
 import { createApp } from '../src/app/create-app';
 import { serverAddress } from '../src/device/server-address';
+import { DemoSignIn } from './demo-sign-in';
 
 registerRootComponent(
   createApp({
     apiUrl: serverAddress(),
     clock: systemClock,
+    SignInExtras: DemoSignIn,
   }),
 );

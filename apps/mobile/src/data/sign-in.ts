@@ -30,7 +30,8 @@ export const useSignIn = create<SignInState>(() => ({ signedIn: null, endedBy: n
 export const signOutHooks = new Set<SignOutHooks>();
 
 const inTurn = takeTurns();
-let closers: (() => unknown)[] = [];
+let closeCache: (() => Promise<void>) | undefined;
+let closeStoredValues: (() => void) | undefined;
 
 export function currentSignIn(): SignedIn | null {
   return useSignIn.getState().signedIn;
@@ -47,13 +48,16 @@ function show(signedIn: SignedIn): void {
 
 async function close(cause: SignOutCause, accountId = currentUser()?.id): Promise<void> {
   if (accountId === undefined) return;
-  const forgotten = remember({ signedIn: null, ...(cause === 'deleted' && { memberNo: '' }) });
+  const forgotten = Promise.all([
+    remember({ signedIn: null, ...(cause === 'deleted' && { memberNo: '' }) }),
+    closeCache?.(),
+  ]);
   useSignIn.setState({ signedIn: null, endedBy: cause });
 
   const steps = [
     () => forgotten,
     ...[...signOutHooks].map((hooks) => () => hooks.after?.(accountId, cause)),
-    ...closers,
+    closeStoredValues,
     () => cause === 'deleted' && eraseAccountRows(accountId),
   ];
   for (const step of steps) await Promise.resolve().then(step).catch(report);
@@ -65,7 +69,10 @@ export function beginSignIn(signedIn: SignedIn): Promise<void> {
     const { id, memberNo } = signedIn.user;
     if (currentUser()?.id !== id) {
       await close('asked');
-      closers = await Promise.all([openStoredValues(id), openQueryCache(id)]);
+      [closeStoredValues, closeCache] = await Promise.all([
+        openStoredValues(id),
+        openQueryCache(id),
+      ]);
     }
     await remember({ signedIn, memberNo: memberNo ?? '' });
     show(signedIn);

@@ -10,7 +10,7 @@ export interface AppParts {
   apiUrl: string;
   clock: TimeSource;
   pushChannel?: PushReceiver;
-  /** Shown under the sign-in form. */
+  /** Shown above the sign-in form. */
   SignInExtras?: ComponentType;
 }
 

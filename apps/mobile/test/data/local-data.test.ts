@@ -68,6 +68,13 @@ describe('after a restart with no network', () => {
     expect(again.draft.of('thread').get()).toBe('');
   });
 
+  it('a sign-in that release 1.0 stored still opens', async () => {
+    const stored =
+      '{"signedIn":{"accessToken":"a","refreshToken":"r","user":{"id":"11111111-1111-4111-8111-111111111111","email":"ana@example.com","role":"member","memberNo":"0001","firstName":"Ana","lastName":"Test","sex":"other","birthYear":1990,"goal":"tone","language":"en","notificationConsent":false,"profileComplete":true,"hasPassword":true,"coachId":null,"membershipValidUntil":"2099-01-01","clubTimeZone":"Europe/Paris"}},"memberNo":"0001","language":null,"waitingLink":null}';
+    const app = await (await newPhone(stored))();
+    expect(app.currentUser()?.firstName).toBe('Ana');
+  });
+
   it('a value of another shape gives the fallback', async () => {
     const app = await (await anasPhone()).launch();
     expect(app.defineStored('draft', z.number(), 7).of('thread').get()).toBe(7);

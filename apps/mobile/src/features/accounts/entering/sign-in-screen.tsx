@@ -17,6 +17,7 @@ import {
   useAppForm,
   Wordmark,
 } from '../../../ui';
+import { useClub } from '../../club/club-api';
 import { askForSignInLink, logIn, logInWithCode } from '../auth-calls';
 import { LanguageChoice } from '../language-choice';
 import { useT } from '../locales';
@@ -65,6 +66,7 @@ function Circumstance(): ReactNode {
 export function SignInScreen(): ReactElement {
   const t = useT();
   const { SignInExtras } = appParts();
+  const club = useClub();
   const [way, setWay] = useState<(typeof ways)[number]>('password');
   const [mailed, setMailed] = useState<Magic | null>(null);
   const byPassword = way === 'password';
@@ -95,8 +97,9 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen
       hero={<Masthead />}
+      eyebrow={club.data?.name || t('signIn.yourClub')}
       title={t('signIn.title')}
-      gap="lg"
+      gap="card"
       footer={
         <>
           <FormSubmit form={form} label={t(byPassword ? 'signIn.action' : 'signIn.sendLink')} />
