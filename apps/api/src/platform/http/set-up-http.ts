@@ -1,7 +1,7 @@
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
-import { commonErrors, fieldErrorsOf } from '@spotset/core';
+import { commonErrors, fieldErrorsOf, HOUR } from '@spotset/core';
 import compression from 'compression';
 import type { RequestHandler, Response } from 'express';
 import helmet from 'helmet';
@@ -22,6 +22,8 @@ export interface HttpParts {
 
 /** Longer than a reverse proxy's, so that it never reuses a connection that we are closing. */
 const KEEP_ALIVE_MS = 125_000;
+/** Time for the largest video over a slow uplink; Node's own limit is five minutes. */
+const REQUEST_TIMEOUT_MS = HOUR;
 
 function securityHeaders({ publicUrl }: Settings): RequestHandler {
   const secure = publicUrl.startsWith('https:');
@@ -57,6 +59,7 @@ function describeApi(app: NestExpressApplication): void {
 export function setUpHttp(app: NestExpressApplication, parts: HttpParts): void {
   app.set('trust proxy', parts.settings.trustedProxies);
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
+  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
   if (parts.otherOrigins) {
     app.enableCors({ origin: parts.otherOrigins, exposedHeaders: '*', maxAge: 7200 });
   }

@@ -54,6 +54,10 @@ const freeOrphans = statement(`
     SELECT DISTINCT locked_by FROM graphile_worker.jobs
     WHERE pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))))`);
 
+function warn(error: Error): undefined {
+  jobsLogger.warn(`Connection lost: ${error.message}`);
+}
+
 /** Work that happens after a commit, at least once, on whichever server is free. */
 @Injectable()
 export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
@@ -61,12 +65,12 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly schedule: CronItem[] = [];
   private readonly pool: pg.Pool;
   private runner?: Runner;
+  private lifeLock?: Promise<pg.PoolClient | undefined>;
 
   constructor(
     settings: Settings,
     private readonly database: DataSource,
   ) {
-    const warn = (error: Error): void => jobsLogger.warn(`Connection lost: ${error.message}`);
     this.pool = new pg.Pool({ ...connectionOptions(settings.databaseUrl), max: CONCURRENT_JOBS });
     this.pool.on('error', warn).on('connect', (client) => client.on('error', warn));
     this.repeat('free-orphaned-jobs', '* * * * *', () => freeOrphans(database.manager));
@@ -99,10 +103,8 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
   async onApplicationBootstrap(): Promise<void> {
     await freeOrphans(this.database.manager);
     const events = new EventEmitter() as WorkerEvents;
-    events.on('pool:listen:success', ({ workerPool, client }) => {
-      client
-        .query(HOLD_LIFE_LOCK, [workerPool.id])
-        .catch((error: Error) => jobsLogger.warn(error.message));
+    events.on('pool:listen:success', ({ workerPool }) => {
+      this.lifeLock = this.releaseLifeLock().then(() => this.takeLifeLock(workerPool.id));
     });
     this.runner = await run({
       pgPool: this.pool,
@@ -117,6 +119,17 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
 
   async beforeApplicationShutdown(): Promise<void> {
     await this.runner?.stop();
+    await this.releaseLifeLock();
     await this.pool.end();
+  }
+
+  private async takeLifeLock(workerPoolId: string): Promise<pg.PoolClient | undefined> {
+    const client = await this.pool.connect().catch(warn);
+    await client?.query(HOLD_LIFE_LOCK, [workerPoolId]).catch(warn);
+    return client;
+  }
+
+  private async releaseLifeLock(): Promise<void> {
+    (await this.lifeLock)?.release(true);
   }
 }

@@ -1,0 +1,48 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { phone } from './chromium.js';
+import { wireNetwork } from './network.js';
+import { signIn } from './sign-in.js';
+
+export { expect };
+export { launchOptions, tablet } from './chromium.js';
+export { clubForFile, demoPerson } from './club.js';
+export { look } from './look.js';
+export { cutOff } from './network.js';
+
+/** Opens the app at a link, on a phone of its own, signed in as the person or, with null, not. */
+type Open = (
+  club: { url: string },
+  person: object | null,
+  link?: string,
+  options?: BrowserContextOptions,
+) => Promise<Page>;
+
+/** What Chromium itself says of any refused or failed call. */
+const NETWORK_NOISE = /Failed to load resource|WebSocket connection to/;
+
+/** A journey also fails on an uncaught error, a console error or a request to another host. */
+export const test = base.extend<{ open: Open }>({
+  async open({ browser }, use) {
+    const contexts = [];
+    const faults = [];
+    await use(async (club, person, link = '/', options = {}) => {
+      const context = await browser.newContext({ ...phone, reducedMotion: 'reduce', ...options });
+      contexts.push(context);
+      context.on('weberror', (error) => faults.push(error.error().stack));
+      context.on('console', (line) => {
+        if (line.type() === 'error' && !NETWORK_NOISE.test(line.text())) faults.push(line.text());
+      });
+      context.on('request', (request) => {
+        const { protocol, hostname } = new URL(request.url());
+        if (protocol.startsWith('http') && hostname !== '127.0.0.1') faults.push(request.url());
+      });
+      await wireNetwork(context);
+      const page = await context.newPage();
+      if (person) await signIn(page, club.url, person);
+      await page.goto(`${club.url}/app${link}`);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+});

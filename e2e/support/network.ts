@@ -1,0 +1,27 @@
+import type { BrowserContext, Page, WebSocketRoute } from '@playwright/test';
+
+const lines = new WeakMap<BrowserContext, { cut: boolean; sockets: WebSocketRoute[] }>();
+const isApiCall = (url: URL) => url.protocol === 'http:' && !url.pathname.startsWith('/app/');
+
+/** Passes the live connection through a switch that `cutOff` can throw. */
+export async function wireNetwork(context: BrowserContext) {
+  const line = { cut: false, sockets: [] };
+  lines.set(context, line);
+  await context.routeWebSocket(/./, (socket) => {
+    if (line.cut) return socket.close();
+    line.sockets.push(socket, socket.connectToServer());
+  });
+}
+
+/** The API stops answering, while the app itself still loads, as on a phone with no signal. */
+export async function cutOff(page: Page) {
+  const context = page.context();
+  const line = lines.get(context);
+  line.cut = true;
+  await context.route(isApiCall, (route) => route.abort('internetdisconnected'));
+  await Promise.allSettled(line.sockets.splice(0).map((socket) => socket.close()));
+  return async function reconnect() {
+    line.cut = false;
+    await context.unroute(isApiCall);
+  };
+}

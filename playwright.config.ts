@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './e2e/support/chromium.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: 'test-results/journeys',
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  workers: Number(process.env.E2E_WORKERS) || '75%',
+  forbidOnly: true,
+  reporter: [['list'], ['json', { outputFile: 'test-results/journeys.json' }]],
+  use: { launchOptions, actionTimeout: 15_000, screenshot: 'only-on-failure' },
+});
