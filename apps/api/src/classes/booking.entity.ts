@@ -25,7 +25,7 @@ export class Booking {
   sessionId!: string;
 
   /** A copy that the foreign key keeps true, so that a member's past never slows her next class. */
-  @Column('timestamptz', { precision: 3 })
+  @Column({ type: 'timestamptz', precision: 3 })
   sessionStartAt!: Date;
 
   @Column('uuid')

@@ -20,19 +20,19 @@ export class ClassSession extends SessionSetupColumns {
   @Column('int', { nullable: true })
   seriesWeek!: number | null;
 
-  @Column('timestamptz', { precision: 3 })
+  @Column({ type: 'timestamptz', precision: 3 })
   startAt!: Date;
 
-  @Column('timestamptz', { precision: 3, nullable: true })
+  @Column({ type: 'timestamptz', precision: 3, nullable: true })
   movedFrom!: Date | null;
 
   @Column('text', { default: 'scheduled' })
   status!: SessionStatus;
 
   /** Kept by a trigger on `bookings`, as `waitlistCount` is. Nothing else writes them. */
-  @Column('int', { default: 0, insert: false, update: false })
+  @Column({ type: 'int', default: 0, insert: false, update: false })
   bookedCount!: number;
 
-  @Column('int', { default: 0, insert: false, update: false })
+  @Column({ type: 'int', default: 0, insert: false, update: false })
   waitlistCount!: number;
 }

@@ -1,0 +1,64 @@
+import { Injectable } from '@nestjs/common';
+import type {
+  ChangeScope,
+  ClassSession as SessionView,
+  Impact,
+  NewSession,
+  SessionChange,
+} from '@spotset/core/classes';
+import { DataSource } from 'typeorm';
+import { Clock } from '../platform/clock.js';
+import { bookingsOfSessions, membersOf } from './booking.queries.js';
+import { lockScope } from './change-scope.js';
+import { ClassFeed } from './class-feed.service.js';
+import { ClassSession } from './class-session.entity.js';
+import { SessionCancellation } from './session-cancellation.service.js';
+import { SessionEditing } from './session-editing.service.js';
+import { checkedSetup } from './session-setup.js';
+import { readSession } from './session.queries.js';
+
+/** What an admin does to the timetable. */
+@Injectable()
+export class SessionsService {
+  constructor(
+    private readonly database: DataSource,
+    private readonly clock: Clock,
+    private readonly editing: SessionEditing,
+    private readonly cancellation: SessionCancellation,
+    private readonly feed: ClassFeed,
+  ) {}
+
+  create(fields: NewSession): Promise<SessionView> {
+    return this.database.transaction(async (tx) => {
+      const { id } = await tx.save(tx.create(ClassSession, await checkedSetup(tx, fields)));
+      await this.feed.timetableChanged(tx);
+      return readSession(tx, id);
+    });
+  }
+
+  impact(id: string, scope: ChangeScope): Promise<Impact> {
+    return this.database.transaction(async (tx) => {
+      const { sessions } = await lockScope(tx, id, scope, this.clock.now());
+      const bookings = await bookingsOfSessions(tx, sessions);
+      const waitlisted = bookings.filter(({ status }) => status === 'waitlisted').length;
+      return {
+        sessions: sessions.length,
+        booked: bookings.length - waitlisted,
+        waitlisted,
+        members: membersOf(bookings).length,
+      };
+    });
+  }
+
+  change(
+    id: string,
+    { scope = 'one', status, reason, ...edit }: SessionChange,
+  ): Promise<SessionView> {
+    return this.database.transaction(async (tx) => {
+      const locked = await lockScope(tx, id, scope, this.clock.now());
+      if (status === 'cancelled') await this.cancellation.cancel(tx, locked, reason);
+      else await this.editing.edit(tx, locked, edit);
+      return readSession(tx, id);
+    });
+  }
+}
