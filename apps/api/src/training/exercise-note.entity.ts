@@ -1,0 +1,21 @@
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import { User } from '../accounts/user.entity.js';
+import { ExerciseEntity } from '../library/exercise.entity.js';
+
+@Entity('exercise_notes')
+@Index('exercise_notes_one_each', ['userId', 'exerciseId'], { unique: true })
+export class ExerciseNoteEntity {
+  @PrimaryColumn('uuid')
+  id!: string;
+
+  @Column('uuid')
+  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  userId!: string;
+
+  @Column('uuid')
+  @ForeignKey(() => ExerciseEntity)
+  exerciseId!: string;
+
+  @Column('text')
+  text!: string;
+}
