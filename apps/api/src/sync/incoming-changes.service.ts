@@ -79,7 +79,10 @@ export class IncomingChanges {
     const key = { type: type.name, id: change.id, ownerId };
 
     await this.ledger.takeTurn(tx, ownerId);
-    const verdict = judgeChange(await this.ledger.find(tx, key), change, this.clock.now());
+    const standing = await this.ledger.find(tx, key);
+    // Someone else may have sent the same new id at the same moment.
+    if (standing && standing.ownerId !== ownerId) throw new Refusal(commonErrors.forbidden);
+    const verdict = judgeChange(standing, change, this.clock.now());
     if (verdict.status !== 'applied') return verdict.status;
     if (!(await this.ledger.write(tx, key, verdict.version)))
       throw new Refusal(commonErrors.forbidden);
