@@ -1,4 +1,4 @@
-import type { FieldError } from '@spotset/core';
+import { commonErrors, type FieldError } from '@spotset/core';
 import { isApiError } from '../data/api-error';
 import { namespaces, translate, type TextValues } from './define-texts';
 import { currentLanguage, i18n } from './language';
@@ -21,6 +21,10 @@ export function fieldErrorText({ code, params }: Pick<FieldError, 'code' | 'para
 
 /** A refusal's code in the member's language, from some feature's `errors`. */
 export function errorCodeText(code: string, details?: TextValues): string {
+  const seconds = details?.retryAfterSeconds;
+  if (code === commonErrors.rate_limited.code && typeof seconds === 'number') {
+    return t('retryLater', { minutes: Math.max(1, Math.ceil(seconds / 60)) });
+  }
   return findText(`errors.${code}`, details) ?? t('errors.unknown');
 }
 

@@ -75,6 +75,10 @@ export function formatCases() {
     expect(errorText(new ApiError(418, { code: 'new_code', message: 'Raw' }))).toMatch(
       /^Un problème/,
     );
+    const details = { retryAfterSeconds: 61 };
+    expect(errorText(new ApiError(429, { code: 'rate_limited', message: 'Raw', details }))).toBe(
+      'Trop de tentatives. Réessayez dans 2 min.',
+    );
     expect(fieldErrorText({ code: 'out_of_range', params: { min: 0.5, max: 2027 } })).toBe(
       'Doit être compris entre 0,5 et 2027.',
     );

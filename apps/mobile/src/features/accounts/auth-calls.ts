@@ -24,12 +24,12 @@ const inLanguage = (body: object): object => ({ ...body, language: currentLangua
 
 export const startSignUp = (body: SignUp): Promise<SignUpStarted> =>
   post('signup', inLanguage(body));
-export const askForSignInLink = (body: Magic): Promise<void> => post('magic', body);
+export const askForSignInLink = (body: Magic): Promise<void> => post('magic', inLanguage(body));
 export const askForReset = (body: Forgot): Promise<void> => post('forgot', inLanguage(body));
 export const logOut = (refreshToken: string): Promise<void> => post('logout', { refreshToken });
 
 export const logIn = (body: LogIn): Promise<void> => enter('login', body);
-export const logInWithCode = (body: Magic): Promise<void> => enter('magic', body);
+export const logInWithCode = (body: Magic): Promise<void> => enter('magic', inLanguage(body));
 export const finishSignUp = (body: SignUp): Promise<void> => enter('signup', inLanguage(body));
 export const resetPassword = (body: ResetPassword): Promise<void> => enter('reset', body);
 export const spendLink = (body: OpenLink): Promise<void> => enter('link', body);

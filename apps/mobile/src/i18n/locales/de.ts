@@ -34,6 +34,7 @@ export const de: typeof en = {
     unauthorized: 'Bitte melde dich erneut an.',
     forbidden: 'Dein Konto darf das nicht.',
     not_found: 'Das ist nicht mehr verfügbar.',
+    conflict: 'Jemand hat das gleichzeitig geändert. Prüfe es und versuche es erneut.',
     too_large: 'Das ist zu groß zum Senden.',
     invalid: 'Bitte prüfe deine Eingaben.',
     rate_limited: 'Zu viele Versuche. Warte kurz und versuche es dann erneut.',
@@ -41,6 +42,7 @@ export const de: typeof en = {
     unavailable:
       'Der Dienst des Clubs ist gerade nicht erreichbar. Versuche es gleich noch einmal.',
   },
+  retryLater: 'Zu viele Versuche. Versuche es in {{minutes}} Min. erneut.',
   fieldErrors: {
     required: 'Bitte ausfüllen.',
     invalid_value: 'Bitte prüfe diesen Wert.',

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { PASSWORD_MIN_LENGTH, codeSchema, newPasswordSchema } from '@spotset/core/accounts';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
@@ -39,6 +40,8 @@ export function CodeStep(props: CodeStepProps): ReactElement {
     form.resetField('code');
     toast(t('code.resent'));
   });
+  // The system's Back also leads to the first half, with what she typed there.
+  usePreventRemove(true, onBack);
 
   return (
     <Screen
