@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
 import { DAY, foldText, shiftDate } from '@spotset/core';
 import { goals, type Role } from '@spotset/core/accounts';
+import { hashPassword } from '../../src/accounts/auth/passwords.js';
 import { Membership } from '../../src/accounts/membership.entity.js';
 import { User } from '../../src/accounts/user.entity.js';
 import type { Demo, DemoPeople } from './demo.js';
@@ -22,8 +22,15 @@ function named(firstName: string, lastName: string): DemoLogin {
   return { firstName, lastName, email: foldText(`${firstName}.${lastName}@demo.example`) };
 }
 
+/** For trying the sign-up: by a mailed code, and by a desk code. */
+const withoutAccount = [
+  { ...named('Lou', 'Aubert'), memberNo: '2001' },
+  { ...named('Mia', 'Brandt'), memberNo: '2002' },
+  { firstName: 'Paul', lastName: 'Arnaud', email: null, memberNo: '2003' },
+];
+
 export async function loadAccounts({ tx, clock, dice }: Omit<Demo, 'people'>): Promise<DemoPeople> {
-  const passwordHash = await hash(DEMO_PASSWORD);
+  const passwordHash = await hashPassword(DEMO_PASSWORD);
   const createdAt = new Date(clock.now().getTime() - 365 * DAY);
   const memberships: Membership[] = [];
 
@@ -91,6 +98,11 @@ export async function loadAccounts({ tx, clock, dice }: Omit<Demo, 'people'>): P
 
   await tx.insert(User, [...coaches, admin]);
   await tx.insert(Membership, memberships);
+  const validUntil = shiftDate(clock.today(), 365);
+  await tx.insert(
+    Membership,
+    withoutAccount.map((entry) => ({ ...entry, validUntil })),
+  );
   await tx.insert(User, [...Object.values(withButtons), ...crowd]);
   return { ...withButtons, coach, admin, coaches, crowd };
 }

@@ -90,8 +90,11 @@ export class SignIns {
     );
   }
 
+  /** A device that is signed out gets no more pushes. One that stays registers for them again. */
   async endAllOf(tx: EntityManager, userId: string, exceptId?: string): Promise<void> {
     await this.end(tx, exceptId ? { userId, id: Not(exceptId) } : { userId });
+    await tx.update(User, userId, { pushTokens: [] });
+    await this.live.publish(tx, { userIds: [userId] }, { topic: accountTopics.account });
   }
 
   private async end(tx: EntityManager, where: FindOptionsWhere<SignIn>): Promise<void> {

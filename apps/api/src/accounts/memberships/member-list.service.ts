@@ -41,6 +41,10 @@ const updateEntries = statement(`
   UPDATE users u SET "lastName" = m."lastName" FROM updated m
   WHERE u."membershipId" = m.id AND u."lastName" <> m."lastName"`);
 
+const unassignCoach = statement<{ id: string }>(`
+  WITH left_alone AS (UPDATE memberships SET "coachId" = NULL WHERE "coachId" = $1 RETURNING id)
+  SELECT u.id FROM users u JOIN left_alone m ON m.id = u."membershipId"`);
+
 /** Writes the member list, one line or thousands. */
 @Injectable()
 export class MemberList {
@@ -76,6 +80,12 @@ export class MemberList {
     await lockUsers(tx, userIds);
     await updateEntries(tx, JSON.stringify(updates.map(({ after }) => after)));
     await this.voidCodesMailedToOldAddresses(tx, updates);
+    await this.live.publish(tx, { userIds }, { topic: accountTopics.account });
+  }
+
+  async unassignCoach(tx: EntityManager, coachId: string): Promise<void> {
+    await this.open(tx);
+    const userIds = (await unassignCoach(tx, coachId)).map(({ id }) => id);
     await this.live.publish(tx, { userIds }, { topic: accountTopics.account });
   }
 

@@ -21,6 +21,7 @@ import { AccountMails } from '../auth/account-mails.service.js';
 import { Attempts } from '../auth/attempts.service.js';
 import { OneTimeCodes } from '../auth/one-time-codes.service.js';
 import { SignIns } from '../auth/sign-ins.service.js';
+import { MemberList } from '../memberships/member-list.service.js';
 import { User } from '../user.entity.js';
 import { keepAnAdminBesides } from './last-admin.js';
 
@@ -34,10 +35,6 @@ const staffPage = statement<StaffMember>(`${STAFF} AND (active OR $1)
   ORDER BY "firstName", "lastName", id LIMIT $5`);
 const cursorSchema = z.tuple([textSchema(254, 0), textSchema(254, 0), idSchema]);
 
-const unassignCoach = statement<{ id: string }>(`
-  WITH left_alone AS (UPDATE memberships SET "coachId" = NULL WHERE "coachId" = $1 RETURNING id)
-  SELECT u.id FROM users u JOIN left_alone m ON m.id = u."membershipId"`);
-
 @Injectable()
 export class StaffService {
   constructor(
@@ -47,6 +44,7 @@ export class StaffService {
     private readonly codes: OneTimeCodes,
     private readonly mails: AccountMails,
     private readonly signIns: SignIns,
+    private readonly memberList: MemberList,
     private readonly live: LiveEvents,
   ) {}
 
@@ -113,8 +111,7 @@ export class StaffService {
   private async shutOut(tx: EntityManager, userId: string): Promise<void> {
     await this.signIns.endAllOf(tx, userId);
     await this.codes.voidFor(tx, { userId });
-    const userIds = (await unassignCoach(tx, userId)).map(({ id }) => id);
-    await this.live.publish(tx, { userIds }, { topic: accountTopics.account });
+    await this.memberList.unassignCoach(tx, userId);
   }
 
   private async mailInvitation(tx: EntityManager, user: User): Promise<void> {
