@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE, type CalendarDate, type Page } from '@spotset/core';
+import type { CalendarDate } from '@spotset/core';
 import type {
   AttendanceMark,
   Booking,
@@ -17,19 +17,7 @@ import type {
   TimetableSession,
 } from '@spotset/core/classes';
 import { api } from '../../data';
-
-async function readAll<Item>(path: string, params: object = {}): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: Page<Item> = await api.get(path, {
-      params: { ...params, cursor, limit: MAX_PAGE_SIZE },
-    });
-    items.push(...page.items);
-    cursor = page.next;
-  } while (cursor);
-  return items;
-}
+import { readAll } from '../../data/read-all';
 
 export const classTypeCalls = {
   list: (): Promise<ClassType[]> => readAll('/class-types'),
