@@ -9,9 +9,12 @@ export { clubForFile, demoPerson } from './club.js';
 export { look } from './look.js';
 export { cutOff } from './network.js';
 
-/** Opens the app at a link, on a phone of its own, signed in as the person or, with null, not. */
+/**
+ * Opens the app at a link, on a phone of its own, signed in as the person or, with null, not. If
+ * the club's clock is set, the phone's starts from that time.
+ */
 type Open = (
-  club: { url: string },
+  club: { url: string; clock?: { frozenAt: number | null } },
   person: object | null,
   link?: string,
   options?: BrowserContextOptions,
@@ -37,6 +40,7 @@ export const test = base.extend<{ open: Open }>({
         if (protocol.startsWith('http') && hostname !== '127.0.0.1') faults.push(request.url());
       });
       await wireNetwork(context);
+      if (club.clock?.frozenAt) await context.clock.setSystemTime(club.clock.frozenAt);
       const page = await context.newPage();
       if (person) await signIn(page, club.url, person);
       await page.goto(`${club.url}/app${link}`);
