@@ -34,7 +34,7 @@ export const de: typeof en = {
       'Der Club hat Öffnungszeiten und Adresse noch nicht eingetragen. Frag am Empfang nach.',
   },
   edit: {
-    nameHint: 'Steht auf der Mitgliedskarte, bei der Anmeldung und in E-Mails.',
+    nameHint: 'Steht auf der Clubkarte, bei der Anmeldung und in E-Mails.',
     missing: 'Noch nicht eingerichtet',
     hoursHint:
       'Liegt das Ende vor dem Beginn, gilt es am nächsten Tag. 00:00 bis 00:00 ist der ganze Tag.',

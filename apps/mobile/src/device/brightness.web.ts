@@ -1,0 +1,4 @@
+/** A browser cannot change the screen's brightness. */
+export function holdFullBrightness(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,50 @@
+import { fullName } from '@spotset/core/accounts';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { notKept } from '../../../data';
+import { Avatar, Empty, QueryState, Row, Rows, Text } from '../../../ui';
+import { rosterCalls } from '../../classes/calls';
+import { useT } from '../locales';
+import { ValidityBadge } from '../pass/validity-badge';
+import { holdersKey } from './desk-api';
+
+interface MemberMatchesProps {
+  typed: string;
+  onPick: (userId: string) => void;
+}
+
+export function MemberMatches({ typed, onPick }: MemberMatchesProps): ReactElement {
+  const t = useT();
+  const query = useQuery({
+    queryKey: [...holdersKey, 'search', typed],
+    queryFn: () => rosterCalls.findMembers(typed),
+    placeholderData: keepPreviousData,
+    ...notKept,
+  });
+
+  return (
+    <QueryState query={query}>
+      {({ items, next }) => (
+        <>
+          {items.length === 0 && (
+            <Empty icon="search" title={t('desk.noMatch')} message={t('desk.noMatchHint')} />
+          )}
+          <Rows>
+            {items.map(({ userId, ...member }) => (
+              <Row
+                key={member.id}
+                title={fullName(member)}
+                subtitle={userId ? member.memberNo : `${member.memberNo} · ${t('desk.noAccount')}`}
+                leading={<Avatar name={fullName(member)} />}
+                onPress={userId ? () => onPick(userId) : undefined}
+              >
+                <ValidityBadge validUntil={member.validUntil} />
+              </Row>
+            ))}
+          </Rows>
+          {next !== null && <Text color="muted">{t('desk.moreMatches')}</Text>}
+        </>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Card } from '@spotset/core/card';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api, queryClient } from '../../../data';
+
+export const cardKey = ['card'];
+
+export function useCard(): UseQueryResult<Card> {
+  return useQuery({
+    queryKey: cardKey,
+    queryFn: ({ signal }) => api.get<Card>('/card', { signal }),
+  });
+}
+
+export async function resetOwnCard(): Promise<void> {
+  const card = await api.post<Card>('/card/reset');
+  await queryClient.cancelQueries({ queryKey: cardKey });
+  queryClient.setQueryData(cardKey, card);
+}
+
+export function resetCardOf(userId: string): Promise<void> {
+  return api.post(`/card-holders/${userId}/reset`);
+}

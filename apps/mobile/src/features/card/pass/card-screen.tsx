@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { refresh } from '../../../data';
+import { navigate } from '../../../shell';
+import { Button, confirm, ListScreen, Section, toast, useAction } from '../../../ui';
+import { useT } from '../locales';
+import { PartnerRow } from '../offers/partner-row';
+import { partnersKey, usePartners } from '../offers/partners-api';
+import { usePartnerFilter } from '../offers/use-partner-filter';
+import { cardKey, resetOwnCard } from './card-api';
+import { EndingNotice } from './ending-notice';
+import { Pass } from './pass';
+
+function ResetButton(): ReactElement {
+  const t = useT();
+  const reset = useAction(async () => {
+    const question = { title: t('reset.ownTitle'), message: t('reset.ownMessage') };
+    if (!(await confirm({ ...question, confirmLabel: t('reset.confirm'), danger: true }))) return;
+    await resetOwnCard();
+    toast(t('reset.done'));
+  });
+  return (
+    <Button small kind="quiet" label={t('reset.short')} busy={reset.busy} onPress={reset.run} />
+  );
+}
+
+export function CardScreen(): ReactElement {
+  const t = useT();
+  const { data, error } = usePartners();
+  const filter = usePartnerFilter(data);
+
+  return (
+    <ListScreen
+      compact
+      title={t('title')}
+      actions={<ResetButton />}
+      header={
+        <>
+          <Pass />
+          <EndingNotice />
+          <Section
+            title={t('partners.title')}
+            action={{ label: t('used.title'), onPress: () => navigate('UsedOffers') }}
+          />
+          {filter.controls}
+        </>
+      }
+      query={{ data, error, refetch: () => refresh(cardKey, partnersKey) }}
+      items={filter.shown}
+      keyOf={(partner) => partner.id}
+      renderItem={(partner) => <PartnerRow partner={partner} />}
+      empty={filter.empty}
+    />
+  );
+}
