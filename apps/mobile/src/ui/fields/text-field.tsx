@@ -90,7 +90,10 @@ export function TextField(props: TextFieldProps): ReactElement {
   );
 }
 
-interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'onSubmitEditing' | 'submitBehavior'
+> {
   value: string;
   onChange: (text: string) => void;
   /** Its placeholder, and its name for screen readers. */

@@ -1,0 +1,46 @@
+import { Injectable } from '@nestjs/common';
+import {
+  cardErrors,
+  MAX_OFFERS_A_PARTNER,
+  type OfferInput,
+  type Partner,
+} from '@spotset/core/card';
+import { DataSource } from 'typeorm';
+import { found, Refusal } from '../../platform/errors/refusal.js';
+import { Offer } from './offer.entity.js';
+import { PartnersService } from './partners.service.js';
+
+@Injectable()
+export class OffersService {
+  constructor(
+    private readonly database: DataSource,
+    private readonly partners: PartnersService,
+  ) {}
+
+  add(partnerId: string, offer: OfferInput): Promise<Partner> {
+    return this.partners.edit(partnerId, async (tx) => {
+      if ((await tx.countBy(Offer, { partnerId, removed: false })) >= MAX_OFFERS_A_PARTNER) {
+        throw new Refusal(cardErrors.too_many_offers, { details: { max: MAX_OFFERS_A_PARTNER } });
+      }
+      await tx.insert(Offer, { ...offer, partnerId });
+    });
+  }
+
+  async replace(id: string, offer: OfferInput): Promise<Partner> {
+    return this.partners.edit(await this.partnerOf(id), (tx) => tx.update(Offer, { id }, offer));
+  }
+
+  async remove(id: string): Promise<void> {
+    const partnerId = await this.partnerOf(id);
+    await this.partners.edit(partnerId, async (tx) => {
+      await tx.update(Offer, { id }, { removed: true });
+      if (!(await tx.existsBy(Offer, { partnerId, removed: false }))) {
+        throw new Refusal(cardErrors.last_offer);
+      }
+    });
+  }
+
+  private async partnerOf(id: string): Promise<string> {
+    return found(await this.database.manager.findOneBy(Offer, { id, removed: false })).partnerId;
+  }
+}

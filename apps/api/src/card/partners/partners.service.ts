@@ -1,0 +1,116 @@
+import { Injectable } from '@nestjs/common';
+import { foldText, idSchema, textSchema, type Page, type PageQuery } from '@spotset/core';
+import {
+  cardTopics,
+  hasOfferEnded,
+  leadingOffer,
+  type NewPartner,
+  type Offer as OfferView,
+  type Partner as PartnerView,
+  type PartnerChange,
+} from '@spotset/core/card';
+import { DataSource, type EntityManager } from 'typeorm';
+import { z } from 'zod';
+import { Clock } from '../../platform/clock.js';
+import { readCursor, toPage } from '../../platform/database/paging.js';
+import { statement } from '../../platform/database/statement.js';
+import { found } from '../../platform/errors/refusal.js';
+import type { Actor } from '../../platform/http/access.js';
+import { LiveEvents } from '../../platform/live/live-events.service.js';
+import { randomToken } from '../random-token.js';
+import { Till } from '../till/till.entity.js';
+import { Offer } from './offer.entity.js';
+import { Partner } from './partner.entity.js';
+import { offersOf, readOffers } from './read-offers.js';
+
+const cursorSchema = z.tuple([textSchema(2000, 0), idSchema]);
+
+const readPage = statement<Partner>(`
+  SELECT id, name, "sortName", category, "logoUrl", address, phone, website, active, removed
+  FROM partners
+  WHERE NOT removed AND (active OR $1) AND ($3::text IS NULL OR ("sortName", id) > ($3, $4::uuid))
+  ORDER BY "sortName", id LIMIT $2`);
+
+@Injectable()
+export class PartnersService {
+  constructor(
+    private readonly database: DataSource,
+    private readonly clock: Clock,
+    private readonly live: LiveEvents,
+  ) {}
+
+  /** Admins get all. Others get the active partners, with the offers that have not ended. */
+  async list(actor: Actor, { cursor, limit }: PageQuery): Promise<Page<PartnerView>> {
+    const { manager } = this.database;
+    const seesAll = actor.role === 'admin';
+    const today = this.clock.today();
+    const [afterName, afterId] = readCursor(cursor, cursorSchema) ?? [];
+    const rows = await readPage(manager, seesAll, limit + 1, afterName, afterId);
+    const page = toPage(rows, limit, ({ sortName, id }) => [sortName, id]);
+    const offers = await readOffers(
+      manager,
+      page.items.map(({ id }) => id),
+      actor.id,
+    );
+
+    const items = page.items.flatMap((partner) => {
+      const shown = offers
+        .get(partner.id)
+        ?.filter((offer) => seesAll || !hasOfferEnded(offer, today));
+      return shown?.length ? this.view(partner, shown) : [];
+    });
+    return { ...page, items };
+  }
+
+  add({ offers, ...details }: NewPartner): Promise<PartnerView> {
+    return this.database.transaction(async (tx) => {
+      const { id: partnerId } = await tx.save(Partner, {
+        ...details,
+        sortName: foldText(details.name),
+      });
+      await tx.insert(
+        Offer,
+        offers.map((offer) => ({ ...offer, partnerId })),
+      );
+      await tx.insert(Till, { partnerId, key: randomToken() });
+      return this.announce(tx, partnerId);
+    });
+  }
+
+  change(id: string, change: PartnerChange): Promise<PartnerView> {
+    return this.edit(id, (tx, { name }) =>
+      tx.update(Partner, { id }, { ...change, sortName: foldText(change.name ?? name) }),
+    );
+  }
+
+  async remove(id: string): Promise<void> {
+    await this.edit(id, async (tx) => {
+      await tx.update(Partner, { id }, { removed: true });
+      await tx.delete(Till, { partnerId: id });
+    });
+  }
+
+  /** Changes a partner or its offers under its lock, and tells open apps. */
+  edit(
+    id: string,
+    work: (tx: EntityManager, partner: Partner) => Promise<unknown>,
+  ): Promise<PartnerView> {
+    return this.database.transaction(async (tx) => {
+      const partner = await tx.findOne(Partner, {
+        where: { id, removed: false },
+        lock: { mode: 'for_no_key_update' },
+      });
+      await work(tx, found(partner));
+      return this.announce(tx, id);
+    });
+  }
+
+  private async announce(tx: EntityManager, id: string): Promise<PartnerView> {
+    await this.live.publish(tx, 'everyone', { topic: cardTopics.partners });
+    return this.view(await tx.findOneByOrFail(Partner, { id }), await offersOf(tx, id));
+  }
+
+  private view({ sortName, removed, ...details }: Partner, offers: OfferView[]): PartnerView {
+    return { ...details, offer: leadingOffer(offers, this.clock.today())?.title ?? '', offers };
+  }
+}

@@ -1,0 +1,31 @@
+import type { CalendarDate } from '@spotset/core';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import { Offer } from '../partners/offer.entity.js';
+
+@Entity('redemptions')
+@Index(['userId', 'offerId', 'redeemedAt'])
+export class Redemption {
+  /** Chosen by the till's page, so that a form sent twice redeems once. */
+  @PrimaryColumn('uuid')
+  id!: string;
+
+  @Column('uuid')
+  @ForeignKey(() => Offer)
+  offerId!: string;
+
+  /** Null once she has deleted her account: the use then only counts in the report. */
+  @Column('uuid', { nullable: true })
+  @ForeignKey('users', { onDelete: 'SET NULL' })
+  userId!: string | null;
+
+  @Column('text')
+  offerTitle!: string;
+
+  @Column('timestamptz')
+  redeemedAt!: Date;
+
+  /** The club's date at `redeemedAt`. */
+  @Column('date')
+  @Index()
+  date!: CalendarDate;
+}

@@ -1,0 +1,88 @@
+import { startOfDate, type CalendarDate } from '@spotset/core';
+import { randomUUID } from 'node:crypto';
+import { html, type Html } from '../../platform/http/html.js';
+import { mark, tillPage, type TillVisit } from './till-layout.js';
+import type { CardCheck, TillOffer } from './till.service.js';
+
+function written(
+  { locale, timeZone }: TillVisit,
+  at: Date,
+  style: Intl.DateTimeFormatOptions,
+): string {
+  return at.toLocaleString(locale, { ...style, timeZone });
+}
+
+function verdictPanel({ texts }: TillVisit, check: CardCheck): Html {
+  return check.verdict === 'valid'
+    ? html`<section class="lead yes">
+        ${mark('tick')}
+        <h1>${texts.valid}</h1>
+        <strong>${check.name}</strong>
+      </section>`
+    : html`<section class="lead no">
+        ${mark('cross')}
+        <h1>${texts[check.verdict]}</h1>
+        <p>${texts[`${check.verdict}Help`]}</p>
+      </section>`;
+}
+
+/** The button, or the reason why there is none. */
+function offerAction(visit: TillVisit, { id, limitCount, availability }: TillOffer): Html {
+  const { texts } = visit;
+  const day = (date: CalendarDate): string =>
+    written(visit, startOfDate(date, visit.timeZone), {
+      weekday: 'short',
+      day: 'numeric',
+      month: 'short',
+    });
+
+  if (availability.status === 'available') {
+    const { usesLeft } = availability;
+    return html`<form method="post">
+      <input type="hidden" name="id" value="${randomUUID()}" />
+      <input type="hidden" name="offerId" value="${id}" />
+      <button>${texts.redeem}</button>
+      ${usesLeft !== null && limitCount > 1 && html`<small>${texts.usesLeft(usesLeft)}</small>`}
+    </form>`;
+  }
+  if (availability.status === 'not_started') {
+    return html`<p class="wait">${texts.startsOn(day(availability.startsOn))}</p>`;
+  }
+  const againOn = availability.status === 'used_up' && availability.againOn;
+  return html`<p class="wait">${againOn ? texts.againOn(day(againOn)) : texts.usedUp}</p>`;
+}
+
+function offerPanels(visit: TillVisit, check: CardCheck): Html | Html[] {
+  const { texts, partner } = visit;
+  if (check.verdict !== 'valid') return [];
+  if (!partner) return html`<small>${texts.partnerHint}</small>`;
+  const { offers, redeemed } = check;
+  if (offers.length === 0) {
+    return html`<p class="wait">${partner.active ? texts.noOffers : texts.paused}</p>`;
+  }
+
+  const isRedeemed = ({ id }: TillOffer): boolean => id === redeemed?.offerId;
+  const time = redeemed && written(visit, redeemed.redeemedAt, { timeStyle: 'short' });
+  const confirmation = time && html`<p class="good" role="status">✓ ${texts.redeemed(time)}</p>`;
+  return offers
+    .toSorted((a, b) => Number(isRedeemed(b)) - Number(isRedeemed(a)))
+    .map(
+      (offer) =>
+        html`<section>
+          <h2>${offer.title}</h2>
+          ${offer.terms && html`<p class="terms">${offer.terms}</p>`}
+          ${isRedeemed(offer) ? confirmation : offerAction(visit, offer)}
+        </section>`,
+    );
+}
+
+export function cardPage(visit: TillVisit, check: CardCheck, { refused = false } = {}): string {
+  const { texts, now } = visit;
+  const checkedAt = written(visit, now, { dateStyle: 'medium', timeStyle: 'short' });
+  return tillPage(
+    visit,
+    html`${refused && html`<p class="bad" role="alert">${texts.notRedeemed}</p>`}
+      ${verdictPanel(visit, check)} ${offerPanels(visit, check)}
+      <small>${texts.checked(checkedAt)}</small>`,
+  );
+}

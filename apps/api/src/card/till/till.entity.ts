@@ -1,0 +1,27 @@
+import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Partner } from '../partners/partner.entity.js';
+
+/** What a partner signs its browsers in with. */
+@Entity('tills')
+export class Till {
+  @PrimaryColumn('uuid')
+  @ForeignKey(() => Partner)
+  partnerId!: string;
+
+  /** The secret in its link. */
+  @Column('text', { unique: true })
+  key!: string;
+
+  @Column('text', { nullable: true })
+  pinHash!: string | null;
+
+  @Column('timestamptz', { nullable: true })
+  pinMadeAt!: Date | null;
+
+  /** Since the last right PIN. */
+  @Column('integer', { default: 0 })
+  wrongTries!: number;
+
+  @Column('timestamptz', { nullable: true })
+  pausedUntil!: Date | null;
+}
