@@ -3,10 +3,13 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { notKept } from '../../../data';
 import { Avatar, Empty, QueryState, Row, Rows, Text } from '../../../ui';
-import { rosterCalls } from '../../classes/calls';
+import { searchMembers } from '../../members/membership-calls';
 import { useT } from '../locales';
 import { ValidityBadge } from '../pass/validity-badge';
 import { holdersKey } from './desk-api';
+
+/** The search answers only its first matches, so a long list says to narrow it. */
+const MANY = 10;
 
 interface MemberMatchesProps {
   typed: string;
@@ -17,14 +20,14 @@ export function MemberMatches({ typed, onPick }: MemberMatchesProps): ReactEleme
   const t = useT();
   const query = useQuery({
     queryKey: [...holdersKey, 'search', typed],
-    queryFn: () => rosterCalls.findMembers(typed),
+    queryFn: () => searchMembers(typed),
     placeholderData: keepPreviousData,
     ...notKept,
   });
 
   return (
     <QueryState query={query}>
-      {({ items, next }) => (
+      {(items) => (
         <>
           {items.length === 0 && (
             <Empty icon="search" title={t('desk.noMatch')} message={t('desk.noMatchHint')} />
@@ -42,7 +45,7 @@ export function MemberMatches({ typed, onPick }: MemberMatchesProps): ReactEleme
               </Row>
             ))}
           </Rows>
-          {next !== null && <Text color="muted">{t('desk.moreMatches')}</Text>}
+          {items.length >= MANY && <Text color="muted">{t('desk.moreMatches')}</Text>}
         </>
       )}
     </QueryState>

@@ -26,7 +26,7 @@ export const de: typeof en = {
   reset: {
     short: 'Zurücksetzen',
     confirm: 'Karte zurücksetzen',
-    hint: 'Bei verlorenem Handy oder geteiltem Code',
+    hint: 'Wenn ihr Code kopiert oder weitergegeben wurde',
     ownTitle: 'Deine Karte zurücksetzen?',
     ownMessage:
       'Tu das, wenn jemand anderes deinen Code hat. Alle bisherigen Codes werden ungültig, und du bekommst sofort einen neuen.',
@@ -111,7 +111,7 @@ export const de: typeof en = {
     noAccount: 'Noch kein Konto',
     noMatch: 'Kein Mitglied gefunden',
     noMatchHint: 'Versuche den Nachnamen oder die Mitgliedsnummer.',
-    moreMatches: 'Es gibt weitere. Tippe weiter, um sie einzugrenzen.',
+    moreMatches: 'Nicht dabei? Tippe weiter, um die Liste einzugrenzen.',
   },
   admin: {
     title: 'Partner',

@@ -24,7 +24,7 @@ export const en = {
   reset: {
     short: 'Reset',
     confirm: 'Reset card',
-    hint: 'For a lost phone or a shared code',
+    hint: 'If its code was copied or passed on',
     ownTitle: 'Reset your card?',
     ownMessage:
       'Do this if someone else has your code. Every earlier code stops working, and you get a new one at once.',
@@ -109,7 +109,7 @@ export const en = {
     noAccount: 'No account yet',
     noMatch: 'No member found',
     noMatchHint: 'Try the last name or the membership number.',
-    moreMatches: 'There are more. Keep typing to narrow them down.',
+    moreMatches: 'Not in the list? Keep typing to narrow it down.',
   },
   admin: {
     title: 'Partners',

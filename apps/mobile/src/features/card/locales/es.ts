@@ -26,7 +26,7 @@ export const es: typeof en = {
   reset: {
     short: 'Restablecer',
     confirm: 'Restablecer la tarjeta',
-    hint: 'Si se perdió el móvil o se compartió el código',
+    hint: 'Si su código se ha copiado o compartido',
     ownTitle: '¿Restablecer tu tarjeta?',
     ownMessage:
       'Hazlo si otra persona tiene tu código. Todos los códigos anteriores dejan de funcionar y recibes uno nuevo al momento.',
@@ -111,7 +111,7 @@ export const es: typeof en = {
     noAccount: 'Aún sin cuenta',
     noMatch: 'No se ha encontrado a nadie',
     noMatchHint: 'Prueba con el apellido o el número de socio.',
-    moreMatches: 'Hay más. Sigue escribiendo para acotar.',
+    moreMatches: '¿No está en la lista? Sigue escribiendo para acotar.',
   },
   admin: {
     title: 'Colaboradores',

@@ -26,7 +26,7 @@ export const fr: typeof en = {
   reset: {
     short: 'Réinitialiser',
     confirm: 'Réinitialiser la carte',
-    hint: 'En cas de téléphone perdu ou de code partagé',
+    hint: 'Si son code a été copié ou transmis',
     ownTitle: 'Réinitialiser votre carte ?',
     ownMessage:
       'À faire si quelqu’un d’autre a votre code. Tous les anciens codes cessent de fonctionner et vous en recevez aussitôt un nouveau.',
@@ -112,7 +112,7 @@ export const fr: typeof en = {
     noAccount: 'Pas encore de compte',
     noMatch: 'Aucun membre trouvé',
     noMatchHint: 'Essayez le nom de famille ou le numéro de membre.',
-    moreMatches: 'Il y en a d’autres. Précisez votre recherche.',
+    moreMatches: 'Pas dans la liste ? Précisez votre recherche.',
   },
   admin: {
     title: 'Partenaires',
