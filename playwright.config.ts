@@ -3,6 +3,7 @@ import { launchOptions } from './e2e/support/chromium.js';
 
 export default defineConfig({
   testDir: 'e2e',
+  tsconfig: 'tsconfig.json',
   outputDir: 'test-results/journeys',
   timeout: 180_000,
   expect: { timeout: 15_000 },
