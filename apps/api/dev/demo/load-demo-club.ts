@@ -5,7 +5,7 @@ import { Clock } from '../../src/platform/clock.js';
 import { loadAccounts } from './accounts.js';
 import { Dice } from './dice.js';
 import { loadClub } from './club.js';
-import { loadClasses } from './classes.js';
+import { catchUpClasses, loadClasses } from './classes.js';
 import { loadLibrary } from './library.js';
 import { loadTraining } from './training.js';
 import { loadPrograms } from './programs.js';
@@ -28,11 +28,11 @@ const loaders = [
   loadNotices,
 ];
 
-/** Fills an empty database with the demo club, whole or not at all. */
+/** Fills an empty database with the demo club, whole or not at all. Later, brings it up to date. */
 export async function loadDemoClub(app: INestApplication): Promise<void> {
   await app.get(DataSource).transaction(async (tx) => {
-    if (await tx.exists(User)) return;
     const base = { app, tx, clock: app.get(Clock), dice: new Dice() };
+    if (await tx.exists(User)) return catchUpClasses(base);
     const demo = { ...base, people: await loadAccounts(base) };
     for (const load of loaders) await load(demo);
   });

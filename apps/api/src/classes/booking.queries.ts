@@ -8,6 +8,7 @@ import {
   type ClassSession,
 } from '@spotset/core/classes';
 import type { EntityManager } from 'typeorm';
+import { lockUsers } from '../accounts/lock-users.js';
 import { statement } from '../platform/database/statement.js';
 import { found } from '../platform/errors/refusal.js';
 import { asInstant, idsOf, SELECT_SESSIONS } from './session.queries.js';
@@ -65,9 +66,6 @@ export async function upcomingBookings(
   return bookings.filter(({ session }) => !isOver(session, at));
 }
 
-const selectMembersLocked = statement(`
-  SELECT FROM users WHERE id = ANY($1::uuid[]) ORDER BY id FOR NO KEY UPDATE`);
-
 const selectStandings = statement<Omit<Standing, 'upcoming'> & { id: string }>(`
   SELECT u.id, m."validUntil"::text AS "membershipValidUntil",
     (SELECT "maxUpcomingBookings" FROM booking_policies)
@@ -83,7 +81,7 @@ export async function lockStandings(
   userIds: readonly string[],
   now: Date,
 ): Promise<Map<string, Standing>> {
-  await selectMembersLocked(tx, userIds);
+  await lockUsers(tx, userIds);
   const standings = new Map<string, Standing>();
   for (const { id, ...member } of await selectStandings(tx, userIds)) {
     standings.set(id, { ...member, upcoming: [] });
