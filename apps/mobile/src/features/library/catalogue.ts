@@ -1,6 +1,7 @@
-import { HOUR, MAX_PAGE_SIZE, type Page } from '@spotset/core';
+import { HOUR } from '@spotset/core';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api, queryClient, refresh } from '../../data';
+import { readAll } from '../../data/read-all';
 
 export interface CatalogueItem {
   id: string;
@@ -28,18 +29,6 @@ export interface Catalogue<Item> {
   archive: (id: string) => Promise<void>;
 }
 
-async function readWhole<Item>(path: string, signal: AbortSignal): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | null = null;
-  do {
-    const params: object = { withArchived: true, limit: MAX_PAGE_SIZE, cursor };
-    const page: Page<Item> = await api.get(path, { params, signal });
-    items.push(...page.items);
-    cursor = page.next;
-  } while (cursor);
-  return items;
-}
-
 /** One of the club's lists that the phone keeps whole, so that all of it works offline. */
 export function defineCatalogue<Item extends CatalogueItem>(
   subject: string,
@@ -48,7 +37,7 @@ export function defineCatalogue<Item extends CatalogueItem>(
   // Live events say when it changes, so opening a screen need not ask again.
   const options = queryOptions({
     queryKey: [subject, path],
-    queryFn: ({ signal }) => readWhole<Item>(path, signal),
+    queryFn: () => readAll<Item>(path, { withArchived: true }),
     staleTime: HOUR,
   });
   const nothing: Item[] = [];

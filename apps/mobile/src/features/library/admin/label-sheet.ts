@@ -1,3 +1,5 @@
+import { escapeHtml } from '../../../device/escape-html';
+
 export interface Label {
   name: string;
   /** The QR code, as a data URL. */
@@ -18,16 +20,12 @@ const STYLE = `
   img { width: 50mm; height: 50mm }
   figcaption { font-size: 10pt }`;
 
-function escaped(text: string): string {
-  return text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
-}
-
 /** A page of machine labels to cut out. */
 export function labelSheet(labels: readonly Label[], invitation: string): string {
   const figures = labels.map(
     ({ name, image }) =>
-      `<figure><h1>${escaped(name)}</h1><img src="${escaped(image)}" alt="">` +
-      `<figcaption>${escaped(invitation)}</figcaption></figure>`,
+      `<figure><h1>${escapeHtml(name)}</h1><img src="${escapeHtml(image)}" alt="">` +
+      `<figcaption>${escapeHtml(invitation)}</figcaption></figure>`,
   );
   const pages: string[] = [];
   for (let first = 0; first < figures.length; first += LABELS_A_PAGE) {
