@@ -3,6 +3,8 @@ import type { EntityManager } from 'typeorm';
 import type { z } from 'zod';
 import type { Actor } from '../platform/http/access.js';
 
+export type Writer = Pick<Actor, 'id' | 'role'>;
+
 export interface RecordKey {
   id: string;
   ownerId: string;
@@ -16,14 +18,14 @@ export interface RecordType<Fields = unknown> {
   name: string;
   schema: z.ZodType<Fields>;
   /**
-   * Whether the actor may write a record of someone else, whom a new record names as its `userId`.
+   * Whether the writer may write a record of someone else, whom a new record names as its `userId`.
    * Without this, nobody may.
    */
-  mayWriteFor?(tx: EntityManager, actor: Actor, ownerId: string): Promise<boolean>;
+  mayWriteFor?(tx: EntityManager, writer: Writer, ownerId: string): Promise<boolean>;
   /** Inserts or replaces. */
-  save(tx: EntityManager, key: RecordKey, record: Fields, actor: Actor): Promise<void>;
+  save(tx: EntityManager, key: RecordKey, record: Fields, writer: Writer): Promise<void>;
   /** The record may never have arrived. Without this, deletions are refused. */
-  remove?(tx: EntityManager, key: RecordKey, actor: Actor): Promise<void>;
+  remove?(tx: EntityManager, key: RecordKey, writer: Writer): Promise<void>;
   /** The records as phones receive them, in any order. */
   load(manager: EntityManager, ids: string[]): Promise<(Fields & { id: string })[]>;
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { classEntry, trainingRecordTypes, type AttendedClass } from '@spotset/core/training';
+import { classEntry, trainingRecordTypes } from '@spotset/core/training';
 import { Not, type EntityManager, type FindOptionsWhere } from 'typeorm';
+import type { AttendanceChange } from '../classes/attendance-hooks.service.js';
 import { SyncLedger } from '../sync/ledger.service.js';
 import type { RecordKey } from '../sync/record-type.js';
 import { HistoryEntryEntity } from './history-entry.entity.js';
@@ -16,7 +17,7 @@ export class ClassEntries {
 
   async followRoster(
     tx: EntityManager,
-    { userId, session, attended }: { userId: string; session: AttendedClass; attended: boolean },
+    { userId, session, attended }: AttendanceChange,
   ): Promise<void> {
     const ofClass = { userId, kind: 'class', refId: session.id } as const;
     await this.ledger.takeTurn(tx, userId);

@@ -1,5 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { PersonalData } from '../accounts/personal-data.service.js';
+import { AttendanceHooks } from '../classes/attendance-hooks.service.js';
+import { ClassesModule } from '../classes/classes.module.js';
 import { RecordTypes } from '../sync/record-type.js';
 import { SyncModule } from '../sync/sync.module.js';
 import { ClassEntries } from './class-entries.service.js';
@@ -13,7 +15,7 @@ import { WorkoutSessionsController } from './workout-sessions.controller.js';
 import { WorkoutSessionsService } from './workout-sessions.service.js';
 
 @Module({
-  imports: [SyncModule],
+  imports: [ClassesModule, SyncModule],
   controllers: [HistoryController, WorkoutSessionsController],
   providers: [ClassEntries, HistoryService, WorkoutSessionsService],
 })
@@ -21,6 +23,7 @@ export class TrainingModule implements OnModuleInit {
   constructor(
     private readonly recordTypes: RecordTypes,
     private readonly classEntries: ClassEntries,
+    private readonly attendance: AttendanceHooks,
     private readonly personalData: PersonalData,
   ) {}
 
@@ -29,6 +32,7 @@ export class TrainingModule implements OnModuleInit {
     this.recordTypes.register(workoutSessionRecords);
     this.recordTypes.register(exerciseNoteRecords);
     this.recordTypes.register(preferenceRecords);
+    this.attendance.register((tx, change) => this.classEntries.followRoster(tx, change));
     this.personalData.register('training', trainingData);
   }
 }
