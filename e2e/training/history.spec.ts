@@ -1,3 +1,4 @@
+import { makeClassType, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
 import {
   beads,
@@ -109,22 +110,12 @@ test('History gathers a class, a run, a quick set and what her other phone wrote
   open,
 }) => {
   const [ana, admin] = [await club.member(), await club.admin()];
-  const yoga = await admin
-    .post('/class-types', {
-      name: 'Yoga',
-      description: 'Calm.',
-      durationMin: 60,
-      kcal: 200,
-      bookingRequired: false,
-    })
-    .expect(201);
+  const yoga = await makeClassType(admin, { name: 'Yoga', bookingRequired: false });
   await club.clock.set(daysAgo(2));
-  const held = await admin
-    .post('/sessions', { classTypeId: yoga.body.id, startAt: daysAgo(1) })
-    .expect(201);
+  const held = await makeSession(club, admin, { classTypeId: yoga.id });
   await club.clock.set(null);
 
-  const page = await open(club, ana, `/sessions/${held.body.id}`);
+  const page = await open(club, ana, `/sessions/${held.id}`);
   await tap(page, 'I went');
   await expect(text(page, 'This class is in your history')).toBeVisible();
   await page.goto(`${club.url}/app/progress`);

@@ -9,12 +9,9 @@ import {
   type UnnumberedSet,
 } from '@spotset/core/training';
 import type { User } from '../../src/accounts/user.entity.js';
-import { Booking } from '../../src/classes/booking.entity.js';
-import { readSession } from '../../src/classes/session.queries.js';
 import { exerciseIdOf, type ExerciseKey } from '../../src/library/content/index.js';
 import { SyncLedger } from '../../src/sync/ledger.service.js';
 import { RecordTypes } from '../../src/sync/record-type.js';
-import { ClassEntries } from '../../src/training/class-entries.service.js';
 import type { Demo } from './demo.js';
 
 /** An exercise of a routine, with its weight in the first week and what every third week adds. */
@@ -111,18 +108,10 @@ async function loadRoutines(demo: Demo, member: User, weeks: number): Promise<vo
   }
 }
 
-async function loadAttendedClasses({ app, tx }: Demo, { id: userId }: User): Promise<void> {
-  for (const { sessionId } of await tx.findBy(Booking, { userId, status: 'attended' })) {
-    const session = await readSession(tx, sessionId);
-    if (session) await app.get(ClassEntries).followRoster(tx, { userId, session, attended: true });
-  }
-}
-
 export async function loadTraining(demo: Demo): Promise<void> {
   const { member, secondMember } = demo.people;
   await loadRoutines(demo, member, WEEKS);
   await loadRoutines(demo, secondMember, 3);
-  for (const person of [member, secondMember]) await loadAttendedClasses(demo, person);
 
   const note = { exerciseId: exerciseIdOf('leg-press'), text: 'Seat on 4, feet high' };
   await store(
