@@ -46,7 +46,6 @@ export function RootNavigator(): ReactElement {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator
-        initialRouteName={first}
         screenOptions={{ headerShown: false }}
         screenLayout={({ children, route }) => (
           <ErrorBoundary
@@ -67,6 +66,8 @@ export function RootNavigator(): ReactElement {
           {first === 'Tabs' && <Stack.Screen name="Tabs" component={TabNavigator} />}
           {allScreens()
             .filter(([, entry]) => admits(entry, audience))
+            // An emptied stack starts again at whichever screen is listed first.
+            .sort(([a], [b]) => Number(b === first) - Number(a === first))
             .map(([name, { component, modal }]) => (
               <Stack.Screen
                 key={name}

@@ -21,7 +21,7 @@ export const de: typeof en = {
     manageClub: 'Club',
   },
   elsewhere: {
-    title: 'In einem anderen Tab geöffnet',
+    title: 'Schon in einem anderen Tab geöffnet',
     message: 'Spotset läuft immer nur in einem Tab. Deine Daten kommen mit.',
     useHere: 'Hier verwenden',
   },

@@ -19,7 +19,7 @@ export const en = {
     manageClub: 'Club',
   },
   elsewhere: {
-    title: 'Open in another tab',
+    title: 'Already open in another tab',
     message: 'Spotset works in one tab at a time. Your data comes with you.',
     useHere: 'Use here',
   },

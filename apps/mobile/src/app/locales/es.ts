@@ -21,7 +21,7 @@ export const es: typeof en = {
     manageClub: 'Club',
   },
   elsewhere: {
-    title: 'Abierto en otra pestaña',
+    title: 'Ya abierto en otra pestaña',
     message: 'Spotset funciona en una sola pestaña a la vez. Tus datos van contigo.',
     useHere: 'Usar aquí',
   },

@@ -21,7 +21,7 @@ export const fr: typeof en = {
     manageClub: 'Club',
   },
   elsewhere: {
-    title: 'Ouvert dans un autre onglet',
+    title: 'Déjà ouvert dans un autre onglet',
     message: 'Spotset fonctionne dans un seul onglet à la fois. Vos données vous suivent.',
     useHere: 'Utiliser ici',
   },

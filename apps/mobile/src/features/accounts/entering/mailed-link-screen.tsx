@@ -20,21 +20,34 @@ import {
   Button,
   FormSubmit,
   FormText,
-  IconDisc,
+  IconButton,
+  Inline,
   Screen,
   useAction,
   useAppForm,
+  Wordmark,
 } from '../../../ui';
 import { spendLink } from '../auth-calls';
 import { useT } from '../locales';
 
 const EXPIRED = accountErrors.link_expired.code;
 
+function Masthead(): ReactElement {
+  const t = useT();
+  return (
+    <Inline justify="between">
+      <Wordmark />
+      <IconButton icon="close" label={t('link.close')} onPress={goBack} />
+    </Inline>
+  );
+}
+
 function DeadLink(): ReactElement {
   const t = useT();
   return (
     <Screen
-      hero={<IconDisc name="time-outline" tone="wait" large />}
+      hero={<Masthead />}
+      back={false}
       title={t('link.dead')}
       subtitle={errorCodeText(EXPIRED)}
       gap="card"
@@ -72,7 +85,8 @@ function LiveLink({ link }: { link: MailedLink }): ReactElement {
   if (dead) return <DeadLink />;
   return (
     <Screen
-      hero={<IconDisc name="key-outline" tone="accent" large />}
+      hero={<Masthead />}
+      back={false}
       title={t(`link.${link.purpose}.title`)}
       subtitle={t(`link.${link.purpose}.message`)}
       gap="card"

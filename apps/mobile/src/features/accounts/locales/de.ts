@@ -23,6 +23,7 @@ export const de: typeof en = {
   continue: 'Weiter',
   signIn: {
     title: 'Dein Platz.\nDein Satz.',
+    yourClub: 'Dein Club',
     ways: {
       password: 'Passwort',
       link: 'E-Mail-Link',
@@ -81,6 +82,7 @@ export const de: typeof en = {
       title: 'Willkommen im Team',
       message: 'Wähle ein Passwort für dein Team-Konto.',
     },
+    close: 'Schließen',
     continueHere: 'Hier fortfahren',
     openApp: 'In der App öffnen',
     replaces: 'Du bist als {{email}} angemeldet. Dieser Link ersetzt diese Anmeldung.',

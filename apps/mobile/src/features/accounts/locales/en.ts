@@ -21,6 +21,7 @@ export const en = {
   continue: 'Continue',
   signIn: {
     title: 'Hold your spot.\nCount your set.',
+    yourClub: 'Your club',
     ways: {
       password: 'Password',
       link: 'E-mail link',
@@ -78,6 +79,7 @@ export const en = {
       title: 'Join the team',
       message: 'Choose a password for your staff account.',
     },
+    close: 'Close',
     continueHere: 'Continue here',
     openApp: 'Open in the phone app',
     replaces: 'You are signed in as {{email}}. This link replaces that sign-in.',

@@ -23,6 +23,7 @@ export const es: typeof en = {
   continue: 'Continuar',
   signIn: {
     title: 'Tu plaza.\nTus series.',
+    yourClub: 'Tu club',
     ways: {
       password: 'Contraseña',
       link: 'Enlace por correo',
@@ -80,6 +81,7 @@ export const es: typeof en = {
       title: 'Únete al equipo',
       message: 'Elige una contraseña para tu cuenta de personal.',
     },
+    close: 'Cerrar',
     continueHere: 'Continuar aquí',
     openApp: 'Abrir en la app',
     replaces: 'Tienes la sesión iniciada como {{email}}. Este enlace la sustituirá.',

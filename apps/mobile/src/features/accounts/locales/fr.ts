@@ -23,6 +23,7 @@ export const fr: typeof en = {
   continue: 'Continuer',
   signIn: {
     title: 'Votre place.\nVos séries.',
+    yourClub: 'Votre club',
     ways: {
       password: 'Mot de passe',
       link: 'Lien par e-mail',
@@ -81,6 +82,7 @@ export const fr: typeof en = {
       title: 'Rejoignez l’équipe',
       message: 'Choisissez un mot de passe pour votre compte d’équipe.',
     },
+    close: 'Fermer',
     continueHere: 'Continuer ici',
     openApp: 'Ouvrir dans l’application',
     replaces: 'La session de {{email}} est ouverte. Ce lien la remplacera.',
