@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { connectionOptions } from '../src/platform/database/connection.js';
+import { StartError } from '../src/platform/settings.js';
 
-export const devDatabaseUrl = process.env.DATABASE_URL || 'postgres://localhost/spotset_dev';
+export const devDatabaseUrl = (): string =>
+  process.env.DATABASE_URL || 'postgres://localhost/spotset_dev';
 
 const nameIn = (url: string): string => decodeURIComponent(new URL(url).pathname.slice(1));
 
@@ -15,7 +17,13 @@ async function onServerOf<Result>(
   work: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
   const client = new pg.Client(connectionOptions(beside(url, 'postgres')));
-  await client.connect();
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new StartError(
+      `Start PostgreSQL on ${client.host}:${client.port}, or set DATABASE_URL to a server where you ` +
+        `may create databases, as in postgres://user:password@localhost/spotset_dev ` +
+        `(${error.message || error.code}).`,
+    );
+  });
   return work(client).finally(() => client.end());
 }
 
@@ -30,7 +38,7 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
 
 /** A new, empty database on the dev database's server. */
 export async function createScratchDatabase(): Promise<string> {
-  const url = beside(devDatabaseUrl, `spotset_test_${randomBytes(6).toString('hex')}`);
+  const url = beside(devDatabaseUrl(), `spotset_test_${randomBytes(6).toString('hex')}`);
   await createDatabaseIfMissing(url);
   return url;
 }

@@ -1,26 +1,19 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
 import { createScratchDatabase, dropDatabase } from '../../dev/databases.js';
 import { openMailbox } from '../../dev/mailbox.js';
+import { freePortFrom } from '../../dev/ports.js';
 import { readSettings } from '../../src/platform/settings.js';
 import { caller } from './caller.js';
 import { peopleOf } from './people.js';
 import { TestClock } from './test-clock.js';
 
 /** Below the range from which the system takes ports for outgoing connections. */
-export async function freePort(): Promise<number> {
-  const port = randomInt(12_000, 32_000);
-  const probe = createServer().listen(port, '127.0.0.1');
-  const free = await once(probe, 'listening').catch(() => false);
-  await new Promise((closed) => probe.close(closed));
-  return free ? port : freePort();
-}
+export const freePort = () => freePortFrom(randomInt(12_000, 32_000));
 
 export type Premises = Awaited<ReturnType<typeof openPremises>>;
 

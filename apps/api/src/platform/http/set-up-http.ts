@@ -16,8 +16,8 @@ export interface HttpParts {
   settings: Settings;
   /** The folder of the browser build, served under `/app`. */
   browserAppDir: string;
-  /** Origins of browser builds that are served from elsewhere. */
-  otherOrigins?: string[];
+  /** Where the browser build is served from instead, if not from this server. */
+  browserAppOrigin?: string;
 }
 
 /** Longer than a reverse proxy's, so that it never reuses a connection that we are closing. */
@@ -56,16 +56,22 @@ function describeApi(app: NestExpressApplication): void {
   });
 }
 
+function leadToBrowserApp(app: NestExpressApplication, parts: HttpParts): void {
+  const origin = parts.browserAppOrigin;
+  const elsewhere: RequestHandler = (request, response) =>
+    response.redirect(origin + request.originalUrl);
+  if (origin) app.enableCors({ origin, exposedHeaders: '*', maxAge: 7200 });
+  app.use('/app', origin ? elsewhere : browserApp(parts.browserAppDir));
+  app.getHttpAdapter().get('/', (_request, response: Response) => response.redirect('/app/'));
+}
+
 export function setUpHttp(app: NestExpressApplication, parts: HttpParts): void {
   app.set('trust proxy', parts.settings.trustedProxies);
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
   app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
-  if (parts.otherOrigins) {
-    app.enableCors({ origin: parts.otherOrigins, exposedHeaders: '*', maxAge: 7200 });
-  }
-  app.use(securityHeaders(parts.settings), compression(), jsonBody());
-  app.use('/app', browserApp(parts.browserAppDir));
-  app.getHttpAdapter().get('/', (_request, response: Response) => response.redirect('/app/'));
+  app.use(securityHeaders(parts.settings), compression());
+  leadToBrowserApp(app, parts);
+  app.use(jsonBody());
   app.useGlobalFilters(new ErrorsFilter());
   app.useGlobalPipes(
     new StandardSchemaValidationPipe({
