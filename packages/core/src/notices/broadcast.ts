@@ -55,6 +55,9 @@ export const broadcastSchema = z.object({
 });
 export type Broadcast = z.infer<typeof broadcastSchema>;
 
+/** To admins: a broadcast was scheduled, sent or withdrawn. */
+export const BROADCASTS_TOPIC = 'broadcasts';
+
 export const broadcastErrors = defineErrors({
   broadcast_already_sent: [409, 'The broadcast has been sent, so it cannot be withdrawn.'],
 });

@@ -1,5 +1,16 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../index.ts';
+import { calendarDateSchema, idSchema, instantSchema } from '../index.ts';
+
+/** The days of a closure that is being thought of. */
+export const closedDaysSchema = z
+  .object({ date: calendarDateSchema, lastDate: calendarDateSchema })
+  .refine(({ date, lastDate }) => date <= lastDate, { path: ['lastDate'] });
+
+/** Faults that the server reports beside a field of a new closure. */
+export const closureFieldErrors = {
+  closure_in_the_past: { code: 'closure_in_the_past', message: 'That day has passed.' },
+  already_closed: { code: 'already_closed', message: 'The club is already closed on these days.' },
+} as const;
 
 /** What closing the club on some days would cancel. */
 export const closureImpactSchema = z.object({

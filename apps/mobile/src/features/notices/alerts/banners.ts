@@ -1,0 +1,13 @@
+import type { Announcement } from '@spotset/core/notices';
+import { create } from 'zustand';
+
+/** What the banner stands for, oldest first. It shows the last. */
+export const useBanners = create<{ items: Announcement[] }>(() => ({ items: [] }));
+
+export function addBanner(item: Announcement): void {
+  useBanners.setState(({ items }) => ({ items: [...items, item] }));
+}
+
+export function clearBanners(): void {
+  useBanners.setState({ items: [] });
+}

@@ -1,0 +1,47 @@
+import type { Announcement, InboxEvent, ReceiptStage } from '@spotset/core/notices';
+import { queryOptions } from '@tanstack/react-query';
+import { api, currentUser, defineStored, notKept } from '../../../data';
+import { alertOf, withdrawAlerts } from '../alerts/raise-alerts';
+import { quietly } from '../quietly';
+import { createInbox } from './create-inbox';
+import { emptyInbox, inboxStateSchema, isUnread, marksSchema, noMarks } from './inbox-state';
+
+export const inboxState = defineStored('notices.inbox', inboxStateSchema, emptyInbox);
+export const inboxMarks = defineStored('notices.marks', marksSchema, noMarks);
+
+export const inbox = createInbox({
+  fetchPage: (params) => api.get('/announcements', { params }),
+  sendReceipts: (receipts) => api.post('/announcements/receipts', receipts),
+  state: inboxState,
+  marks: inboxMarks,
+  language: () => currentUser()?.language ?? 'en',
+  onArrival: alertOf,
+});
+
+/** As a query, the catch-up runs at the start, after each gap and on coming to the front. */
+export const catchUpQuery = queryOptions({
+  queryKey: ['notices', 'catch-up'],
+  queryFn: () => inbox.catchUp().then(() => true),
+  staleTime: 0,
+  ...notKept,
+});
+
+export function hearOfNews({ spreadMs = 0 }: InboxEvent = {}): void {
+  const catchUp = (): void => {
+    if (currentUser()) quietly(inbox.catchUp());
+  };
+  if (spreadMs === 0) catchUp();
+  else setTimeout(catchUp, Math.random() * spreadMs);
+}
+
+export function markAs(stage: ReceiptStage, items: Announcement[]): void {
+  if (items.length === 0) return;
+  inbox.mark(items, stage);
+  withdrawAlerts(items);
+  quietly(inbox.sendMarks());
+}
+
+export function useUnread(): Announcement[] {
+  const marks = inboxMarks.useValue();
+  return inboxState.useValue().items.filter((item) => isUnread(item, marks));
+}

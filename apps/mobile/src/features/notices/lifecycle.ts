@@ -1,0 +1,51 @@
+import type { PushMessage } from '@spotset/core/notices';
+import { currentUser, onOnlineChange, queryClient, report } from '../../data';
+import { systemAlerts, type AlertTap } from '../../device/alerts';
+import { defineBackgroundWork } from '../../device/background-work';
+import { appParts, openLink, whenStarted } from '../../shell';
+import { upcomingBookingsQuery } from '../classes/queries';
+import { clearBanners } from './alerts/banners';
+import { syncPushToken } from './alerts/push-token';
+import { cancelEveryAlert, syncReminders } from './alerts/reminders';
+import { inbox, inboxState, markAs } from './inbox/inbox';
+import { quietly } from './quietly';
+import { settingsQuery } from './settings/notice-settings';
+
+/** Needs no screen, and no live connection. */
+async function catchUpOnEverything(): Promise<void> {
+  await whenStarted();
+  const user = currentUser();
+  if (!user) return syncPushToken();
+  await queryClient.prefetchQuery(settingsQuery);
+  await inbox.catchUp();
+  if (user.role !== 'member') return;
+  await queryClient.fetchQuery({ ...upcomingBookingsQuery, staleTime: 0 });
+  await syncReminders();
+}
+
+const startCatchingUp = defineBackgroundWork('catch-up', catchUpOnEverything);
+
+function hearPush({ userId, announcement }: PushMessage): void {
+  if (userId === currentUser()?.id) quietly(inbox.take(announcement).then(catchUpOnEverything));
+}
+
+function followTap({ id, link }: AlertTap): void {
+  const tapped = inboxState.get().items.filter((item) => item.id === id);
+  markAs('read', tapped);
+  if (link) openLink(link);
+}
+
+export function startNotices(): void {
+  systemAlerts.onTap(followTap);
+  appParts().pushChannel?.onMessage(hearPush);
+  startCatchingUp().catch(report);
+  onOnlineChange((online) => online && quietly(syncPushToken()));
+  if (!currentUser()) quietly(syncPushToken());
+}
+
+export async function forgetNotices(): Promise<void> {
+  clearBanners();
+  inboxState.clear();
+  quietly(syncPushToken());
+  await cancelEveryAlert();
+}
