@@ -70,6 +70,9 @@ class LocalPushController {
 @Module({ controllers: [LocalPushController] })
 export class LocalPushModule {
   static of(channel: LocalPushChannel): DynamicModule {
-    return { module: LocalPushModule, providers: [{ provide: LocalPushChannel, useValue: channel }] };
+    return {
+      module: LocalPushModule,
+      providers: [{ provide: LocalPushChannel, useValue: channel }],
+    };
   }
 }

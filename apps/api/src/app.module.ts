@@ -2,10 +2,12 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import type { PushSender } from '@spotset/core/notices';
 import { AccountsModule } from './accounts/accounts.module.js';
 import { AssessmentModule } from './assessment/assessment.module.js';
+import { BroadcastsModule } from './broadcasts/broadcasts.module.js';
 import { CardModule } from './card/card.module.js';
 import { ClassesModule } from './classes/classes.module.js';
 import { ClubModule } from './club/club.module.js';
 import { ContactModule } from './contact/contact.module.js';
+import { FollowsModule } from './follows/follows.module.js';
 import { LibraryModule } from './library/library.module.js';
 import { MediaModule } from './media/media.module.js';
 import { NoticesModule } from './notices/notices.module.js';
@@ -20,10 +22,12 @@ import { PUSH_CHANNEL } from './notices/push-channel.js';
   imports: [
     AccountsModule,
     AssessmentModule,
+    BroadcastsModule,
     CardModule,
     ClassesModule,
     ClubModule,
     ContactModule,
+    FollowsModule,
     LibraryModule,
     MediaModule,
     NoticesModule,
@@ -35,11 +39,11 @@ import { PUSH_CHANNEL } from './notices/push-channel.js';
   ],
 })
 export class AppModule {
-  static on(platform: DynamicModule, pushChannel: PushSender | null): DynamicModule {
+  static on(imports: DynamicModule[], pushChannel: PushSender | null): DynamicModule {
     return {
       module: AppModule,
       global: true,
-      imports: [platform],
+      imports,
       providers: [{ provide: PUSH_CHANNEL, useValue: pushChannel }],
       exports: [PUSH_CHANNEL],
     };

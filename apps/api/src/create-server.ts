@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import type { DynamicModule } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { systemClock, type TimeSource } from '@spotset/core';
@@ -13,6 +14,8 @@ export interface ServerParts extends Partial<HttpParts> {
   settings: Settings;
   clock?: TimeSource;
   pushChannel?: PushSender;
+  /** The entry's own modules, such as the routes that its push channel needs. */
+  modules?: DynamicModule[];
 }
 
 const RELEASE_BROWSER_APP = join(import.meta.dirname, '../../mobile/dist');
@@ -23,11 +26,12 @@ export async function createServer(parts: ServerParts): Promise<NestExpressAppli
     settings,
     clock = systemClock,
     pushChannel = null,
+    modules = [],
     browserAppDir = RELEASE_BROWSER_APP,
   } = parts;
   const platform = PlatformModule.with(settings, clock, await openDatabase(settings.databaseUrl));
   const app = await NestFactory.create<NestExpressApplication>(
-    AppModule.on(platform, pushChannel),
+    AppModule.on([platform, ...modules], pushChannel),
     {
       bodyParser: false,
       abortOnError: false,

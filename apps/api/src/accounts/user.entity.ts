@@ -52,6 +52,7 @@ export class User {
   @Column('boolean', { default: false })
   profileComplete!: boolean;
 
+  @Index({ type: 'gin' })
   @Column('text', { array: true, default: '{}' })
   pushTokens!: string[];
 

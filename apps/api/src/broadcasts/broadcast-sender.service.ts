@@ -26,7 +26,10 @@ export class BroadcastSender {
     jobs.handle(sendBroadcast, ({ id }) => database.transaction((tx) => this.sendWhenDue(tx, id)));
   }
 
-  async membersOf(tx: EntityManager, { audience, sessionId, classTypeId }: Audience): Promise<string[]> {
+  async membersOf(
+    tx: EntityManager,
+    { audience, sessionId, classTypeId }: Audience,
+  ): Promise<string[]> {
     switch (audience) {
       case 'everyone':
         return everyMember(tx, this.clock.today());

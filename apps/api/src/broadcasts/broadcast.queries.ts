@@ -21,5 +21,7 @@ const selectBroadcasts = (which: string): string => `
 export const readBroadcast = statement<Broadcast>(selectBroadcasts('id = $1'));
 
 export const readBroadcasts = statement<Broadcast>(
-  selectBroadcasts(`$1::timestamptz IS NULL OR ("sendAt", id) < ($1, $2::uuid) ${NEWEST_FIRST} LIMIT $3`),
+  selectBroadcasts(
+    `$1::timestamptz IS NULL OR ("sendAt", id) < ($1, $2::uuid) ${NEWEST_FIRST} LIMIT $3`,
+  ),
 );

@@ -46,7 +46,9 @@ export class BroadcastsService {
 
   async sizeOf(audience: Audience): Promise<AudienceSize> {
     const { manager } = this.database;
-    return { size: (await this.sender.membersOf(manager, await checked(manager, audience))).length };
+    return {
+      size: (await this.sender.membersOf(manager, await checked(manager, audience))).length,
+    };
   }
 
   async create(wanted: NewBroadcast): Promise<BroadcastView> {

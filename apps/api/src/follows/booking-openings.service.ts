@@ -49,6 +49,9 @@ export class BookingOpenings {
     const userIds = (await readFollowers(tx, id, classTypeId, seriesId))
       .filter(({ validUntil }) => membershipCoversSession(validUntil, session, this.clock.timeZone))
       .map((follower) => follower.id);
-    await this.notices.tell(tx, userIds, { type: 'booking_open', session: noticeSessionOf(session) });
+    await this.notices.tell(tx, userIds, {
+      type: 'booking_open',
+      session: noticeSessionOf(session),
+    });
   }
 }

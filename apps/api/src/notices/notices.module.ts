@@ -13,9 +13,15 @@ import { NoticesService } from './notices.service.js';
 import { PushTokensController } from './push-tokens.controller.js';
 import { PushTokensService } from './push-tokens.service.js';
 import { UnsubscribeLinks } from './unsubscribe-links.service.js';
+import { UnsubscribeController } from './unsubscribe.controller.js';
 
 @Module({
-  controllers: [InboxController, NoticeSettingsController, PushTokensController],
+  controllers: [
+    InboxController,
+    NoticeSettingsController,
+    PushTokensController,
+    UnsubscribeController,
+  ],
   providers: [
     Deliveries,
     InboxService,

@@ -11,7 +11,11 @@ h1{color:#fff;font-size:32px;line-height:38px;letter-spacing:-.03em}
 button{width:100%;min-height:56px;margin-top:16px;border:0;border-radius:12px;background:#fff;color:#000;font:600 17px system-ui,sans-serif}
 </style>`;
 
-export function unsubscribePage(step: UnsubscribeStep, language: Language, clubName: string): string {
+export function unsubscribePage(
+  step: UnsubscribeStep,
+  language: Language,
+  clubName: string,
+): string {
   const texts = noticeTexts[language].unsubscribe;
   const form = html`<form method="post"><button>${texts.button}</button></form>`;
   return html`<!doctype html>

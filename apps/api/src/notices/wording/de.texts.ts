@@ -58,7 +58,7 @@ export const de: NoticeTexts = {
     from === to
       ? `Die Schließung am ${write.date(from)} ist aufgehoben.`
       : `Die Schließung von ${write.date(from)} bis ${write.date(to)} ist aufgehoben.`,
-    'Stornierte Buchungen bleiben storniert. Im Kursplan siehst du, was stattfindet.',
+    'Die Kurse finden wieder statt. Wurde deine Buchung storniert, buche bitte neu.',
   ],
   reply: ({ subject, authorName, body }) => [
     `Antwort vom Club: ${subject}`,

@@ -56,7 +56,7 @@ export const en: NoticeTexts = {
     from === to
       ? `The closure on ${write.date(from)} is called off.`
       : `The closure from ${write.date(from)} to ${write.date(to)} is called off.`,
-    'Bookings that it cancelled stay cancelled: see the timetable for what is on.',
+    'Classes are back on. If it cancelled a booking of yours, please book again.',
   ],
   reply: ({ subject, authorName, body }) => [
     `Reply from the club: ${subject}`,

@@ -56,7 +56,7 @@ export const es: NoticeTexts = {
     from === to
       ? `Se anula el cierre del ${write.date(from)}.`
       : `Se anula el cierre del ${write.date(from)} al ${write.date(to)}.`,
-    'Las reservas canceladas siguen canceladas: consulta el horario para ver qué clases hay.',
+    'Vuelve a haber clases. Si se canceló tu reserva, reserva de nuevo.',
   ],
   reply: ({ subject, authorName, body }) => [
     `Respuesta del club: ${subject}`,

@@ -58,7 +58,7 @@ export const fr: NoticeTexts = {
     from === to
       ? `La fermeture du ${write.date(from)} est annulée.`
       : `La fermeture du ${write.date(from)} au ${write.date(to)} est annulée.`,
-    'Les réservations annulées le restent : consultez le planning pour voir les cours prévus.',
+    'Les cours sont rétablis. Si votre réservation avait été annulée, merci de réserver à nouveau.',
   ],
   reply: ({ subject, authorName, body }) => [
     `Réponse du club : ${subject}`,

@@ -57,7 +57,12 @@ export class CloseClubService {
     const { manager } = this.database;
     const cancelled = await this.cancellation.between(manager, date, lastDate);
     return {
-      sessions: cancelled.sessions.map(({ id, className, startAt, bookedCount }) => ({ id, className, startAt, bookedCount })),
+      sessions: cancelled.sessions.map(({ id, className, startAt, bookedCount }) => ({
+        id,
+        className,
+        startAt,
+        bookedCount,
+      })),
       members: Object.keys(lossesByMember(cancelled)).length,
       told: (await this.whomToTell(manager, cancelled)).length,
     };

@@ -1,7 +1,10 @@
+import { LIVE_READY } from '@spotset/core';
+import { accountTopics } from '@spotset/core/accounts';
 import { BROADCASTS_TOPIC, INBOX_TOPIC } from '@spotset/core/notices';
 import { refresh } from '../../data';
 import type { Feature } from '../../shell';
 import { NoticeBanner } from './alerts/notice-banner';
+import { syncPushToken } from './alerts/push-token';
 import { broadcastsKey } from './broadcasts/broadcast-calls';
 import { BroadcastForm } from './broadcasts/broadcast-form';
 import { BroadcastScreen } from './broadcasts/broadcast-screen';
@@ -50,7 +53,13 @@ export const notices: Feature = {
     profileRows: [{ component: SettingsRow, order: 10 }],
     manageClub: [{ component: ManageRows, order: 5 }],
   },
-  live: { [INBOX_TOPIC]: hearOfNews, [BROADCASTS_TOPIC]: () => refresh(broadcastsKey) },
+  live: {
+    [INBOX_TOPIC]: hearOfNews,
+    [BROADCASTS_TOPIC]: () => refresh(broadcastsKey),
+    // A new password makes the server forget every token, this device's too.
+    [accountTopics.account]: syncPushToken,
+    [LIVE_READY]: syncPushToken,
+  },
   mounted: [KeepInbox, KeepPushToken, KeepReminders, ReadWhatIsOpen, NoticeBanner],
   started: startNotices,
   signOut: { after: forgetNotices },

@@ -213,7 +213,7 @@ export const de: typeof en = {
     callOff: {
       title: 'Schließung aufheben?',
       message:
-        'Die Mitglieder erfahren, dass der Club doch öffnet. Stornierte Buchungen bleiben storniert. Prüfe den Kursplan dieser Tage.',
+        'Die Kurse finden wieder statt, ohne ihre Buchungen. Die Mitglieder werden gebeten, neu zu buchen.',
       action: 'Aufheben',
       done: 'Schließung aufgehoben',
     },

@@ -209,8 +209,7 @@ export const en = {
     done: 'Closure added, and members told',
     callOff: {
       title: 'Call off this closure?',
-      message:
-        'Members are told that the club is open after all. Bookings that it cancelled stay cancelled, so check the timetable of those days.',
+      message: 'Its classes come back, without their bookings, and members are told to book again.',
       action: 'Call off',
       done: 'Closure called off',
     },

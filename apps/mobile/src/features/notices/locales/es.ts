@@ -212,7 +212,7 @@ export const es: typeof en = {
     callOff: {
       title: '¿Anular este cierre?',
       message:
-        'Se avisará a los socios de que el club abre. Las reservas canceladas siguen canceladas: revisa el horario de esos días.',
+        'Sus clases vuelven, sin sus reservas, y se avisa a los socios para que reserven de nuevo.',
       action: 'Anular el cierre',
       done: 'Cierre anulado',
     },

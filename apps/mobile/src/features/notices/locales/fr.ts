@@ -215,7 +215,7 @@ export const fr: typeof en = {
     callOff: {
       title: 'Annuler cette fermeture ?',
       message:
-        'Les membres apprendront que le club sera ouvert. Les réservations annulées le restent : vérifiez le planning de ces jours.',
+        'Ses cours sont rétablis, sans leurs réservations, et les membres sont invités à réserver à nouveau.',
       action: 'Annuler la fermeture',
       done: 'Fermeture annulée',
     },
