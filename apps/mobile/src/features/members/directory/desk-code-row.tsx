@@ -5,6 +5,8 @@ import { Row, Sheet, Text, useAction } from '../../../ui';
 import { useT } from '../locales';
 import { issueDeskCode } from '../membership-calls';
 
+const WIDE_SPACE = '\u2002';
+
 export function DeskCodeRow({ membership }: { membership: Membership }): ReactElement {
   const { id, firstName, memberNo } = membership;
   const t = useT();
@@ -23,7 +25,7 @@ export function DeskCodeRow({ membership }: { membership: Membership }): ReactEl
       {issued && (
         <Sheet title={t('deskCode.title')} onClose={() => setIssued(null)}>
           <Text variant="display" align="center" tabular>
-            {issued.code.replace(/^\d{3}/, '$& ')}
+            {issued.code.replace(/^\d{3}/, `$&${WIDE_SPACE}`)}
           </Text>
           <Text color="secondary" align="center">
             {t('deskCode.how', { firstName, memberNo })}

@@ -7,6 +7,7 @@ import {
   Chip,
   ChipRow,
   Figures,
+  IconButton,
   Row,
   Rows,
   Screen,
@@ -18,6 +19,8 @@ import { reportKinds, useReportRows, type ReportKind } from './report-rows';
 
 const LINES_AT_ONCE = 50;
 
+const tenseOf = ({ applied }: ImportReport): 'done' | 'preview' => (applied ? 'done' : 'preview');
+
 function Lines({ report, kind }: { report: ImportReport; kind: ReportKind }): ReactElement {
   const t = useT();
   const rows = useReportRows(report, kind);
@@ -25,6 +28,11 @@ function Lines({ report, kind }: { report: ImportReport; kind: ReportKind }): Re
   const more = report.counts[kind] - rows.length;
   return (
     <>
+      {kind === 'refused' && (
+        <Text color="secondary">
+          {t(`report.${tenseOf(report)}.refused`, { count: report.counts.refused })}
+        </Text>
+      )}
       <Rows>
         {rows.slice(0, shown).map((row, index) => (
           <Row key={index} {...row} />
@@ -43,13 +51,14 @@ function Lines({ report, kind }: { report: ImportReport; kind: ReportKind }): Re
   );
 }
 
-function Outcome({ report: { applied, counts } }: { report: ImportReport }): ReactElement {
+function Outcome({ report }: { report: ImportReport }): ReactElement {
   const t = useT();
-  const tense = applied ? 'done' : 'preview';
+  const { counts } = report;
   const upToDate = counts.added + counts.changed + counts.refused === 0;
   return (
     <>
       <Figures
+        kind="row"
         figures={[
           {
             label: t('report.kind.added'),
@@ -70,11 +79,11 @@ function Outcome({ report: { applied, counts } }: { report: ImportReport }): Rea
         ]}
       />
       {upToDate && <Banner tone="good" message={t('report.upToDate')} />}
-      {counts.refused > 0 && (
-        <Banner tone="bad" message={t(`report.${tense}.refused`, { count: counts.refused })} />
-      )}
       {counts.released > 0 && (
-        <Banner tone="wait" message={t(`report.${tense}.released`, { count: counts.released })} />
+        <Banner
+          tone="wait"
+          message={t(`report.${tenseOf(report)}.released`, { count: counts.released })}
+        />
       )}
     </>
   );
@@ -110,8 +119,9 @@ export function ImportReportScreen(props: ImportReportScreenProps): ReactElement
 
   return (
     <Screen
-      title={applied ? t('report.done.title') : t('report.preview.title')}
+      title={t(`report.${tenseOf(report)}.title`)}
       subtitle={fileName}
+      actions={<IconButton icon="folder-open-outline" {...anotherFile} />}
       footer={
         canApply ? (
           <Button
@@ -125,19 +135,16 @@ export function ImportReportScreen(props: ImportReportScreenProps): ReactElement
     >
       <Outcome report={report} />
       {!applied && (
-        <Rows>
-          <Row
-            icon="git-compare-outline"
-            title={t('columns.title')}
-            subtitle={reading.filter(Boolean).join(' · ')}
-            onPress={onMatchColumns}
-          />
-          <Row icon="document-outline" title={anotherFile.label} onPress={anotherFile.onPress} />
-        </Rows>
+        <Row
+          icon="git-compare-outline"
+          title={t('columns.title')}
+          subtitle={reading.filter(Boolean).join(' · ')}
+          onPress={onMatchColumns}
+        />
       )}
       {kind && (
         <>
-          <ChipRow label={t('directory.show')} exclusive wrap>
+          <ChipRow label={t('directory.show')} exclusive>
             {kinds.map((value) => (
               <Chip
                 key={value}

@@ -217,7 +217,7 @@ export const de: typeof en = {
       'Diese Datei hat mehr als 100.000 Zeilen. Teile sie in kleinere Dateien auf.',
     import_columns_unmatched: 'Wähle die Spalte mit der Mitgliedsnummer.',
     import_date_order:
-      'Die Daten in dieser Datei zeigen nicht eindeutig, ob der Tag oder der Monat zuerst steht.',
+      'Die Datumsangaben in dieser Datei zeigen nicht eindeutig, ob der Tag oder der Monat zuerst steht.',
     import_rows_refused: 'Einige Zeilen lassen sich nicht importieren.',
   },
 };

@@ -81,7 +81,7 @@ export const en = {
   deskCode: {
     title: 'Desk code',
     issue: 'Issue a desk code',
-    why: 'To sign up without a code by e-mail',
+    why: 'If no mail can reach them',
     how: '{{firstName}} signs up in the app with the number {{memberNo}} and any e-mail address, then enters this code.',
     expires: 'Works once, until {{when}}',
   },
@@ -117,7 +117,7 @@ export const en = {
     keep: 'Back to the preview',
   },
   dates: {
-    question: 'How is {{example}} meant?',
+    question: 'Which date is {{example}}?',
     dmy: {
       name: 'Day first',
       example: '03/06 is 3 June',
