@@ -22,6 +22,12 @@ async function addMachine(name, more = {}) {
   return (await admin.post('/machines', sheet).expect(201)).body;
 }
 
+async function backToScan(page) {
+  await button(page, /^Back$/).click();
+  await page.getByRole('tab', { name: 'Train' }).click();
+  await button(page, 'Scan a machine').click();
+}
+
 /** The labels of the page that went to the printer, with each code read from its picture. */
 async function printedLabels(page, count) {
   const labels = page.frameLocator('iframe[name=print]').locator('figure');
@@ -80,8 +86,7 @@ test('acceptance 8: a printed label opens its machine, after a rename and offlin
   await expect(button(page, /^Plate-loaded leg press Quadriceps/)).toBeVisible();
   await look(page, 'library/machines');
   await cutOff(page);
-  await page.goto(`${club.url}/app/train`);
-  await button(page, 'Scan a machine').click();
+  await backToScan(page);
   await expect(title(page, 'Plate-loaded leg press')).toBeVisible();
   await expect(page.getByRole('listitem')).toHaveText([
     '1Load both sides.',
@@ -114,7 +119,7 @@ test('with the camera denied she finds the machine by name, and adds it to her w
   await button(page, /^Empty workout/).click();
   await expect(page.getByText('What comes first?')).toBeVisible();
 
-  await page.goto(`${club.url}/app/scan`);
+  await backToScan(page);
   await button(page, 'Allow camera').click();
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await look(page, 'library/scan-denied');

@@ -29,7 +29,7 @@ test('she starts a program, and a session finished offline advances it once', as
   await look(page, 'programs/enrolled');
 
   const reconnect = await cutOff(page);
-  await page.goto(`${club.url}/app/home`);
+  await page.getByRole('tab', { name: 'Home' }).click();
   await expect(card(page)).toContainText('Bands and mat: lower');
   await button(card(page), 'Start next session').click();
   await button(page, /^Log set/).click();
@@ -72,16 +72,19 @@ test('an admin builds a program and assigns it, and the member completes it', as
   await desk.goto(`${club.url}/app/members`);
   await button(desk, /Zoe/).click();
   await button(desk, 'Assign a program').click();
-  await look(desk, 'programs/assign', { staff: true });
   await desk.getByRole('radio', { name: /^Taster/ }).click();
   await button(desk, 'Assign').click();
   await expect(desk.getByText('0 of 1 session done')).toBeVisible();
+  await look(desk, 'programs/assigned', { staff: true });
 
   await expect(card(page)).toContainText('Assigned by Ada');
-  await button(card(page), 'Start next session').click();
+  await button(card(page), /Taster set/).click();
+  await button(page, /^Taster set.*Next/).click();
+  await button(page, 'Start workout').click();
   await button(page, /^Log set/).click();
   await button(page, 'Finish workout').last().click();
   await button(page, 'Done').click();
+  await page.goto(`${club.url}/app/home`);
   await expect(card(page)).toContainText('Program complete');
 });
 

@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
 import { navigate } from '../../shell';
-import { IconButton, Row } from '../../ui';
+import { Button, Row } from '../../ui';
 import { useT } from './locales';
 import { useExercises } from './use-exercises';
 import { useMachines } from './use-machines';
 
 export function ScanButton(): ReactElement {
   const t = useT();
-  return <IconButton icon="scan" label={t('scan.title')} onPress={() => navigate('ScanMachine')} />;
+  return (
+    <Button
+      small
+      kind="secondary"
+      icon="scan"
+      label={t('scan.action')}
+      spokenLabel={t('scan.title')}
+      onPress={() => navigate('ScanMachine')}
+    />
+  );
 }
 
 export function ManageRows(): ReactElement {

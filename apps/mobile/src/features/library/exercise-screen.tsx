@@ -31,17 +31,17 @@ function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactElement {
     >
       {exercise.archived && <Banner message={t('exercise.archived')} />}
       {mediaUrl ? <MediaPreview address={mediaUrl} title={name} /> : muscles}
-      <Section title={t('exercise.steps')}>
+      <Section title={t('exercise.steps')} gap="card">
         <NumberedSteps steps={steps} />
+        {!!mistake && (
+          <Banner
+            tone="wait"
+            icon="warning-outline"
+            title={t('exercise.mistake')}
+            message={mistake}
+          />
+        )}
       </Section>
-      {!!mistake && (
-        <Banner
-          tone="wait"
-          icon="warning-outline"
-          title={t('exercise.mistake')}
-          message={mistake}
-        />
-      )}
       {machine && (
         <Section title={t('machine.title')} gap="none">
           <Row

@@ -40,6 +40,9 @@ export function ProgramWeeks({ program, progress }: ProgramWeeksProps): ReactEle
     if (index === currentIndex) return { label: t('detail.next'), tone: 'accent' };
     return index < currentIndex ? done : null;
   };
+  // Only the next session advances the program. Any other starts as an ordinary workout.
+  const placeAt = (index: number): { enrolmentId?: string; index?: string } =>
+    index === currentIndex ? { enrolmentId: progress?.enrolment.id, index: String(index) } : {};
   const weekRows = (week: number): ReactElement => {
     const planned = sessionsOfWeek(program, week);
     const open = (week === currentWeek) !== flipped.includes(week);
@@ -65,7 +68,7 @@ export function ProgramWeeks({ program, progress }: ProgramWeeksProps): ReactEle
                   key={index}
                   {...sessionRow(session)}
                   badge={badgeAt(index)}
-                  onPress={() => navigate('WorkoutSession', { id })}
+                  onPress={() => navigate('WorkoutSession', { id, ...placeAt(index) })}
                 />
               )
             );

@@ -34,7 +34,8 @@ declare module '../../shell/routes' {
     StartWorkout: undefined;
     Workout: undefined;
     WorkoutSummary: { id: string };
-    WorkoutSession: { id: string };
+    /** With an enrolment and a place in its program, starting it counts towards that program. */
+    WorkoutSession: { id: string; enrolmentId?: string; index?: string };
     SessionBuilder: { id?: string; copyOf?: string } | undefined;
     HistoryEntry: { id: string };
     HistoryForm: { id?: string } | undefined;

@@ -88,6 +88,7 @@ export const de: typeof en = {
   },
   scan: {
     title: 'Gerät scannen',
+    action: 'Scannen',
     hint: 'Richte die Kamera auf den QR-Code am Gerät.',
     unknown:
       'Dieser Code gehört zu keinem Gerät des Clubs. Scanne einen anderen oder such nach dem Namen.',
@@ -108,8 +109,8 @@ export const de: typeof en = {
     isArchived: 'Archiviert: Mitgliedern wird das nicht mehr angeboten.',
     restore: 'Wiederherstellen',
     restored: 'Wiederhergestellt',
-    remove: 'Entfernen',
-    removeTitle: '„{{name}}“ entfernen?',
+    remove: 'Archivieren',
+    removeTitle: '„{{name}}“ archivieren?',
     removed: 'Ins Archiv verschoben',
   },
   exerciseForm: {
@@ -129,7 +130,8 @@ export const de: typeof en = {
     addStep: 'Schritt hinzufügen',
     removeStep: 'Schritt {{number}} entfernen',
     media: 'Video oder Bild',
-    removeMessage: 'Sie kommt ins Archiv. In Einheiten und Verläufen bleibt sie erhalten.',
+    removeMessage:
+      'Die Übung verschwindet aus der Bibliothek. In Einheiten und Verläufen bleibt sie erhalten.',
   },
   machineForm: {
     add: 'Neues Gerät',
@@ -140,8 +142,7 @@ export const de: typeof en = {
     videos: 'Videos',
     removeExercise: '{{name}} entfernen',
     movesFrom: 'Wechselt von {{name}} hierher',
-    removeMessage:
-      'Es kommt ins Archiv. Sein Etikett funktioniert erst wieder, wenn du es wiederherstellst.',
+    removeMessage: 'Sein Etikett funktioniert erst wieder, wenn du es wiederherstellst.',
   },
   label: {
     title: 'Etikett',

@@ -86,6 +86,7 @@ export const en = {
   },
   scan: {
     title: 'Scan a machine',
+    action: 'Scan',
     hint: 'Point the camera at the QR code on the machine.',
     unknown: "This code is not on any of the club's machines. Scan another, or search by name.",
     unknownOffline:
@@ -105,8 +106,8 @@ export const en = {
     isArchived: 'Archived: members are no longer offered it.',
     restore: 'Restore',
     restored: 'Restored',
-    remove: 'Remove',
-    removeTitle: 'Remove “{{name}}”?',
+    remove: 'Move to archive',
+    removeTitle: 'Archive “{{name}}”?',
     removed: 'Moved to the archive',
   },
   exerciseForm: {
@@ -126,7 +127,7 @@ export const en = {
     addStep: 'Add a step',
     removeStep: 'Remove step {{number}}',
     media: 'Video or picture',
-    removeMessage: 'It moves to the archive. Sessions and histories that hold it keep it.',
+    removeMessage: 'It leaves the library. Sessions and histories that hold it keep it.',
   },
   machineForm: {
     add: 'New machine',
@@ -137,7 +138,7 @@ export const en = {
     videos: 'Videos',
     removeExercise: 'Remove {{name}}',
     movesFrom: 'Moves here from {{name}}',
-    removeMessage: 'It moves to the archive, and its label stops working until you restore it.',
+    removeMessage: 'Its label stops working until you restore it.',
   },
   label: {
     title: 'Label',

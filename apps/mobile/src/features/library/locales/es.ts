@@ -88,6 +88,7 @@ export const es: typeof en = {
   },
   scan: {
     title: 'Escanear una máquina',
+    action: 'Escanear',
     hint: 'Apunta con la cámara al código QR de la máquina.',
     unknown: 'Este código no es de ninguna máquina del club. Escanea otro o busca por nombre.',
     unknownOffline:
@@ -106,8 +107,8 @@ export const es: typeof en = {
     isArchived: 'Está en el archivo: ya no se ofrece a los socios.',
     restore: 'Restaurar',
     restored: 'Se ha restaurado',
-    remove: 'Quitar',
-    removeTitle: '¿Quitar «{{name}}»?',
+    remove: 'Archivar',
+    removeTitle: '¿Archivar «{{name}}»?',
     removed: 'Se ha movido al archivo',
   },
   exerciseForm: {
@@ -127,7 +128,8 @@ export const es: typeof en = {
     addStep: 'Añadir un paso',
     removeStep: 'Quitar el paso {{number}}',
     media: 'Vídeo o imagen',
-    removeMessage: 'Pasa al archivo. Las sesiones y los historiales que lo incluyen lo conservan.',
+    removeMessage:
+      'Sale de la biblioteca. Las sesiones y los historiales que lo incluyen lo conservan.',
   },
   machineForm: {
     add: 'Nueva máquina',
@@ -138,7 +140,7 @@ export const es: typeof en = {
     videos: 'Vídeos',
     removeExercise: 'Quitar {{name}}',
     movesFrom: 'Se quitará de {{name}}',
-    removeMessage: 'Pasa al archivo y su etiqueta deja de funcionar hasta que la restaures.',
+    removeMessage: 'Su etiqueta deja de funcionar hasta que la restaures.',
   },
   label: {
     title: 'Etiqueta',

@@ -88,6 +88,7 @@ export const fr: typeof en = {
   },
   scan: {
     title: 'Scanner une machine',
+    action: 'Scanner',
     hint: 'Visez le QR code collé sur la machine.',
     unknown:
       'Ce code ne correspond à aucune machine du club. Scannez-en un autre ou cherchez par nom.',
@@ -108,8 +109,8 @@ export const fr: typeof en = {
     isArchived: 'Cet élément archivé n’est plus proposé aux membres.',
     restore: 'Restaurer',
     restored: 'Élément restauré',
-    remove: 'Retirer',
-    removeTitle: 'Retirer « {{name}} » ?',
+    remove: 'Archiver',
+    removeTitle: 'Archiver « {{name}} » ?',
     removed: 'Déplacé dans les archives',
   },
   exerciseForm: {
@@ -130,7 +131,7 @@ export const fr: typeof en = {
     removeStep: 'Retirer l’étape {{number}}',
     media: 'Vidéo ou image',
     removeMessage:
-      'Il passe dans les archives. Les séances et les historiques qui le contiennent le conservent.',
+      'Il quitte la bibliothèque. Les séances et les historiques qui le contiennent le conservent.',
   },
   machineForm: {
     add: 'Nouvelle machine',
@@ -141,8 +142,7 @@ export const fr: typeof en = {
     videos: 'Vidéos',
     removeExercise: 'Retirer {{name}}',
     movesFrom: 'Sera retiré de {{name}}',
-    removeMessage:
-      'Elle passe dans les archives, et son étiquette ne fonctionne plus tant qu’elle n’est pas restaurée.',
+    removeMessage: 'Son étiquette ne fonctionnera plus, sauf si vous la restaurez.',
   },
   label: {
     title: 'Étiquette',

@@ -71,7 +71,7 @@ export const de: typeof en = {
       'Mitglieder machen sie immer wieder in dieser Reihenfolge, bis die Wochen um sind.',
     addSession: 'Einheit hinzufügen',
     removeSession: '{{name}} entfernen',
-    removeMessage: 'Es kommt ins Archiv. Wer ihm gerade folgt, kann es noch abschließen.',
+    removeMessage: 'Niemand kann es mehr starten. Wer ihm gerade folgt, kann es noch abschließen.',
   },
   errors: {
     program_archived: 'Der Club bietet dieses Programm nicht mehr an.',

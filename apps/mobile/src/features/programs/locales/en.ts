@@ -67,7 +67,7 @@ export const en = {
     sessionsHint: 'Members do them in this order, round and round until the weeks are over.',
     addSession: 'Add a session',
     removeSession: 'Remove {{name}}',
-    removeMessage: 'It moves to the archive. Members who follow it can still finish it.',
+    removeMessage: 'Nobody can start it any more. Members who follow it can still finish it.',
   },
   errors: {
     program_archived: 'The club no longer offers this program.',

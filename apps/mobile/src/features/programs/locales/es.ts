@@ -69,7 +69,7 @@ export const es: typeof en = {
     sessionsHint: 'Los socios las hacen en este orden, una y otra vez, hasta la última semana.',
     addSession: 'Añadir una sesión',
     removeSession: 'Quitar {{name}}',
-    removeMessage: 'Pasa al archivo. Los socios que lo siguen aún podrán terminarlo.',
+    removeMessage: 'Nadie más podrá empezarlo. Los socios que lo siguen aún podrán terminarlo.',
   },
   errors: {
     program_archived: 'El club ya no ofrece este programa.',

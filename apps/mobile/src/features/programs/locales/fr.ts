@@ -73,7 +73,7 @@ export const fr: typeof en = {
     addSession: 'Ajouter une séance',
     removeSession: 'Retirer {{name}}',
     removeMessage:
-      'Il passe dans les archives. Les membres qui le suivent peuvent encore le terminer.',
+      'Plus personne ne pourra le commencer. Les membres qui le suivent peuvent encore le terminer.',
   },
   errors: {
     program_archived: 'Le club ne propose plus ce programme.',

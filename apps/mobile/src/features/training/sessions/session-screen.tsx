@@ -5,14 +5,17 @@ import { Button, confirm, IconButton, Row, Rows, Screen, useAction } from '../..
 import { useT } from '../locales';
 import { sessionRecords } from '../record-types';
 import { SyncNotice } from '../sync-state';
-import { useStartWorkout } from '../use-start-workout';
+import { useStartWorkout, type WorkoutSource } from '../use-start-workout';
 import { useTrainingWords } from '../use-training-words';
 import type { KnownSession } from '../use-workout-sessions';
 import { ItemThumb, supersetBadge } from './item-parts';
 import { sizeOf } from './session-row';
 import { WithSession } from './with-session';
 
-function Session({ session }: { session: KnownSession }): ReactElement {
+function Session({
+  session,
+  program,
+}: { session: KnownSession } & Pick<WorkoutSource, 'program'>): ReactElement {
   const { id, name, items, local } = session;
   const t = useT();
   const words = useTrainingWords();
@@ -58,7 +61,9 @@ function Session({ session }: { session: KnownSession }): ReactElement {
       title={name}
       subtitle={sizeOf(items)}
       actions={actions}
-      footer={<Button icon="play" label={t('start.action')} onPress={() => start({ session })} />}
+      footer={
+        <Button icon="play" label={t('start.action')} onPress={() => start({ session, program })} />
+      }
     >
       {local && <SyncNotice type={sessionRecords} local={local} />}
       <Rows>
@@ -78,7 +83,11 @@ function Session({ session }: { session: KnownSession }): ReactElement {
 }
 
 export function SessionScreen({ route }: ScreenProps<'WorkoutSession'>): ReactElement {
+  const { id, enrolmentId, index } = route.params;
+  const program = enrolmentId ? { enrolmentId, index: Number(index) || 0 } : undefined;
   return (
-    <WithSession id={route.params.id}>{(session) => <Session session={session} />}</WithSession>
+    <WithSession id={id}>
+      {(session) => <Session session={session} program={program} />}
+    </WithSession>
   );
 }
