@@ -33,14 +33,12 @@ test.each([
 
 test('a mail goes out only if its transaction commits, and its text stays text', async () => {
   const queue = (tx, to) =>
-    club.app
-      .get(Mailer)
-      .queue(tx, {
-        to,
-        language: 'en',
-        subject: 'A\r\nBcc: x@test.example',
-        paragraphs: ['<b>hi</b>'],
-      });
+    club.app.get(Mailer).queue(tx, {
+      to,
+      language: 'en',
+      subject: 'A\r\nBcc: x@test.example',
+      paragraphs: ['<b>hi</b>'],
+    });
   const undone = database.transaction(async (tx) => {
     await queue(tx, 'never@test.example');
     throw new Error('undone');
