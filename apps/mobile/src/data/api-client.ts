@@ -108,7 +108,8 @@ export function createApiClient(parts: ApiClientParts): ApiClient {
       await renew(token);
       return send(request, ownToken());
     });
-    ownToken();
+    // An empty answer gives nothing away, and may confirm the very call that ended her sign-in.
+    if (body !== '') ownToken();
     return body;
   }
 

@@ -125,6 +125,11 @@ describe('when someone else signs in meanwhile', () => {
     await expect(api.get('/a')).rejects.toMatchObject({ status: 401 });
   });
 
+  it('a bare confirmation still arrives', async () => {
+    onCall = afterSwitch((_, response) => response.writeHead(204).end());
+    await expect(api.delete('/me')).resolves.toBe('');
+  });
+
   it('her call is not repeated with his token', async () => {
     const tokens: unknown[] = [];
     onCall = afterSwitch((request, response) => {
