@@ -20,8 +20,8 @@ export interface TillVisit {
 const style = html`<style>
 *{box-sizing:border-box;margin:0}
 body{max-width:480px;margin:auto;padding:16px 24px 32px;background:#000;color:#fff;font:15px/1.45 system-ui,sans-serif;overflow-wrap:anywhere}
-header{display:flex;gap:16px;justify-content:space-between;align-items:center;min-height:44px;margin-bottom:8px;color:#949494;font-size:11px;font-weight:700;letter-spacing:.1em;text-transform:uppercase}
-a{padding:14px 0;color:#9394ff;text-align:right}
+header{padding:12px 0 20px;color:#949494;font-size:11px;font-weight:700;letter-spacing:.1em;text-transform:uppercase}
+a{padding:12px;color:#9394ff;text-align:center}
 main,section,form{display:grid;gap:12px}
 section{padding:20px;border-radius:16px;background:#161616}
 h1{font-size:32px;font-weight:800;line-height:1.15;letter-spacing:-.03em}
@@ -68,10 +68,8 @@ export function tillPage({ language, clubName, partner }: TillVisit, content: Ht
         ${style}
       </head>
       <body>
-        <header>
-          <span>${clubName}</span>${partner && html`<a href="${TILL_PATH}">${partner.name}</a>`}
-        </header>
-        <main>${content}</main>
+        <header>${clubName}</header>
+        <main>${content} ${partner && html`<a href="${TILL_PATH}">${partner.name}</a>`}</main>
       </body>
     </html>`.markup;
 }

@@ -21,7 +21,7 @@ export function ClubHoursForm(): ReactElement {
               type: 'custom',
               name: 'hours',
               render: ({ value, onChange }) => (
-                <Stack>
+                <Stack gap="sm">
                   {weekdays.map((day) => (
                     <DayHoursField key={day} day={day} hours={value} onChange={onChange} />
                   ))}

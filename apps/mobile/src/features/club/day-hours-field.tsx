@@ -6,7 +6,7 @@ import {
 } from '@spotset/core/club';
 import type { ReactElement } from 'react';
 import { fieldErrorText, useFormat } from '../../i18n';
-import { Button, Card, Field, IconButton, Inline, SwitchField, TimeField } from '../../ui';
+import { Button, Divider, Field, Inline, Stack, SwitchField, TimeField } from '../../ui';
 import { useT } from './locales';
 
 const FIRST_PERIOD = { open: '07:00', close: '22:00' };
@@ -72,14 +72,6 @@ export function DayHoursField({ day, hours, onChange }: DayHoursFieldProps): Rea
             value={period.close || null}
             onChange={setTime('close')}
           />
-          {periods.length > 1 && (
-            <IconButton
-              kind="quiet"
-              icon="close"
-              label={t('edit.removePeriod', names)}
-              onPress={() => setPeriods(periods.filter((other) => other !== period))}
-            />
-          )}
         </Inline>
       </Field>
     );
@@ -90,6 +82,10 @@ export function DayHoursField({ day, hours, onChange }: DayHoursFieldProps): Rea
         label: t('edit.addPeriod'),
         onPress: () => setPeriods([...periods, BLANK_PERIOD]),
       },
+    periods.length > 1 && {
+      label: t('edit.removePeriod'),
+      onPress: () => setPeriods(periods.slice(0, -1)),
+    },
     dayBefore.length > 0 &&
       timesOf(dayBefore) !== timesOf(periods) && {
         label: t('edit.copy', { day: format.weekday(day - 1) }),
@@ -98,7 +94,8 @@ export function DayHoursField({ day, hours, onChange }: DayHoursFieldProps): Rea
   ].filter((shortcut) => shortcut !== false);
 
   return (
-    <Card spokenLabel={dayName} padding="lg" gap="sm">
+    <Stack role="group" aria-label={dayName} gap="sm">
+      <Divider />
       <SwitchField
         label={dayName}
         hint={periods.length === 0 ? t('hours.closed') : undefined}
@@ -113,6 +110,6 @@ export function DayHoursField({ day, hours, onChange }: DayHoursFieldProps): Rea
           ))}
         </Inline>
       )}
-    </Card>
+    </Stack>
   );
 }

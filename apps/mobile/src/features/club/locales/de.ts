@@ -40,7 +40,7 @@ export const de: typeof en = {
       'Liegt das Ende vor dem Beginn, gilt es am nächsten Tag. 00:00 bis 00:00 ist der ganze Tag.',
     opens: '{{day}}, Zeitraum {{number}}: öffnet',
     closes: '{{day}}, Zeitraum {{number}}: schließt',
-    removePeriod: '{{day}}, Zeitraum {{number}}: entfernen',
+    removePeriod: 'Letzte entfernen',
     nextDay: 'Schließt am {{day}}.',
     addPeriod: 'Weitere Zeit',
     copy: 'Wie {{day}}',

@@ -37,7 +37,7 @@ export const en = {
       'A closing time before the opening time falls on the next day. 00:00 to 00:00 is the whole day.',
     opens: '{{day}}, period {{number}}: opens',
     closes: '{{day}}, period {{number}}: closes',
-    removePeriod: '{{day}}, period {{number}}: remove',
+    removePeriod: 'Remove the last',
     nextDay: 'Closes on {{day}}.',
     addPeriod: 'Add hours',
     copy: 'Same as {{day}}',

@@ -39,7 +39,7 @@ export const es: typeof en = {
       'Si el cierre es anterior a la apertura, cae al día siguiente. De 00:00 a 00:00 es todo el día.',
     opens: '{{day}}, tramo {{number}}: apertura',
     closes: '{{day}}, tramo {{number}}: cierre',
-    removePeriod: '{{day}}, tramo {{number}}: quitar',
+    removePeriod: 'Quitar el último',
     nextDay: 'Cierra el {{day}}.',
     addPeriod: 'Añadir un tramo',
     copy: 'Igual que el {{day}}',

@@ -40,7 +40,7 @@ export const fr: typeof en = {
       'Une fermeture antérieure à l’ouverture a lieu le lendemain. De 00:00 à 00:00, c’est toute la journée.',
     opens: '{{day}}, plage {{number}} : ouverture',
     closes: '{{day}}, plage {{number}} : fermeture',
-    removePeriod: '{{day}}, plage {{number}} : retirer',
+    removePeriod: 'Retirer la dernière',
     nextDay: 'Ferme le {{day}}.',
     addPeriod: 'Ajouter une plage',
     copy: 'Comme le {{day}}',
