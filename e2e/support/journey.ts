@@ -20,8 +20,9 @@ type Open = (
   options?: BrowserContextOptions,
 ) => Promise<Page>;
 
-/** What Chromium itself says of any refused or failed call. */
-const NETWORK_NOISE = /Failed to load resource|WebSocket connection to/;
+/** What Chromium itself says of a failed call, and of Playwright's scripts in the print frame. */
+const NOISE =
+  /Failed to load resource|WebSocket connection to|Blocked script execution in 'about:srcdoc'/;
 
 /** A journey also fails on an uncaught error, a console error or a request to another host. */
 export const test = base.extend<{ open: Open }>({
@@ -33,7 +34,7 @@ export const test = base.extend<{ open: Open }>({
       contexts.push(context);
       context.on('weberror', (error) => faults.push(error.error().stack));
       context.on('console', (line) => {
-        if (line.type() === 'error' && !NETWORK_NOISE.test(line.text())) faults.push(line.text());
+        if (line.type() === 'error' && !NOISE.test(line.text())) faults.push(line.text());
       });
       context.on('request', (request) => {
         const { protocol, hostname } = new URL(request.url());
