@@ -12,7 +12,7 @@ export const de: typeof en = {
     Timetable: 'Kursplan',
     Members: 'Mitglieder',
     Messages: 'Anfragen',
-    Manage: 'Verwalten',
+    Manage: 'Admin',
   },
   groups: {
     manageClasses: 'Kurse',

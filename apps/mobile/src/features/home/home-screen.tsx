@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { queryClient, useOnline, useToday, useUser } from '../../data';
 import { errorCodeText, useFormat } from '../../i18n';
 import { Slot } from '../../shell';
-import { Banner, Inline, Screen, Wordmark } from '../../ui';
+import { Banner, Inline, Screen, space, Wordmark } from '../../ui';
 import { useT } from './locales';
 
 export function HomeScreen(): ReactElement {
@@ -14,7 +15,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       hero={
-        <Inline justify="between">
+        <Inline justify="between" style={styles.masthead}>
           <Wordmark />
           <Inline>
             <Slot name="headerButtons" />
@@ -36,3 +37,5 @@ export function HomeScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ masthead: { marginBottom: space.sm } });

@@ -41,7 +41,17 @@ export function ProfileSetupScreen(): ReactElement {
       title={t('setup.title')}
       subtitle={t('setup.intro')}
       gap="card"
-      footer={<FormSubmit form={form} label={t('setup.finish')} />}
+      footer={
+        <>
+          <SwitchField
+            label={t('setup.notify')}
+            hint={t('setup.notifyHint')}
+            value={notificationConsent}
+            onChange={changeConsent}
+          />
+          <FormSubmit form={form} label={t('setup.finish')} />
+        </>
+      }
     >
       <MemberFields form={form} />
       <ChoiceField
@@ -49,12 +59,6 @@ export function ProfileSetupScreen(): ReactElement {
         options={languageOptions}
         value={language}
         onChange={chooseLanguage}
-      />
-      <SwitchField
-        label={t('setup.notify')}
-        hint={t('setup.notifyHint')}
-        value={notificationConsent}
-        onChange={changeConsent}
       />
       <Button
         kind="quiet"
