@@ -1,0 +1,182 @@
+import { readFile } from 'node:fs/promises';
+import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
+import { book, button, card, MONDAY_MORNING, schedule, tab } from './support.js';
+
+const club = clubForFile({ now: MONDAY_MORNING });
+
+test('a member books the last place, and finds it in My bookings and on Home', async ({ open }) => {
+  const spinning = await schedule(club, 'Spinning', '2027-03-23T12:15', {
+    booked: 9,
+    type: { icon: 'cycling' },
+  });
+  const ana = await club.member();
+  const page = await open(club, ana, '/classes?tab=bookings');
+  await expect(page.getByText('No bookings yet')).toBeVisible();
+  await button(page, 'Find a class').click();
+
+  await tab(page, '23 March').click();
+  await expect(card(page, 'Spinning')).toContainText('1 place left');
+  await card(page, 'Spinning').click();
+  await expect(page.getByText('Spinning for every level.')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'kcal: 420' })).toBeVisible();
+  await look(page, 'classes/detail');
+  await button(page, 'Book').click();
+
+  const confirmation = page.getByRole('dialog', { name: "You're booked" });
+  await expect(confirmation).toContainText('You can cancel until Tue 23 Mar, 10:15.');
+  await look(page, 'classes/booked');
+  const download = page.waitForEvent('download');
+  await button(confirmation, 'Add to calendar').click();
+  const entry = await readFile(await (await download).path(), 'utf8');
+  expect(entry).toContain('DTSTART:20270323T111500Z');
+  expect(entry).toContain('SUMMARY:Spinning');
+  await button(confirmation, 'Done').click();
+
+  await expect(button(page, 'Cancel booking')).toBeEnabled();
+  await expect(page.getByText('Full', { exact: true })).toBeVisible();
+  expect((await ana.get(`/sessions/${spinning.id}`)).body.bookedCount).toBe(10);
+  await button(page, 'Back').click();
+  await expect(card(page, 'Spinning')).toContainText('Booked');
+  await tab(page, 'My bookings').click();
+  await expect(card(page, 'Spinning')).toContainText('Tomorrow · 12:15');
+  await tab(page, 'Home').click();
+  await expect(page.getByRole('button', { name: 'Next class' })).toContainText('Spinning');
+});
+
+test('a cancellation three hours before promotes the first in the queue', async ({ open }) => {
+  const boxing = await schedule(club, 'Boxing', '2027-03-22T12:00', {
+    capacity: 1,
+    type: { icon: 'boxing' },
+  });
+  const [ana, ben] = await club.members(2);
+  const bens = await open(club, ben, `/sessions/${boxing.id}`);
+  await expect(button(bens, 'Book')).toBeVisible();
+  await book(ana, boxing);
+
+  await button(bens, 'Join waitlist').click();
+  await button(bens.getByRole('dialog', { name: "You're no. 1 on the waitlist" }), 'Done').click();
+  await expect(button(bens, 'Leave waitlist')).toBeVisible();
+
+  const anas = await open(club, ana, '/classes?tab=bookings');
+  await button(anas, 'Cancel: Boxing').click();
+  await look(anas, 'classes/cancel-question');
+  await button(anas.getByRole('dialog'), 'Cancel booking').click();
+  await expect(anas.getByText('No bookings yet')).toBeVisible();
+
+  await expect(bens.getByText('You’re in: Boxing')).toBeVisible();
+  await expect(button(bens, 'Cancel booking')).toBeEnabled();
+  await anas.getByRole('radio', { name: 'Past' }).click();
+  await expect(card(anas, 'Boxing')).toContainText('You cancelled');
+  await card(anas, 'Boxing').click();
+  await book(await club.member(), boxing);
+  await expect(button(anas, 'Join waitlist · 1 ahead')).toBeVisible();
+});
+
+test('an hour before the start she cannot cancel, but can leave a queue', async ({ open }) => {
+  const ana = await club.member();
+  await book(ana, await schedule(club, 'Circuit', '2027-03-22T10:00'));
+  const full = { capacity: 1, booked: 1, queued: 1 };
+  await book(ana, await schedule(club, 'Step', '2027-03-22T10:15', full));
+  const page = await open(club, ana, '/classes?tab=bookings');
+
+  await expect(button(page, 'Cancel: Circuit')).toBeDisabled();
+  await expect(card(page, 'Step')).toContainText('Waitlist · no. 2');
+  await look(page, 'classes/my-bookings');
+  await button(page, 'Leave: Step').click();
+  await button(page.getByRole('dialog'), 'Leave waitlist').click();
+  await expect(card(page, 'Step')).toBeHidden();
+
+  await card(page, 'Circuit').click();
+  await expect(button(page, 'Cancel booking')).toBeDisabled();
+  await expect(page.getByRole('main')).toContainText('Cancelling closes 2 hours before the start.');
+});
+
+test('she switches to an overlapping class, and chooses when a move gives her two', async ({
+  open,
+}) => {
+  const yoga = await schedule(club, 'Yoga', '2027-03-24T18:00', { type: { icon: 'yoga' } });
+  const pilates = await schedule(club, 'Pilates', '2027-03-24T18:30', {
+    type: { icon: 'pilates' },
+  });
+  const dance = await schedule(club, 'Dance', '2027-03-24T20:00', { type: { icon: 'dance' } });
+  const ana = await club.member();
+  await book(ana, yoga);
+  await book(ana, dance);
+  const held = async () =>
+    (await ana.get('/bookings?when=upcoming')).body.items.map(({ session }) => session.className);
+
+  const page = await open(club, ana, `/sessions/${pilates.id}`);
+  await button(page, 'Switch to this class').click();
+  await expect(page.getByRole('dialog')).toContainText('You give up Yoga (18:00)');
+  await button(page.getByRole('dialog'), 'Switch').click();
+  await button(page, 'Done').click();
+  expect(await held()).toEqual(['Pilates', 'Dance']);
+
+  await button(page, 'Back').click();
+  const admin = await club.admin();
+  await admin.patch(`/sessions/${dance.id}`, { startAt: '2027-03-24T18:00:00Z' }).expect(200);
+  const prompt = page.getByRole('group', { name: 'Two classes at once' });
+  await expect(prompt).toBeVisible();
+  await look(page, 'classes/clash');
+  await button(prompt, 'Give up Dance (19:00)').click();
+  await button(page.getByRole('dialog'), 'Cancel booking').click();
+  await expect(prompt).toBeHidden();
+  expect(await held()).toEqual(['Pilates']);
+});
+
+test('a phone in New York shows a Paris series at 18:30, across the change of clocks', async ({
+  open,
+}) => {
+  const admin = await club.admin();
+  const { body: rowing } = await admin.post('/class-types', { name: 'Rowing', durationMin: 45 });
+  await admin
+    .post('/series', { classTypeId: rowing.id, startDate: '2027-03-23', time: '18:30' })
+    .expect(201);
+  const page = await open(club, await club.member(), '/classes', {
+    timezoneId: 'America/New_York',
+  });
+
+  await tab(page, '23 March').click();
+  await expect(card(page, 'Rowing')).toContainText('18:30');
+  await expect(page.getByText('Shown in club time')).toBeVisible();
+  await button(page, 'Next week').click();
+  await expect(tab(page, '30 March')).toHaveAttribute('aria-selected', 'true');
+  await expect(card(page, 'Rowing')).toContainText('18:30');
+  await look(page, 'classes/new-york');
+
+  await card(page, 'Rowing').click();
+  await expect(page.getByText('Tue 30 Mar · 18:30 – 19:15 club time')).toBeVisible();
+  await expect(button(page, 'Opens Sat 17:30')).toBeDisabled();
+  await page.getByRole('button', { name: 'Tomorrow · 18:30 club time' }).click();
+  await expect(button(page, 'Book')).toBeEnabled();
+});
+
+test('the timetable remembers her filter, and opens offline with its age', async ({ open }) => {
+  await schedule(club, 'Aqua', '2027-03-22T17:00', {
+    type: { icon: 'swimming', bookingRequired: false },
+  });
+  await schedule(club, 'Strength', '2027-03-22T19:00', { type: { icon: 'strength' } });
+  const page = await open(club, await club.member(), '/classes');
+  await expect(card(page, 'Aqua')).toContainText('No booking needed');
+  await page.getByRole('checkbox', { name: 'Strength' }).press('Space');
+  await expect(card(page, 'Aqua')).toBeHidden();
+  await tab(page, '28 March').click();
+  await expect(page.getByText('No classes on this day')).toBeVisible();
+  await look(page, 'classes/empty-day');
+
+  const reconnect = await cutOff(page);
+  await page.clock.setSystemTime('2027-03-22T11:30:00Z');
+  await page.reload();
+  await expect(card(page, 'Strength')).toContainText('10 places left');
+  await expect(card(page, 'Aqua')).toBeHidden();
+  await expect(page.getByText('Last updated 3 h ago')).toBeVisible();
+  await look(page, 'classes/offline');
+
+  await card(page, 'Strength').click();
+  await expect(page.getByText('Strength for every level.')).toBeVisible();
+  await button(page, 'Book').click();
+  await expect(page.getByRole('alert')).toContainText("You're offline");
+  await reconnect();
+  await button(page, 'Book').click();
+  await expect(page.getByRole('dialog', { name: "You're booked" })).toBeVisible();
+});
