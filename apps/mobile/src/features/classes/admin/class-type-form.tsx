@@ -48,6 +48,7 @@ export function ClassTypeForm({ type }: { type?: ClassType }): ReactElement {
               name: 'durationMin',
               label: t('types.duration'),
               unit: 'min',
+              placeholder: String(blankType.durationMin),
               whole: true,
             },
             { type: 'number', name: 'kcal', label: t('types.kcal'), unit: 'kcal', whole: true },

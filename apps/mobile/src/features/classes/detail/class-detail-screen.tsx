@@ -1,10 +1,11 @@
-import type { SessionDetail } from '@spotset/core/classes';
+import { managesRoster, type SessionDetail } from '@spotset/core/classes';
 import type { ReactElement } from 'react';
 import { refresh, useNow, useUser } from '../../../data';
 import { useFormat } from '../../../i18n';
-import { Slot, type ScreenProps } from '../../../shell';
+import { navigate, Slot, type ScreenProps } from '../../../shell';
 import {
   Badge,
+  Button,
   Card,
   Figures,
   Inline,
@@ -35,13 +36,17 @@ function ClassDetail({ session }: { session: SessionDetail }): ReactElement {
   const t = useT();
   const format = useFormat();
   const now = useNow();
-  const { role, clubTimeZone } = useUser();
+  const user = useUser();
+  const { role, clubTimeZone } = user;
   const { description, kcal, imageUrl, videoUrl } = useClassType(session.classTypeId) ?? {};
   const moved = movedText(session, format, clubTimeZone);
   const where = whereText(session);
 
   const cover = (
     <ClassCover icon={session.icon} imageUrl={imageUrl} shape={videoUrl ? 'fill' : 'banner'} />
+  );
+  const rosterButton = managesRoster(user, session) && (
+    <Button label={t('roster.title')} onPress={() => navigate('Roster', { id: session.id })} />
   );
   const figures = [
     { label: t('detail.minutes'), value: session.durationMin },
@@ -60,7 +65,7 @@ function ClassDetail({ session }: { session: SessionDetail }): ReactElement {
         )
       }
       onRefresh={() => refresh(classKeys.all)}
-      footer={role === 'member' && <BookingBar session={session} />}
+      footer={role === 'member' ? <BookingBar session={session} /> : rosterButton}
     >
       <Stack gap="sm">
         <Stack gap="xxs">

@@ -5,7 +5,15 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { useNow, useToday, useUser } from '../../../data';
 import { useFormat } from '../../../i18n';
-import { Card, List, Stack, useColumn, type BadgeProps, type EmptyProps } from '../../../ui';
+import {
+  Banner,
+  Card,
+  List,
+  Stack,
+  useColumn,
+  type BadgeProps,
+  type EmptyProps,
+} from '../../../ui';
 import { useClub } from '../../club/club-api';
 import { useT } from '../locales';
 import { SessionSummary } from '../parts/session-summary';
@@ -56,6 +64,15 @@ export function Timetable({
     return availabilityBadge(session, now, format);
   };
 
+  const closedNotice = closure && days[date] && (
+    <Banner
+      tone="wait"
+      icon="lock-closed-outline"
+      title={t('timetable.closed')}
+      message={closure.reason}
+    />
+  );
+
   const emptyDay = (): EmptyProps => {
     if (days[date]) {
       return {
@@ -104,9 +121,10 @@ export function Timetable({
           </Card>
         )}
         header={
-          (staleNotice ?? unfold) && (
+          (staleNotice || closedNotice || unfold) && (
             <>
               {staleNotice}
+              {closedNotice}
               {unfold}
             </>
           )
