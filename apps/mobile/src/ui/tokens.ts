@@ -128,6 +128,7 @@ export const motion = {
   enterMs: 180,
   pulseMs: 800,
   toastMs: 4000,
+  longToastMs: 8000,
   typingPauseMs: 250,
   spring: { damping: 14, stiffness: 320, mass: 0.6 },
 } as const;

@@ -11,13 +11,14 @@ export interface Figure {
 
 interface FiguresProps {
   figures: readonly Figure[];
-  /** Tiles stand two by two; a row is bare, for three or four short figures. */
+  /** Tiles stand two by two, or three abreast; a row is bare, for three or four short figures. */
   kind?: 'tiles' | 'row';
 }
 
 const LONGEST_LARGE_VALUE = 6;
 
 export function Figures({ figures, kind = 'tiles' }: FiguresProps): ReactElement {
+  const thirds = kind === 'tiles' && figures.length === 3;
   const long = figures.some(({ value }) => String(value).length > LONGEST_LARGE_VALUE);
   return (
     <View style={styles.grid}>
@@ -27,9 +28,9 @@ export function Figures({ figures, kind = 'tiles' }: FiguresProps): ReactElement
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={styles[kind]}
+          style={[styles[kind], thirds && styles.third]}
         >
-          <Text variant={long ? 'heading' : 'figure'} color={color} tabular>
+          <Text variant={long || thirds ? 'heading' : 'figure'} color={color} tabular>
             {value}
           </Text>
           <Text variant="caption" color="muted">
@@ -44,6 +45,7 @@ export function Figures({ figures, kind = 'tiles' }: FiguresProps): ReactElement
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   row: { flexGrow: 1 },
+  third: { flexBasis: 'auto', minWidth: '25%', paddingHorizontal: space.md },
   tiles: {
     flexGrow: 1,
     flexBasis: '40%',

@@ -27,7 +27,14 @@ export function Cover({ seed, icon, image, shape = 'thumbnail' }: CoverProps): R
   return (
     <LinearGradient aria-hidden colors={gradientOf(seed)} style={[styles.cover, styles[shape]]}>
       <Icon name={icon} size={shape === 'thumbnail' ? 'lg' : 'xl'} />
-      {!!image && <Image source={image} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
+      {!!image && (
+        <Image
+          recyclingKey={typeof image === 'string' ? image : image.uri}
+          source={image}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </LinearGradient>
   );
 }

@@ -71,7 +71,7 @@ export function VideoPlayer({ source, title, poster }: VideoPlayerProps): ReactE
         <Playback key={tries} source={source} onRetry={start} />
       ) : (
         <Pressable aria-label={t('video.play', { title })} onPress={start} style={styles.video}>
-          {poster ?? <Cover shape="fill" seed={title} icon="videocam" />}
+          {poster ?? <Cover shape="fill" seed={0} icon="videocam" />}
           <View style={styles.play}>
             <Icon name="play" color="inverse" />
           </View>

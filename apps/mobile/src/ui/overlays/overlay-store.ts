@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import type { Action } from '../controls/button';
-import type { Tone } from '../tokens';
+import { motion, type Tone } from '../tokens';
 
 export interface Question {
   title: string;
@@ -43,9 +43,14 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+let toastTimer: ReturnType<typeof setTimeout> | undefined;
+
 export function toast(message: string, options: Partial<Omit<Toast, 'message'>> = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
   useOverlayStore.setState({ toast: { message, tone: 'good', ...options } });
+  const needsTime = options.action !== undefined || options.tone === 'bad';
+  clearTimeout(toastTimer);
+  toastTimer = setTimeout(dismissToast, needsTime ? motion.longToastMs : motion.toastMs);
 }
 
 export function dismissToast(): void {

@@ -1,27 +1,22 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../base/icon';
 import { Text } from '../base/text';
 import { toneIcons } from '../content/banner';
 import { Button } from '../controls/button';
-import { colors, motion, radius, sizes, space, tones } from '../tokens';
+import { colors, radius, sizes, space, tones } from '../tokens';
 import { dismissToast, type Toast } from './overlay-store';
 
 /** At the top, clear of the main action and the keyboard. */
 export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const { top } = useSafeAreaInsets();
   const { message, tone, action } = toast;
-  useEffect(() => {
-    const needsTime = toast.action !== undefined || toast.tone === 'bad';
-    const timer = setTimeout(dismissToast, motion.toastMs * (needsTime ? 2 : 1));
-    return () => clearTimeout(timer);
-  }, [toast]);
   return (
     <View style={[styles.stage, action ? styles.tappable : styles.inert, { top: top + space.sm }]}>
       <View role={tone === 'bad' ? 'alert' : 'status'} style={styles.toast}>
         <Icon name={toneIcons[tone]} color={tones[tone].color} />
-        <Text variant="bodyStrong" style={styles.message}>
+        <Text variant="bodyStrong" grow style={styles.message}>
           {message}
         </Text>
         {action && (
@@ -44,7 +39,9 @@ const styles = StyleSheet.create({
   tappable: { pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none' },
   toast: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: sizes.dialog,
+    minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
@@ -54,5 +51,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface3,
   },
-  message: { maxWidth: sizes.dialog, paddingVertical: space.md },
+  message: { paddingVertical: space.md },
 });

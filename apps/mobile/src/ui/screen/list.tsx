@@ -14,7 +14,7 @@ import { useRefreshControl } from './use-refresh-control';
 export interface ListProps<Item> {
   /** Undefined while nothing is known yet. */
   items: readonly Item[] | undefined;
-  keyOf: (item: Item) => string;
+  keyOf: (item: Item, index: number) => string;
   renderItem: (item: Item, index: number) => ReactNode;
   /** Gives the loading, error and offline states, pull to refresh and further pages. */
   query?: QueryLike;

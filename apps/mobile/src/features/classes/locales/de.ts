@@ -135,8 +135,8 @@ export const de: typeof en = {
     title: 'Nächster Kurs',
     more_one: '+{{count}} weitere Buchung',
     more_other: '+{{count}} weitere Buchungen',
-    none: 'Du hast keinen Kurs gebucht.',
-    unknown: 'Deine Buchungen wurden nicht geladen.',
+    none: 'Noch nichts gebucht',
+    unknown: 'Buchungen nicht geladen',
   },
   today: {
     title: 'Heute',

@@ -132,8 +132,8 @@ export const en = {
     title: 'Next class',
     more_one: '+{{count}} more booking',
     more_other: '+{{count}} more bookings',
-    none: 'You have no class booked.',
-    unknown: "Your bookings didn't load.",
+    none: 'Nothing booked yet',
+    unknown: "Your bookings didn't load",
   },
   today: {
     title: 'Today',

@@ -134,8 +134,8 @@ export const es: typeof en = {
     title: 'Próxima clase',
     more_one: '+{{count}} reserva más',
     more_other: '+{{count}} reservas más',
-    none: 'No tienes ninguna clase reservada.',
-    unknown: 'No se han cargado tus reservas.',
+    none: 'Aún no tienes reservas',
+    unknown: 'Reservas no cargadas',
   },
   today: {
     title: 'Hoy',

@@ -135,8 +135,8 @@ export const fr: typeof en = {
     title: 'Prochain cours',
     more_one: '+{{count}} autre réservation',
     more_other: '+{{count}} autres réservations',
-    none: 'Vous n’avez aucun cours réservé.',
-    unknown: 'Vos réservations n’ont pas été chargées.',
+    none: 'Aucune réservation',
+    unknown: 'Réservations non chargées',
   },
   today: {
     title: 'Aujourd’hui',

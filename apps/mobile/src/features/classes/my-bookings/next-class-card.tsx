@@ -55,7 +55,7 @@ export function NextClassCard(): ReactElement {
   if (next) return <BookedClass booking={next} more={ahead.length - 1} />;
   return (
     <Card onPress={() => openTab('Classes', { tab: 'timetable' })}>
-      <Inline gap="lg">
+      <Inline gap="md">
         <IconDisc name="calendar-outline" tone="accent" />
         <Stack gap="xxs" grow>
           <Text variant="row">{t('mine.findClass')}</Text>

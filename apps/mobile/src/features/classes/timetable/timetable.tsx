@@ -106,7 +106,8 @@ export function Timetable({
         kind="cards"
         query={week}
         items={week.data && shown}
-        keyOf={(session) => session.id}
+        // Another day fills the same cards anew, which is far quicker than making them again.
+        keyOf={(_session, index) => String(index)}
         renderItem={(session) => (
           <Card
             padding="md"
