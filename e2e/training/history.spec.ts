@@ -66,9 +66,9 @@ test('a new member finds empty states, then builds, edits and deletes a session'
   await tap(page, 'Save');
   await expect(text(page, 'Add at least one exercise')).toBeVisible();
   await tap(page, 'Add exercises');
-  await pickExercises(page, 'Plank', 'Bench press');
-  await field(page.getByRole('group', { name: 'Bench press' }), 'Sets').fill('5');
-  await tap(page, 'Move Bench press up');
+  await pickExercises(page, 'Plank', 'Barbell bench press');
+  await field(page.getByRole('group', { name: 'Barbell bench press' }), 'Sets').fill('5');
+  await tap(page, 'Move Barbell bench press up');
   await look(page, 'training/builder');
   await tap(page, 'Save');
   await expect.poll(ownSessions).toMatchObject([
@@ -138,7 +138,7 @@ test('History gathers a class, a run, a quick set and what her other phone wrote
   await tap(page, 'Save set');
   await look(page, 'training/entry');
 
-  await tap(page, 'Back', 'Records', /^Bench press/, 'Log a set');
+  await tap(page, 'Back', 'Records', /^Barbell bench press/, 'Log a set');
   await expect(field(page, 'Weight')).toHaveValue('45');
   await field(page, 'Weight').fill('60');
   await tap(page, 'Log set');
@@ -155,7 +155,7 @@ test('History gathers a class, a run, a quick set and what her other phone wrote
   await expect
     .poll(async () => (await historyOf(ana)).map(({ kind, title }) => `${kind}: ${title}`))
     .toEqual([
-      'manual: Bench press',
+      'manual: Barbell bench press',
       'manual: Run by the river',
       'class: Yoga',
       'workout: Push day',

@@ -69,10 +69,12 @@ test('she lifts what she lifted last time, one tap a set, and the rest survives 
 
   await tap(page, 'Extra set', 'Log set');
   await expect(beads(page, '4 of 3')).toBeVisible();
+  await button(page, 'Next: Lat pulldown').dblclick({ delay: 30 });
+  await expect(beads(page, '0 of 3')).toBeVisible();
   await tap(page, 'Undo last set', 'Finish');
   await expect(page.getByRole('dialog')).toContainText('Lat pulldown: 3 sets left');
   await tap(page, 'Finish anyway');
-  for (const name of ['Sets: 3', 'Volume: 1,225 kg', 'Records: 2', /^Duration: \d min/]) {
+  for (const name of ['Sets: 3', /^Volume: 1,?225\skg/, 'Records: 2', /^Duration: \d min/]) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }
   await look(page, 'training/summary');
@@ -129,7 +131,7 @@ test('she warms up, repeats a pyramid in three taps, and bends the plan to the d
   await look(page, 'training/player-timed');
   await tap(page, 'Stop and log', 'Skip', 'Overview', 'Move Leg press up');
   await look(page, 'training/overview');
-  await tap(page, /^Bench press/);
+  await tap(page, /^Barbell bench press/);
   await expect(text(page, 'Bench on 4')).toBeVisible();
   await tap(page, 'Back');
   await look(page, 'training/strip');

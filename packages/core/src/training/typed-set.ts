@@ -9,10 +9,10 @@ import {
 } from '../index.ts';
 import type { ExerciseKind } from '../library/index.ts';
 import { trainingFieldErrors } from './errors.ts';
-import { repsSchema, trainingLimits, type Range } from './fields.ts';
+import { clamp, repsSchema, trainingLimits, type Range } from './fields.ts';
 import type { Effort } from './history.ts';
 import type { WeightUnit } from './own-records.ts';
-import { fromKg, toKg, weightRange } from './units.ts';
+import { fromKg, toKg, weightRange, weightSteps } from './units.ts';
 
 export type SetField = 'weight' | 'reps' | 'minutes' | 'seconds';
 
@@ -28,7 +28,7 @@ export function setFieldsOf(kind: ExerciseKind): [SetField, SetField] {
   return kind === 'timed' ? ['minutes', 'seconds'] : ['weight', 'reps'];
 }
 
-export function setFieldRanges(unit: WeightUnit): Record<SetField, Range> {
+function setFieldRanges(unit: WeightUnit): Record<SetField, Range> {
   return {
     weight: weightRange(unit),
     reps: trainingLimits.reps,
@@ -46,6 +46,23 @@ export function setFieldValues(effort: Effort, unit: WeightUnit): Record<SetFiel
     minutes: Math.floor(duration / 60),
     seconds: duration % 60,
   };
+}
+
+const SECONDS_STEP = 5;
+const SMALLEST_PLATE = 0.25;
+
+/** One press of a stepper. A weight converted from the other unit lands on a round one. */
+export function stepField(
+  field: SetField,
+  text: string,
+  direction: 1 | -1,
+  unit: WeightUnit,
+): number {
+  const step = { weight: weightSteps[unit], reps: 1, minutes: 1, seconds: SECONDS_STEP }[field];
+  const value = parseDecimal(text) || 0;
+  const rounded = (direction > 0 ? Math.ceil : Math.floor)(value / step) * step;
+  const stepped = value % SMALLEST_PLATE === 0 ? value + direction * step : rounded;
+  return clamp(stepped, setFieldRanges(unit)[field]);
 }
 
 function liftSchema(unit: WeightUnit): z.ZodType<Effort> {

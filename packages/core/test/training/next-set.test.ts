@@ -92,6 +92,13 @@ describe('typed sets', () => {
     );
   });
 
+  it('steps within the range, and from a converted weight to a round one', () => {
+    expect(rules.stepField('weight', '62,5', 1, 'kg')).toBe(65);
+    expect(rules.stepField('weight', '88.18', 1, 'lb')).toBe(90);
+    expect(rules.stepField('weight', '1', -1, 'kg')).toBe(0);
+    expect(rules.stepField('reps', '100', 1, 'kg')).toBe(100);
+  });
+
   it('keeps an untouched weight exact in the other unit, up to the limit', () => {
     expect(read({ reps: '8' }, 'lb').effort).toEqual(lift(40, 8));
     expect(rules.readTypedSet({}, lift(500, 1), 'weighted', 'lb').effort).toEqual(lift(500, 1));

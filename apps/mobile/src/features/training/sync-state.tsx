@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useOnline } from '../../data';
 import {
   discardChange,
   saveRecord,
@@ -7,7 +8,7 @@ import {
   type SyncState,
 } from '../../data/sync';
 import { errorCodeText, fieldErrorText } from '../../i18n';
-import { Badge, Banner, Button, confirm, Inline, useAction, type BadgeProps } from '../../ui';
+import { Banner, Button, confirm, Inline, useAction, type BadgeProps } from '../../ui';
 import { t, useT } from './locales';
 
 export function syncBadge(state: SyncState | undefined): BadgeProps | null {
@@ -24,6 +25,7 @@ interface SyncNoticeProps<Fields> {
 /** Says that a record is not on the server yet and, if it was refused, why and what she can do. */
 export function SyncNotice<Fields>({ type, local }: SyncNoticeProps<Fields>): ReactNode {
   const t = useT();
+  const online = useOnline();
   const { id, record, state, refusal } = local;
   const retry = useAction(() => saveRecord(type, id, record));
   const discard = useAction(async () => {
@@ -36,10 +38,10 @@ export function SyncNotice<Fields>({ type, local }: SyncNoticeProps<Fields>): Re
     if (agreed) await discardChange(type, id);
   });
 
-  if (state !== 'refused') {
-    const badge = syncBadge(state);
-    return badge && <Badge {...badge} />;
+  if (state === 'pending' && !online) {
+    return <Banner tone="wait" title={t('sync.pending')} message={t('sync.keptHere')} />;
   }
+  if (state !== 'refused') return null;
   const [fault] = Object.values(refusal?.fields ?? {});
   const reason = [errorCodeText(refusal?.code ?? 'unknown'), fault && fieldErrorText(fault)];
   return (

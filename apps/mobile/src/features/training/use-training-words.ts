@@ -24,6 +24,7 @@ export interface TrainingWords {
 }
 
 const signs = { weighted: '', timed: '', bodyweight: '+', assisted: '−' };
+const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
 
 export function useTrainingWords(): TrainingWords {
   const t = useT();
@@ -33,7 +34,7 @@ export function useTrainingWords(): TrainingWords {
 
   const kindOf: KindOf = (id) => byId.get(id)?.kind ?? 'weighted';
   const weight: TrainingWords['weight'] = (weightKg, maxDecimals) =>
-    `${format.number(fromKg(weightKg, unit), maxDecimals)} ${unit}`;
+    unbroken(`${format.number(fromKg(weightKg, unit), maxDecimals)} ${unit}`);
 
   return {
     kindOf,
@@ -43,7 +44,7 @@ export function useTrainingWords(): TrainingWords {
       if (reps === null) return format.stopwatch(durationSec ?? 0);
       const sign = signs[kindOf(exerciseId)];
       if (sign && weightKg === 0) return t('reps', { count: reps });
-      return `${sign}${weight(weightKg)} × ${reps}`;
+      return unbroken(`${sign}${weight(weightKg)} × ${reps}`);
     },
     target({ exerciseId, sets, reps, durationSec, restSec }) {
       const isTimed = kindOf(exerciseId) === 'timed';

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space, type SpaceName } from '../tokens';
 import { useColumn } from './column';
@@ -10,13 +10,20 @@ interface ScrollProps {
   onRefresh?: () => unknown;
   /** Between the children. */
   gap?: SpaceName;
+  /** Scrolls back to the top whenever this changes. */
+  topKey?: string;
   children?: ReactNode;
 }
 
 /** The scrolling body of a screen. */
-export function Scroll({ onRefresh, gap = 'md', children }: ScrollProps): ReactElement {
+export function Scroll({ onRefresh, gap = 'md', topKey, children }: ScrollProps): ReactElement {
+  const view = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (topKey !== undefined) view.current?.scrollTo({ y: 0, animated: false });
+  }, [topKey]);
   return (
     <ScrollView
+      ref={view}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
@@ -39,6 +46,7 @@ export function Screen({
   scroll = true,
   onRefresh,
   gap,
+  topKey,
   children,
   ...frame
 }: ScreenProps): ReactElement {
@@ -46,7 +54,7 @@ export function Screen({
     <ScreenFrame {...frame} scrolls={scroll}>
       {(title) =>
         scroll ? (
-          <Scroll onRefresh={onRefresh} gap={gap}>
+          <Scroll onRefresh={onRefresh} gap={gap} topKey={topKey}>
             {hero}
             {title}
             {children}

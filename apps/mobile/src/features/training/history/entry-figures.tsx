@@ -25,17 +25,16 @@ export function EntryFigures({ record }: { record: HistoryRecord }): ReactElemen
     standingRecords(recordsBroken(done, before?.[exerciseId], words.kindOf(exerciseId))),
   );
 
-  const duration = [{ label: t('history.duration'), value: format.minutes(record.durationMin) }];
-  const ofSets = [
-    { label: t('target.sets'), value: sets.length },
-    { label: t('history.volume'), value: words.weight(volumeKg(sets, words.kindOf), 0) },
-    { label: t('records.title'), value: records.length },
-  ];
+  const [hasDuration, hasSets] = [record.durationMin > 0, sets.length > 0];
+  const figures = [
+    hasDuration && { label: t('history.duration'), value: format.minutes(record.durationMin) },
+    hasSets && { label: t('target.sets'), value: sets.length },
+    hasSets && { label: t('history.volume'), value: words.weight(volumeKg(sets, words.kindOf), 0) },
+    hasSets && hasDuration && { label: t('records.title'), value: records.length },
+  ].filter((figure) => figure !== false);
   return (
     <>
-      <Figures
-        figures={[...(record.durationMin > 0 ? duration : []), ...(sets.length > 0 ? ofSets : [])]}
-      />
+      <Figures figures={figures} />
       <Rows>
         {records.map(({ measure, set }) => (
           <Row

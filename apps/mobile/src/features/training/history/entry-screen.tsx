@@ -34,7 +34,7 @@ function Entry({ entry }: { entry: LocalEntry }): ReactElement {
   const actions = (
     <>
       <IconButton
-        icon="pencil"
+        icon="create-outline"
         label={t('history.edit')}
         onPress={() => navigate('HistoryForm', { id })}
       />

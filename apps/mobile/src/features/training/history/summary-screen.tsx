@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
-import { useOnline } from '../../../data';
 import { haptics } from '../../../device/haptics';
 import { useFormat } from '../../../i18n';
 import { goBack, type ScreenProps } from '../../../shell';
-import { Banner, Button, IconDisc, Screen } from '../../../ui';
+import { Button, IconDisc, Screen } from '../../../ui';
 import { useT } from '../locales';
+import { PastDoubleTap } from '../past-double-tap';
 import { historyRecords } from '../record-types';
 import { SyncNotice } from '../sync-state';
 import { EntryFigures } from './entry-figures';
@@ -15,7 +15,6 @@ import { WithEntry } from './with-entry';
 export function SummaryScreen({ route }: ScreenProps<'WorkoutSummary'>): ReactElement {
   const t = useT();
   const format = useFormat();
-  const online = useOnline();
   useEffect(() => haptics.success(), []);
   return (
     <WithEntry id={route.params.id}>
@@ -26,12 +25,13 @@ export function SummaryScreen({ route }: ScreenProps<'WorkoutSummary'>): ReactEl
           eyebrow={t('finish.complete')}
           title={entry.record.title}
           subtitle={format.dayTime(entry.record.date)}
-          footer={<Button label={t('finish.close')} onPress={goBack} />}
+          footer={
+            <PastDoubleTap>
+              <Button label={t('finish.close')} onPress={goBack} />
+            </PastDoubleTap>
+          }
         >
-          {entry.state === 'pending' && !online && (
-            <Banner icon="cloud-offline-outline" message={t('sync.keptHere')} />
-          )}
-          {entry.state === 'refused' && <SyncNotice type={historyRecords} local={entry} />}
+          <SyncNotice type={historyRecords} local={entry} />
           <EntryFigures record={entry.record} />
           <EntrySets entry={entry} />
           <KeepAsSession record={entry.record} />

@@ -27,12 +27,13 @@ import { RecordCheer } from './record-cheer';
 import { RestCard } from './rest-card';
 import { SetCounter } from './set-counter';
 import { SetTable } from './set-table';
-import { useSetLogger } from './use-set-logger';
+import type { SetLogger } from './use-set-logger';
 
 interface ExerciseStageProps {
   workout: Workout;
   exercise: WorkoutExercise;
   past: ExercisePast | undefined;
+  logger: SetLogger;
   actions: ReactNode;
   onAdd: () => void;
   onFinish: () => unknown;
@@ -40,7 +41,7 @@ interface ExerciseStageProps {
 
 /** The player on one exercise: where she stands above, and her next move under her thumb. */
 export function ExerciseStage(props: ExerciseStageProps): ReactElement {
-  const { workout, exercise, past, actions, onAdd, onFinish } = props;
+  const { workout, exercise, past, logger, actions, onAdd, onFinish } = props;
   const { exerciseId, key, logged } = exercise;
   const t = useT();
   const words = useTrainingWords();
@@ -49,8 +50,8 @@ export function ExerciseStage(props: ExerciseStageProps): ReactElement {
 
   const kind = words.kindOf(exerciseId);
   const facts: SetFacts = { kind, target: exercise, today: todaysSets(workout, exerciseId), past };
-  const fields = useTypedSet(prefillOf(facts), kind, `${key} ${logged.length}`);
-  const logger = useSetLogger();
+  const setKey = `${key} ${logged.length}`;
+  const fields = useTypedSet(prefillOf(facts), kind, setKey);
   const records = recordsBroken(facts.today, past?.bests, kind);
   const suggestedKg = suggestedWeightKg(facts, unit);
   const isLogging = mayLogSet(workout);
@@ -68,12 +69,13 @@ export function ExerciseStage(props: ExerciseStageProps): ReactElement {
       title={words.nameOf(exerciseId)}
       actions={actions}
       footer={footer()}
+      topKey={setKey}
     >
       <SetCounter workout={workout} exercise={exercise} />
+      <ExerciseNote exerciseId={exerciseId} />
       <RecordCheer workout={workout} />
       {workout.rest && <RestCard rest={workout.rest} />}
       {isFull(workout) && <Banner tone="wait" message={t('player.full')} />}
-      <ExerciseNote exerciseId={exerciseId} />
       {suggestedKg !== undefined && (
         <Banner
           tone="accent"

@@ -8,6 +8,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { Button, Chip, Inline } from '../../../ui';
 import { useT } from '../locales';
+import { PastDoubleTap } from '../past-double-tap';
 import { changeWorkout } from '../running-workout';
 import { Stepper } from '../sets/stepper';
 import type { TypedSetFields } from '../sets/use-typed-set';
@@ -43,7 +44,7 @@ export function LogBar({ facts, fields, logger }: LogBarProps): ReactElement {
 
   const logLabel = warmUp ? t('player.logWarmUp') : t('player.log');
   return (
-    <>
+    <PastDoubleTap>
       <Inline>
         {facts.kind === 'timed' ? (
           <Chip icon="play" label={t('hold.start')} onPress={startTimer} />
@@ -70,6 +71,6 @@ export function LogBar({ facts, fields, logger }: LogBarProps): ReactElement {
         disabled={justLogged}
         onPress={() => log(fields.check())}
       />
-    </>
+    </PastDoubleTap>
   );
 }

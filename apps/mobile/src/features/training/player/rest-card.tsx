@@ -9,7 +9,8 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { useNow } from '../../../data';
+import { z } from 'zod';
+import { defineStored, useNow } from '../../../data';
 import { explainThenAsk, useAlertPermission } from '../../../device/alerts';
 import { useFormat } from '../../../i18n';
 import {
@@ -60,16 +61,22 @@ function RestRing({ rest }: { rest: Countdown }): ReactElement {
   );
 }
 
+const alertsDeclined = defineStored('training.alertsDeclined', z.boolean(), false);
+
 /** Offered in passing, so that no dialog ever stands between her and her next set. */
 function AlertOffer(): ReactNode {
   const t = useT();
-  const explain = (): Promise<boolean> =>
-    confirm({
+  const declined = alertsDeclined.useValue();
+  async function explain(): Promise<boolean> {
+    const agreed = await confirm({
       title: t('rest.askTitle'),
       message: t('rest.askMessage'),
       confirmLabel: t('rest.askAllow'),
     });
-  if (useAlertPermission() !== 'unasked') return null;
+    alertsDeclined.set(!agreed);
+    return agreed;
+  }
+  if (useAlertPermission() !== 'unasked' || declined) return null;
   return (
     <View style={styles.offer}>
       <Button

@@ -2,10 +2,8 @@ import { logSet, type NewSet } from '@spotset/core/training';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { haptics } from '../../../device/haptics';
+import { SECOND_TAP_MS } from '../past-double-tap';
 import { changeWorkout } from '../running-workout';
-
-/** Longer than a double tap, and far shorter than any set. */
-const SECOND_TAP_MS = 600;
 
 export interface SetLogger {
   log: (set: NewSet) => void;

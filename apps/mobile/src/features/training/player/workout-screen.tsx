@@ -1,5 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { currentExercise, isForgotten, type Workout } from '@spotset/core/training';
+import {
+  currentExercise,
+  goTo,
+  isForgotten,
+  loggedSets,
+  type Workout,
+} from '@spotset/core/training';
 import { useState, type ReactElement } from 'react';
 import { useInFront, useNow } from '../../../data';
 import { useStayAwake } from '../../../device/use-stay-awake';
@@ -14,17 +20,21 @@ import { ExerciseStage } from './exercise-stage';
 import { ForgottenWorkout } from './forgotten-workout';
 import { OverviewSheet } from './overview-sheet';
 import { useAddExercises } from './use-add-exercises';
+import { useSetLogger } from './use-set-logger';
 import { useWorkoutEnd } from './use-workout-end';
 
 function Player({ workout, pasts }: { workout: Workout; pasts: Pasts }): ReactElement {
   const t = useT();
   const [sheet, setSheet] = useState<'overview' | 'add' | null>(null);
   const addExercises = useAddExercises();
+  const logger = useSetLogger();
   const { finish } = useWorkoutEnd();
   const [isFocused, inFront] = [useIsFocused(), useInFront()];
   useStayAwake(isFocused && inFront);
 
-  const exercise = currentExercise(workout);
+  // A superset moves on only once she has seen her bead fill.
+  const justDone = logger.justLogged ? loggedSets(workout).at(-1) : undefined;
+  const exercise = currentExercise(justDone ? goTo(workout, justDone.key) : workout);
   const add = (): void => setSheet('add');
   const close = (): void => setSheet(null);
   const actions = (
@@ -39,7 +49,7 @@ function Player({ workout, pasts }: { workout: Workout; pasts: Pasts }): ReactEl
     <>
       {exercise ? (
         <ExerciseStage
-          {...{ workout, exercise, actions }}
+          {...{ workout, exercise, logger, actions }}
           past={pasts[exercise.exerciseId]}
           onAdd={add}
           onFinish={finish}

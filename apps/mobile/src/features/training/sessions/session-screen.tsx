@@ -35,7 +35,7 @@ function Session({
   const actions = local ? (
     <>
       <IconButton
-        icon="pencil"
+        icon="create-outline"
         label={t('sessions.edit')}
         onPress={() => navigate('SessionBuilder', { id })}
       />

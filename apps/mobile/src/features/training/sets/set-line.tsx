@@ -33,7 +33,7 @@ export function SetLine({ setNo, text, isRecord, onEdit }: SetLineProps): ReactE
   return (
     <Pressable aria-label={label} onPress={onEdit} style={styles.line}>
       {content}
-      <Icon name="pencil" size="sm" color="muted" />
+      <Icon name="create-outline" size="sm" color="muted" />
     </Pressable>
   );
 }

@@ -1,14 +1,10 @@
-import { parseDecimal } from '@spotset/core';
 import type { ExerciseKind } from '@spotset/core/library';
 import {
-  clamp,
   fromKg,
   readTypedSet,
-  roundTo,
-  setFieldRanges,
   setFieldsOf,
   setFieldValues,
-  weightSteps,
+  stepField,
   type Effort,
   type SetField,
   type TypedSet,
@@ -34,8 +30,6 @@ interface Typing {
   checked: boolean;
 }
 
-const SECONDS_STEP = 5;
-
 /** The fields of one set. They show `base` until she types, and again when `setKey` changes. */
 export function useTypedSet(base: Effort, kind: ExerciseKind, setKey = ''): TypedSetFields {
   const t = useT();
@@ -47,8 +41,7 @@ export function useTypedSet(base: Effort, kind: ExerciseKind, setKey = ''): Type
 
   const { effort, errors } = readTypedSet(typing.typed, base, kind, unit);
   const shown = setFieldValues(base, unit);
-  const steps = { weight: weightSteps[unit], reps: 1, minutes: 1, seconds: SECONDS_STEP };
-  const write = (value: number): string => String(roundTo(value, 2)).replace('.', decimalMark);
+  const write = (value: number): string => String(value).replace('.', decimalMark);
   const type = (field: SetField, text: string): void =>
     setTyping({ ...typing, typed: { ...typing.typed, [field]: text } });
 
@@ -64,10 +57,7 @@ export function useTypedSet(base: Effort, kind: ExerciseKind, setKey = ''): Type
       decimal: field === 'weight',
       error: fault && fieldErrorText(fault),
       onType: (typed) => type(field, typed),
-      onStep(direction) {
-        const stepped = (parseDecimal(text) || 0) + direction * steps[field];
-        type(field, write(clamp(stepped, setFieldRanges(unit)[field])));
-      },
+      onStep: (direction) => type(field, write(stepField(field, text, direction, unit))),
     };
   }
 
