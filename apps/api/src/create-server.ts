@@ -6,6 +6,7 @@ import { systemClock, type TimeSource } from '@spotset/core';
 import type { PushSender } from '@spotset/core/notices';
 import { AppModule } from './app.module.js';
 import { openDatabase } from './platform/database/open-database.js';
+import { HttpAdapter } from './platform/http/http-adapter.js';
 import { setUpHttp, type HttpParts } from './platform/http/set-up-http.js';
 import { PlatformModule } from './platform/platform.module.js';
 import type { Settings } from './platform/settings.js';
@@ -32,6 +33,7 @@ export async function createServer(parts: ServerParts): Promise<NestExpressAppli
   const platform = PlatformModule.with(settings, clock, await openDatabase(settings.databaseUrl));
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.on([platform, ...modules], pushChannel),
+    new HttpAdapter(),
     {
       bodyParser: false,
       abortOnError: false,
