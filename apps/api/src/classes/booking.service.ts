@@ -16,18 +16,24 @@ import type { Actor } from '../platform/http/access.js';
 import { BookingRound, type Claim } from './booking-round.js';
 import { lockStandings, membersOf, readBooking } from './booking.queries.js';
 import { ClassNotices } from './class-notices.service.js';
+import { gatherDuring } from './gathering.js';
 import { Places } from './places.service.js';
 import { lockSession, lockSessions } from './session.queries.js';
 import { momentOf } from './club-time.js';
 
 @Injectable()
 export class BookingService {
+  private latestRound?: Promise<unknown>;
+
   /** Claims that arrive together share one transaction, so a rush takes each lock once. */
-  private readonly claims = new DataLoader<Claim, BookingState>((claims) => this.runRound(claims), {
-    cache: false,
-    maxBatchSize: 200,
-    batchScheduleFn: setImmediate,
-  });
+  private readonly claims = new DataLoader<Claim, BookingState>(
+    (claims) => (this.latestRound = this.runRound(claims)),
+    {
+      cache: false,
+      maxBatchSize: 200,
+      batchScheduleFn: (start) => void gatherDuring(this.latestRound).then(start),
+    },
+  );
 
   constructor(
     private readonly database: DataSource,

@@ -74,8 +74,8 @@ export class SessionCancellation {
     tx: EntityManager,
     sessions: readonly SessionView[],
   ): Promise<Place[]> {
-    const bookings = await bookingsOfSessions(tx, sessions);
     await tx.update(ClassSession, { id: In(idsOf(sessions)) }, { status: 'cancelled' });
+    const bookings = await bookingsOfSessions(tx, sessions);
     await this.places.release(tx, bookings, 'session_cancelled');
     await this.feed.timetableChanged(tx);
     return bookings;

@@ -47,7 +47,10 @@ export function idsOf(records: readonly { id: string }[]): string[] {
   return records.map(({ id }) => id);
 }
 
-const startCursorSchema = z.tuple([instantSchema, idSchema]);
+const startCursorSchema = z.tuple([
+  instantSchema.transform((instant) => new Date(instant).toISOString()),
+  idSchema,
+]);
 
 /** Lists of sessions and of bookings are in the order of the class's start, then of the id. */
 export function readStartCursor(cursor: string | undefined): [Instant, string] | [null, null] {

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import { shiftDate, type Page } from '@spotset/core';
 import {
@@ -17,12 +16,14 @@ import type { Actor } from '../platform/http/access.js';
 import { stateOf } from './booking.queries.js';
 import { chanceOf } from './chance.queries.js';
 import { spanOf } from './club-time.js';
+import { gatherDuring } from './gathering.js';
 import { readSession, readStartCursor, SELECT_SESSIONS } from './session.queries.js';
 
 type OwnBooking = BookingState & { userId: string; sessionId: string };
 
 interface Reading {
-  page: Page<ClassSession>;
+  /** As someone without bookings sees it. */
+  page: Page<TimetableSession>;
   bookings: OwnBooking[];
 }
 
@@ -38,15 +39,20 @@ const selectOwn = statement<OwnBooking>(`
   WHERE "userId" = ANY($1::uuid[]) AND "sessionStartAt" BETWEEN $2 AND $3
     AND status <> 'cancelled'`);
 
-function withOwn(session: ClassSession, own: readonly OwnBooking[]): TimetableSession {
+function unbooked(session: ClassSession): TimetableSession {
+  return { myBooking: null, ...session };
+}
+
+function withOwn(session: TimetableSession, own: readonly OwnBooking[]): TimetableSession {
   const booking = own.find(({ sessionId }) => sessionId === session.id);
-  return { ...session, myBooking: booking ? stateOf(booking) : null };
+  return booking ? { ...session, myBooking: stateOf(booking) } : session;
 }
 
 @Injectable()
 export class TimetableService {
   /** By query: the readings that have not begun, which more members may still join. */
   private readonly gathering = new Map<string, { userIds: string[]; reading: Promise<Reading> }>();
+  private latestReading?: Promise<Reading>;
 
   constructor(
     private readonly database: DataSource,
@@ -61,7 +67,7 @@ export class TimetableService {
 
   async detail(actor: Actor, id: string): Promise<SessionDetail> {
     const found = await readSession(this.database.manager, id);
-    const session = withOwn(found, await this.ownBookings([actor.id], [found]));
+    const session = withOwn(unbooked(found), await this.ownBookings([actor.id], [found]));
     const nextRank = placesLeft(session) > 0 ? null : session.waitlistCount + 1;
     const rank = session.myBooking ? session.myBooking.position : nextRank;
     return {
@@ -79,9 +85,9 @@ export class TimetableService {
       return open.reading;
     }
     const userIds = [userId];
-    const reading = nextTurn().then(() => {
+    const reading = gatherDuring(this.latestReading).then(() => {
       this.gathering.delete(key);
-      return this.read(userIds, query);
+      return (this.latestReading = this.read(userIds, query));
     });
     this.gathering.set(key, { userIds, reading });
     return reading;
@@ -97,7 +103,7 @@ export class TimetableService {
       ...readStartCursor(query.cursor),
       limit + 1,
     );
-    const page = toPage(rows, limit, ({ startAt, id }) => [startAt, id]);
+    const page = toPage(rows.map(unbooked), limit, ({ startAt, id }) => [startAt, id]);
     return { page, bookings: await this.ownBookings(userIds, page.items) };
   }
 
