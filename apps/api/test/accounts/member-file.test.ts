@@ -60,6 +60,14 @@ test.each([
   expect(refused).toMatchObject([{ row: 3, reason, field }]);
 });
 
+test('quoted cells are read whole, wherever a long file is cut into pieces', async () => {
+  const lines = Array.from({ length: 9000 }, (_, index) => `${index},"A""l\nf","B,o" ,,2030-01-01`);
+  const { additions } = await planOf(HEADINGS + lines.join('\r\n'));
+  expect(additions.map(({ firstName, lastName }) => firstName + lastName)).toEqual(
+    lines.map(() => 'A"l fB,o'),
+  );
+});
+
 test('a number that stands twice refuses both rows, each naming the other', async () => {
   const { refused, additions } = await planOf(
     `${HEADINGS}a1,Al,,,2030-01-01\n2,Bo,,,2030-01-01\nA1,Cy,,,2030-01-01`,
@@ -100,6 +108,8 @@ test.each([
     async () => (await workbook([['memberNo'], ['1']])).subarray(0, 900),
     'import_unreadable',
   ],
+  ['endless commas', () => ','.repeat(100_000), 'import_unreadable'],
+  ['endless empty lines', () => '\n'.repeat(2_000_000), 'too_large'],
   ['100,001 rows', () => HEADINGS + '1\n'.repeat(100_001), 'import_too_many_rows'],
   [
     'a workbook with a cell far out',

@@ -4,10 +4,9 @@ import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile, { type SheetData } from 'read-excel-file/node';
 import { Refusal } from '../../../platform/errors/refusal.js';
 import { bestByHeadings, HEADING_SEARCH_ROWS } from './headings.js';
-import { sheetRow, type SheetRow } from './sheet-row.js';
+import { MAX_CELLS, sheetRow, type SheetRow } from './sheet-row.js';
 
 const MAX_UNPACKED_BYTES = 150 * 1024 * 1024;
-const MAX_CELLS = 10_000_000;
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
 
 function columnNumber(letters: string): number {

@@ -1,8 +1,13 @@
+/** Empty cells cost a file next to nothing, and the server as much as any others. */
+export const MAX_CELLS = 10_000_000;
+
 /** A row that holds something, with the number that a spreadsheet shows beside it. */
 export interface SheetRow {
   number: number;
   cells: string[];
 }
+
+const MAY_BE_UNTIDY = /[^ -~]|^[ =]| $| {2}/;
 
 /** Evens out what differs between two savings of one list: accents, apostrophes and spacing. */
 function tidy(cell: string): string {
@@ -15,6 +20,6 @@ function tidy(cell: string): string {
 }
 
 export function sheetRow(number: number, raw: string[]): SheetRow | null {
-  const cells = raw.map((cell) => cell && tidy(cell));
+  const cells = raw.map((cell) => (MAY_BE_UNTIDY.test(cell) ? tidy(cell) : cell));
   return cells.some(Boolean) ? { number, cells } : null;
 }
