@@ -250,6 +250,17 @@ describe('signing in', () => {
     },
   );
 
+  test.each(['magic', 'reset'])(
+    'a guess at /auth/%s does not show who has an account',
+    async (route) => {
+      for (const email of [(await club.coach()).email, 'nobody@test.example']) {
+        expect(
+          await fieldErrors(post(`/auth/${route}`, { email, password, code: '123456' })),
+        ).toEqual({ code: 'code_wrong' });
+      }
+    },
+  );
+
   test('a forgotten password or number: one mail has both, and the reset signs her devices out', async () => {
     const ana = await club.member();
     await post('/auth/forgot', { email: ana.email }).expect(202);

@@ -28,7 +28,7 @@ export const accountFieldErrors = defineErrors({
   member_no_taken: [422, 'Another member has this number.'],
   staff_email_taken: [422, 'Someone on the staff already has this address.'],
   code_format: [422, 'The code has six digits.'],
-  code_wrong: [422, 'This is not the code.'],
+  code_wrong: [422, 'This code is wrong, or no longer works.'],
   code_expired: [422, 'This code has expired or was tried too often. Ask for a new one.'],
   password_wrong: [422, 'This is not your password.'],
   coach_unknown: [422, 'This person is not one of the coaches.'],

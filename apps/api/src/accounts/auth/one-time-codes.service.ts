@@ -64,11 +64,9 @@ export class OneTimeCodes {
     const typedHash = this.secrets.derive('code', typed);
     const match = tried.find((code) => code.codeHash === typedHash);
     if (match) return match;
-    const { code_wrong, code_expired } = accountFieldErrors;
-    throw Refusal.onField(
-      'code',
-      tried.some((code) => code.triesLeft > 0) ? code_wrong : code_expired,
-    );
+    // For an account's code, telling the two apart would show that the account exists.
+    const expired = among.membershipId && tried.every((code) => code.triesLeft === 0);
+    throw Refusal.onField('code', accountFieldErrors[expired ? 'code_expired' : 'code_wrong']);
   }
 
   async findByLink(token: string): Promise<OneTimeCode> {

@@ -1,20 +1,36 @@
-import { newMembershipSchema, type Membership } from '@spotset/core/accounts';
-import type { ReactElement } from 'react';
+import {
+  newMembershipSchema,
+  type Membership,
+  type MembershipChange,
+  type NewMembership,
+} from '@spotset/core/accounts';
+import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../shell';
 import { FormFrame, QueryScreen } from '../../../ui';
 import { useT } from '../locales';
 import { addMembership, useMembership } from '../membership-calls';
 import { saveMembership } from './save-membership';
 
+/** The form may have opened on an old copy, and must not write back what the admin left alone. */
+function edited(opened: Membership, values: NewMembership): MembershipChange {
+  const differing = newMembershipSchema
+    .keyof()
+    .options.filter((field) => values[field] !== opened[field]);
+  return Object.fromEntries(differing.map((field) => [field, values[field]]));
+}
+
 function MemberForm({ membership }: { membership?: Membership }): ReactElement {
   const t = useT();
+  const [opened] = useState(membership);
   return (
     <FormFrame
       title={membership ? t('member.edit') : t('form.newTitle')}
       schema={newMembershipSchema}
-      defaults={membership ?? {}}
+      defaults={opened ?? {}}
       onSubmit={(values) =>
-        membership ? saveMembership(membership, values) : addMembership(values)
+        membership && opened
+          ? saveMembership(membership, edited(opened, values))
+          : addMembership(values)
       }
       fields={[
         {
