@@ -127,6 +127,7 @@ test('a coach works through the roster of her own class', async ({ open }) => {
   await tab(page, 'Booked').click();
   await row('Jude').click();
   await button(page, 'Remove from class').click();
+  await look(page, 'classes/remove-question');
   await button(
     page.getByRole('dialog', { name: 'Remove Jude Moss?' }),
     'Remove from class',

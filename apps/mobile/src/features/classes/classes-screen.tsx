@@ -6,15 +6,13 @@ import { MyBookings } from './my-bookings/my-bookings';
 import { Timetable } from './timetable/timetable';
 import { useChosenDay } from './timetable/use-chosen-day';
 
+function openClass(id: string): void {
+  navigate('ClassDetail', { id });
+}
+
 function MemberTimetable(): ReactElement {
   const [date, setDate] = useChosenDay();
-  return (
-    <Timetable
-      date={date}
-      onDateChange={setDate}
-      onOpen={(id) => navigate('ClassDetail', { id })}
-    />
-  );
+  return <Timetable date={date} onDateChange={setDate} onOpen={openClass} />;
 }
 
 export function ClassesScreen(): ReactElement {

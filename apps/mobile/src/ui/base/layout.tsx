@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { colors, sizes, space, type SpaceName } from '../tokens';
+import { stylesFor } from './styles-for';
 
-const places = {
-  start: 'flex-start',
-  center: 'center',
-  end: 'flex-end',
-  stretch: 'stretch',
-  baseline: 'baseline',
-  between: 'space-between',
-} as const;
+export const gaps = stylesFor(space, (gap) => ({ gap }));
+export const paddings = stylesFor(space, (padding) => ({ padding }));
+
+const places = { start: 'flex-start', center: 'center', end: 'flex-end' } as const;
+const alignments = stylesFor(
+  { ...places, stretch: 'stretch', baseline: 'baseline' } as const,
+  (alignItems) => ({ alignItems }),
+);
+const justifications = stylesFor(
+  { ...places, between: 'space-between' } as const,
+  (justifyContent) => ({ justifyContent }),
+);
 
 interface StackProps extends ViewProps {
   gap?: SpaceName;
   padding?: SpaceName;
-  align?: Exclude<keyof typeof places, 'between'>;
-  justify?: Exclude<keyof typeof places, 'stretch' | 'baseline'>;
+  align?: keyof typeof alignments;
+  justify?: keyof typeof justifications;
   grow?: boolean;
 }
 
@@ -29,12 +34,12 @@ export function Stack({
   style,
   ...rest
 }: StackProps): ReactElement {
-  const arrangement = {
-    gap: space[gap],
-    padding: padding && space[padding],
-    alignItems: align && places[align],
-    justifyContent: justify && places[justify],
-  };
+  const arrangement = [
+    gaps[gap],
+    padding && paddings[padding],
+    align && alignments[align],
+    justify && justifications[justify],
+  ];
   return <View {...rest} style={[arrangement, grow && styles.grow, style]} />;
 }
 

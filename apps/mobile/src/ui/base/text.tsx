@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeProps } from 'react-native';
 import { colors, typography, type ColorName, type TextVariant } from '../tokens';
+import { stylesFor } from './styles-for';
 
 export interface TextProps extends NativeProps {
   variant?: TextVariant;
@@ -45,7 +46,8 @@ export function Text({
         grow ? styles.grow : styles.shrink,
         struck && styles.struck,
         tabular && styles.tabular,
-        { color: colors[color], textAlign: align },
+        inks[color],
+        align && styles[align],
         style,
       ]}
     />
@@ -53,9 +55,13 @@ export function Text({
 }
 
 const variants = StyleSheet.create(typography);
+const inks = stylesFor(colors, (color) => ({ color }));
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1, maxWidth: '100%' },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   struck: { textDecorationLine: 'line-through' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

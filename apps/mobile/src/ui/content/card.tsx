@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { gaps, paddings } from '../base/layout';
 import { Pressable } from '../base/pressable';
-import { colors, radius, sizes, space, tones, type SpaceName, type Tone } from '../tokens';
+import { colors, radius, sizes, tones, type SpaceName, type Tone } from '../tokens';
 
 interface CardProps {
   children: ReactNode;
@@ -27,7 +28,8 @@ export function Card({
 }: CardProps): ReactElement {
   const look = [
     styles.card,
-    { padding: space[padding], gap: space[gap] },
+    paddings[padding],
+    gaps[gap],
     tone && { backgroundColor: tones[tone].tint },
     selected && styles.selected,
     style,

@@ -21,14 +21,11 @@ export interface Toast {
 interface OverlayState {
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
   toast: Toast | null;
-  /** The mounted `Overlays`, of which the last one draws. */
-  hosts: string[];
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({
   question: null,
   toast: null,
-  hosts: [],
 }));
 
 /** Asks in a dialog. Dismissing it, or asking something else meanwhile, answers no. */

@@ -1,12 +1,15 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Stack } from '../base/layout';
 import { Text } from '../base/text';
 import { Button } from '../controls/button';
 import { useT } from '../locales';
+import { createLayers } from './layers';
 import { useOverlayStore } from './overlay-store';
 import { Panel } from './panel';
 import { ToastView } from './toast-view';
+
+const useIsCovered = createLayers();
 
 /**
  * Draws `confirm` and `toast`. The app mounts one, and so does every open sheet, because iOS
@@ -14,14 +17,8 @@ import { ToastView } from './toast-view';
  */
 export function Overlays(): ReactElement | null {
   const t = useT();
-  const id = useId();
-  const { question, toast, hosts } = useOverlayStore();
-  useEffect(() => {
-    useOverlayStore.setState((state) => ({ hosts: [...state.hosts, id] }));
-    return () =>
-      useOverlayStore.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }));
-  }, [id]);
-  if (hosts.at(-1) !== id) return null;
+  const { question, toast } = useOverlayStore();
+  if (useIsCovered()) return null;
   return (
     <>
       {question && (

@@ -3,6 +3,9 @@ import { KeyboardAvoidingView, Modal, StyleSheet, useWindowDimensions, View } fr
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radius, sizes, space } from '../tokens';
+import { createLayers } from './layers';
+
+const useIsCovered = createLayers();
 
 interface PanelProps {
   label: string;
@@ -17,6 +20,7 @@ interface PanelProps {
 /** A modal surface: at the bottom of a phone, under the thumb, and centred on anything wider. */
 export function Panel({ label, onClose, tall, children, overlays }: PanelProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const covered = useIsCovered();
   const centred = useWindowDimensions().width > sizes.column;
   const offset = useSharedValue<number>(space.section);
   useEffect(() => offset.set(withTiming(0, { duration: motion.enterMs })), [offset]);
@@ -28,6 +32,7 @@ export function Panel({ label, onClose, tall, children, overlays }: PanelProps):
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       <View

@@ -5,7 +5,7 @@ import { useFormat } from '../../../i18n';
 import { replace } from '../../../shell';
 import { Badge, Row, Section } from '../../../ui';
 import { useT } from '../locales';
-import { availabilityBadge, bookingBadge, joined, whereText } from '../parts/session-words';
+import { joined, memberBadge, whereText } from '../parts/session-words';
 import { useFortnight } from '../timetable/use-fortnight';
 
 /** The same class on other days, up to the end of next week. */
@@ -23,9 +23,7 @@ export function OtherSessions({ session }: { session: ClassSession }): ReactNode
   return (
     <Section title={t('detail.otherSessions')} gap="none">
       {others.map((other) => {
-        const badge = other.myBooking
-          ? bookingBadge(other.myBooking)
-          : availabilityBadge(other, now, format);
+        const badge = memberBadge(other, now, format);
         return (
           <Row
             key={other.id}

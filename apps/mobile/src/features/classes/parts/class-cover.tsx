@@ -1,5 +1,5 @@
 import { classIcons, type ClassIcon } from '@spotset/core/classes';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Cover, type IconName } from '../../../ui';
 import { mediaUrl } from '../../media/media-url';
 
@@ -24,7 +24,7 @@ interface ClassCoverProps {
   shape?: 'thumbnail' | 'banner' | 'fill';
 }
 
-export function ClassCover({ icon, imageUrl, shape }: ClassCoverProps): ReactElement {
+export const ClassCover = memo(function ClassCover({ icon, imageUrl, shape }: ClassCoverProps) {
   return (
     <Cover
       seed={classIcons.indexOf(icon)}
@@ -33,4 +33,4 @@ export function ClassCover({ icon, imageUrl, shape }: ClassCoverProps): ReactEle
       shape={shape}
     />
   );
-}
+});

@@ -10,6 +10,7 @@ import {
   sessionEndsAt,
   type BookingState,
   type ClassSession,
+  type TimetableSession,
 } from '@spotset/core/classes';
 import type { Format } from '../../../i18n';
 import type { BadgeProps } from '../../../ui';
@@ -88,6 +89,11 @@ export function availabilityBadge(session: ClassSession, now: Date, format: Form
     return { label: t('session.left', { count }), tone: count <= FEW_PLACES ? 'wait' : undefined };
   }
   return { label: joined(t('session.full'), waitingText(session)), tone: 'neutral' };
+}
+
+export function memberBadge(session: TimetableSession, now: Date, format: Format): BadgeProps {
+  const { myBooking } = session;
+  return myBooking ? bookingBadge(myBooking) : availabilityBadge(session, now, format);
 }
 
 function waitingText({ waitlistCount: count }: ClassSession): string | false {

@@ -1,14 +1,13 @@
 import { dateInZone, shiftDate } from '@spotset/core';
-import { changeRefusal, managesRoster, type ClassSession } from '@spotset/core/classes';
+import { managesRoster, type ClassSession } from '@spotset/core/classes';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useNow, useToday, useUser } from '../../../data';
 import { useFormat } from '../../../i18n';
 import { openTab, Slot } from '../../../shell';
-import { Card, Figures, ListScreen, type EmptyProps } from '../../../ui';
+import { Figures, ListScreen, type EmptyProps } from '../../../ui';
 import { useT } from '../locales';
-import { SessionSummary } from '../parts/session-summary';
-import { occupancyBadge } from '../parts/session-words';
+import { SessionCard } from '../parts/session-card';
 import { useFoldedPast } from '../parts/use-folded-past';
 import { useStaleNotice } from '../parts/use-stale-notice';
 import { weekQuery } from '../queries';
@@ -73,17 +72,12 @@ export function TodayScreen(): ReactElement {
           keyOf={(session) => session.id}
           sectionOf={isAdmin ? undefined : (session) => format.day(session.startAt, 'long')}
           renderItem={(session) => (
-            <Card
-              padding="md"
+            <SessionCard
+              session={session}
+              now={now}
               selected={session.id === selectedId}
-              onPress={() => open(session.id)}
-            >
-              <SessionSummary
-                session={session}
-                badge={occupancyBadge(session, now)}
-                faded={changeRefusal(session, now) !== null}
-              />
-            </Card>
+              onOpen={open}
+            />
           )}
           header={
             <>

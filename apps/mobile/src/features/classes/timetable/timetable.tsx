@@ -1,23 +1,14 @@
 import { shiftDate, type CalendarDate } from '@spotset/core';
-import { changeRefusal, type TimetableSession } from '@spotset/core/classes';
+import type { TimetableSession } from '@spotset/core/classes';
 import { closureOn } from '@spotset/core/club';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useNow, useToday, useUser } from '../../../data';
 import { useFormat } from '../../../i18n';
-import {
-  Banner,
-  Card,
-  List,
-  Stack,
-  useColumn,
-  type BadgeProps,
-  type EmptyProps,
-} from '../../../ui';
+import { Banner, List, Stack, useColumn, type EmptyProps } from '../../../ui';
 import { useClub } from '../../club/club-api';
 import { useT } from '../locales';
-import { SessionSummary } from '../parts/session-summary';
-import { availabilityBadge, bookingBadge, occupancyBadge } from '../parts/session-words';
+import { SessionCard, type SessionCardProps } from '../parts/session-card';
 import { useFoldedPast } from '../parts/use-folded-past';
 import { useStaleNotice } from '../parts/use-stale-notice';
 import { weekQuery } from '../queries';
@@ -25,6 +16,18 @@ import { ClassFilter, clearClassFilter, useClassFilter } from './class-filter';
 import { DayChooser } from './day-chooser';
 import { byClubDate, stripDates } from './days';
 import { useFortnight } from './use-fortnight';
+
+const CARDS_IN_VIEW = 6;
+
+/** A card below the fold follows a change of day a moment later, so the others show it sooner. */
+function DayCard({
+  inView,
+  session,
+  ...card
+}: SessionCardProps & { inView: boolean }): ReactElement {
+  const deferred = useDeferredValue(session);
+  return <SessionCard {...card} session={inView ? session : deferred} />;
+}
 
 interface TimetableProps {
   date: CalendarDate;
@@ -57,12 +60,6 @@ export function Timetable({
   const closure = closureOn(useClub().data?.closures ?? [], date);
   const bookedDays = Object.keys(days).filter((day) => days[day]?.some((one) => one.myBooking));
   const marks = Object.fromEntries(bookedDays.map((day) => [day, t('timetable.hasBooking')]));
-
-  const badgeOf = (session: TimetableSession): BadgeProps => {
-    if (role !== 'member') return occupancyBadge(session, now);
-    if (session.myBooking) return bookingBadge(session.myBooking);
-    return availabilityBadge(session, now, format);
-  };
 
   const closedNotice = closure && days[date] && (
     <Banner
@@ -108,18 +105,14 @@ export function Timetable({
         items={week.data && shown}
         // Another day fills the same cards anew, which is far quicker than making them again.
         keyOf={(_session, index) => String(index)}
-        renderItem={(session) => (
-          <Card
-            padding="md"
+        renderItem={(session, index) => (
+          <DayCard
+            session={session}
+            now={now}
             selected={session.id === selectedId}
-            onPress={() => onOpen(session.id)}
-          >
-            <SessionSummary
-              session={session}
-              badge={badgeOf(session)}
-              faded={changeRefusal(session, now) !== null}
-            />
-          </Card>
+            onOpen={onOpen}
+            inView={index < CARDS_IN_VIEW}
+          />
         )}
         header={
           (staleNotice || closedNotice || unfold) && (
