@@ -63,7 +63,7 @@ test('a cancellation three hours before promotes the first in the queue', async 
   await button(anas.getByRole('dialog'), 'Cancel booking').click();
   await expect(anas.getByText('No bookings yet')).toBeVisible();
 
-  await expect(bens.getByText('You’re in: Boxing')).toBeVisible();
+  await expect(bens.getByRole('button', { name: 'You’re in: Boxing' })).toBeVisible();
   await expect(button(bens, 'Cancel booking')).toBeEnabled();
   await anas.getByRole('radio', { name: 'Past' }).click();
   await expect(card(anas, 'Boxing')).toContainText('You cancelled');

@@ -35,7 +35,7 @@ test('an admin moves a session, and its member is told and finds it in her inbox
   await look(desk, 'classes/move', { staff: true });
   await button(question, 'Move class').click();
 
-  await expect(anas.getByText('Yoga has moved')).toBeVisible();
+  await expect(anas.getByRole('button', { name: 'Yoga has moved' })).toBeVisible();
   await expect(card(anas, 'Yoga')).toContainText(/19:30.*Moved from 18:00/);
   await expect(desk.getByRole('region', { name: 'Yoga' }).getByLabel('Booked: 3')).toBeVisible();
   await anas.goto(`${club.url}/app/inbox`);
