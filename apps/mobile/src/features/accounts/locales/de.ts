@@ -158,7 +158,7 @@ export const de: typeof en = {
     member_no_taken: 'Diese Nummer hat schon ein anderes Mitglied.',
     staff_email_taken: 'Jemand im Team hat schon diese Adresse.',
     code_format: 'Der Code hat sechs Ziffern.',
-    code_wrong: 'Der Code stimmt nicht. Prüfe ihn und versuche es erneut.',
+    code_wrong: 'Der Code stimmt nicht. Prüfe ihn oder fordere einen neuen an.',
     code_expired: 'Der Code ist abgelaufen oder wurde zu oft versucht. Fordere einen neuen an.',
     password_wrong: 'Das ist nicht dein Passwort.',
     coach_unknown: 'Diese Person gehört nicht zu den Coaches.',

@@ -152,7 +152,7 @@ export const en = {
     member_no_taken: 'Another member has this number.',
     staff_email_taken: 'Someone on the staff already has this address.',
     code_format: 'The code has six digits.',
-    code_wrong: 'That is not the code. Check it and try again.',
+    code_wrong: 'That is not the code. Check it, or ask for a new one.',
     code_expired: 'This code has expired or was tried too often. Ask for a new one.',
     password_wrong: 'That is not your password.',
     coach_unknown: 'This person is not one of the coaches.',

@@ -153,7 +153,7 @@ export const es: typeof en = {
     member_no_taken: 'Otro socio ya tiene este número.',
     staff_email_taken: 'Alguien del equipo ya tiene esta dirección.',
     code_format: 'El código tiene seis dígitos.',
-    code_wrong: 'El código no es correcto. Revísalo e inténtalo de nuevo.',
+    code_wrong: 'El código no es correcto. Revísalo o pide otro.',
     code_expired: 'El código ha caducado o se ha probado demasiadas veces. Pide otro.',
     password_wrong: 'Esa no es tu contraseña.',
     coach_unknown: 'Esta persona no es del equipo de entrenadores.',

@@ -159,7 +159,7 @@ export const fr: typeof en = {
     member_no_taken: 'Un autre membre a déjà ce numéro.',
     staff_email_taken: 'Un membre de l’équipe a déjà cette adresse.',
     code_format: 'Le code comporte six chiffres.',
-    code_wrong: 'Ce code est incorrect. Vérifiez-le et réessayez.',
+    code_wrong: 'Ce code est incorrect. Vérifiez-le, ou demandez-en un autre.',
     code_expired: 'Ce code a expiré ou a été essayé trop de fois. Demandez-en un autre.',
     password_wrong: 'Ce n’est pas votre mot de passe.',
     coach_unknown: 'Cette personne ne fait pas partie des coachs.',

@@ -1,5 +1,6 @@
 import { importFields, type ImportReport } from '@spotset/core/accounts';
 import { useState, type ReactElement } from 'react';
+import { useFormat } from '../../../i18n';
 import { openTab } from '../../../shell';
 import {
   Banner,
@@ -18,6 +19,13 @@ import { useT } from '../locales';
 import { reportKinds, useReportRows, type ReportKind } from './report-rows';
 
 const LINES_AT_ONCE = 50;
+
+const outcomes = [
+  { kind: 'added', color: 'good' },
+  { kind: 'changed', color: 'text' },
+  { kind: 'unchanged', color: 'muted' },
+  { kind: 'refused', color: 'bad' },
+] as const;
 
 const tenseOf = ({ applied }: ImportReport): 'done' | 'preview' => (applied ? 'done' : 'preview');
 
@@ -53,30 +61,19 @@ function Lines({ report, kind }: { report: ImportReport; kind: ReportKind }): Re
 
 function Outcome({ report }: { report: ImportReport }): ReactElement {
   const t = useT();
+  const format = useFormat();
   const { counts } = report;
+  const fitsOneRow = outcomes.every(({ kind }) => counts[kind] < 100);
   const upToDate = counts.added + counts.changed + counts.refused === 0;
   return (
     <>
       <Figures
-        kind="row"
-        figures={[
-          {
-            label: t('report.kind.added'),
-            value: counts.added,
-            color: counts.added ? 'good' : 'muted',
-          },
-          {
-            label: t('report.kind.changed'),
-            value: counts.changed,
-            color: counts.changed ? 'text' : 'muted',
-          },
-          { label: t('report.kind.unchanged'), value: counts.unchanged, color: 'muted' },
-          {
-            label: t('report.kind.refused'),
-            value: counts.refused,
-            color: counts.refused ? 'bad' : 'muted',
-          },
-        ]}
+        kind={fitsOneRow ? 'row' : 'tiles'}
+        figures={outcomes.map(({ kind, color }) => ({
+          label: t(`report.kind.${kind}`),
+          value: format.number(counts[kind]),
+          color: counts[kind] > 0 ? color : 'muted',
+        }))}
       />
       {upToDate && <Banner tone="good" message={t('report.upToDate')} />}
       {counts.released > 0 && (
