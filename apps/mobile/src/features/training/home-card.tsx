@@ -4,6 +4,7 @@ import { navigate } from '../../shell';
 import { Card, Icon, IconDisc, Inline, Stack, Text } from '../../ui';
 import { useT } from './locales';
 import { runningWorkout } from './running-workout';
+import { Unhurried } from './unhurried';
 import { useHistory } from './use-history';
 
 export function StartWorkoutCard(): ReactElement {
@@ -15,15 +16,17 @@ export function StartWorkoutCard(): ReactElement {
     ? t('start.last', { title: last.title, day: format.day(last.date) })
     : t('start.invitation');
   return (
-    <Card onPress={() => navigate(running ? 'Workout' : 'StartWorkout')}>
-      <Inline gap="md">
-        <IconDisc name={running ? 'play' : 'barbell'} tone="accent" />
-        <Stack gap="xxs" grow>
-          <Text variant="row">{running ? t('start.resume') : t('start.title')}</Text>
-          <Text color="secondary">{running?.title ?? invitation}</Text>
-        </Stack>
-        <Icon name="chevron-forward" size="sm" color="muted" />
-      </Inline>
-    </Card>
+    <Unhurried>
+      <Card onPress={() => navigate(running ? 'Workout' : 'StartWorkout')}>
+        <Inline gap="md">
+          <IconDisc name={running ? 'play' : 'barbell'} tone="accent" />
+          <Stack gap="xxs" grow>
+            <Text variant="row">{running ? t('start.resume') : t('start.title')}</Text>
+            <Text color="secondary">{running?.title ?? invitation}</Text>
+          </Stack>
+          <Icon name="chevron-forward" size="sm" color="muted" />
+        </Inline>
+      </Card>
+    </Unhurried>
   );
 }

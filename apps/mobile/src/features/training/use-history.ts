@@ -16,6 +16,8 @@ export type Pasts = Record<string, ExercisePast>;
 
 const PAGE_SIZE = 12;
 
+const allEntries = ({ pages }: { pages: LocalEntry[][] }): LocalEntry[] => pages.flat();
+
 /** Her history on this phone, unsent entries included, the latest first. */
 export function useHistory(): PagedList<LocalEntry> {
   return useInfiniteQuery({
@@ -25,7 +27,7 @@ export function useHistory(): PagedList<LocalEntry> {
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) =>
       page.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
-    select: ({ pages }) => pages.flat(),
+    select: allEntries,
   });
 }
 

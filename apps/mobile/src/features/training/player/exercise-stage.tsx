@@ -16,6 +16,7 @@ import { useExercises } from '../../library/use-exercises';
 import { ExerciseNote } from '../exercise/exercise-note';
 import { useT } from '../locales';
 import { useTypedSet } from '../sets/use-typed-set';
+import { Unhurried } from '../unhurried';
 import { usePreferences } from '../use-preferences';
 import { useTrainingWords } from '../use-training-words';
 import { ExerciseTools } from './exercise-tools';
@@ -67,29 +68,31 @@ export function ExerciseStage(props: ExerciseStageProps): ReactElement {
     <Screen
       eyebrow={t('player.place', place)}
       title={words.nameOf(exerciseId)}
-      actions={actions}
+      actions={<Unhurried>{actions}</Unhurried>}
       footer={footer()}
       topKey={setKey}
     >
       <SetCounter workout={workout} exercise={exercise} />
-      <ExerciseNote exerciseId={exerciseId} />
-      <RecordCheer workout={workout} />
-      {workout.rest && <RestCard rest={workout.rest} />}
-      {isFull(workout) && <Banner tone="wait" message={t('player.full')} />}
-      {suggestedKg !== undefined && (
-        <Banner
-          tone="accent"
-          icon="trending-up"
-          message={t('player.hint')}
-          action={{
-            label: t('player.tryWeight', { weight: words.weight(suggestedKg) }),
-            onPress: () => fields.setWeight(suggestedKg),
-          }}
-        />
-      )}
-      {usesBar && isLogging && <Plates weightKg={fields.effort?.weightKg ?? 0} />}
-      <SetTable exercise={exercise} facts={facts} records={records} />
-      <ExerciseTools exercise={exercise} />
+      <Unhurried>
+        <ExerciseNote exerciseId={exerciseId} />
+        <RecordCheer workout={workout} />
+        {workout.rest && <RestCard rest={workout.rest} />}
+        {isFull(workout) && <Banner tone="wait" message={t('player.full')} />}
+        {suggestedKg !== undefined && (
+          <Banner
+            tone="accent"
+            icon="trending-up"
+            message={t('player.hint')}
+            action={{
+              label: t('player.tryWeight', { weight: words.weight(suggestedKg) }),
+              onPress: () => fields.setWeight(suggestedKg),
+            }}
+          />
+        )}
+        {usesBar && isLogging && <Plates weightKg={fields.effort?.weightKg ?? 0} />}
+        <SetTable exercise={exercise} facts={facts} records={records} />
+        <ExerciseTools exercise={exercise} />
+      </Unhurried>
     </Screen>
   );
 }

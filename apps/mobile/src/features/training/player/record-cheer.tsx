@@ -61,5 +61,5 @@ export function RecordCheer({ workout }: { workout: Workout }): ReactNode {
     );
   if (lines.length === 0) return null;
   const named = latest.key === current?.key ? lines : [words.nameOf(exerciseId), ...lines];
-  return <Cheer key={at} at={at} title={t('records.new')} message={named.join(' · ')} />;
+  return <Cheer key={at} at={at} title={t('records.new')} message={named.join('\n')} />;
 }

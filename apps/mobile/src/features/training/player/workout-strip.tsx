@@ -8,6 +8,7 @@ import { navigate } from '../../../shell';
 import { colors, Icon, Inline, Pressable, sizes, space, Stack, Text, useColumn } from '../../../ui';
 import { useT } from '../locales';
 import { runningWorkout } from '../running-workout';
+import { Unhurried } from '../unhurried';
 import { useTrainingWords } from '../use-training-words';
 import { ElapsedTime } from './elapsed-time';
 import { ExerciseBeads } from './set-counter';
@@ -34,22 +35,24 @@ export function WorkoutStrip(): ReactNode {
   if (!workout) return null;
   const exercise = currentExercise(workout);
   return (
-    <Pressable
-      aria-label={t('start.resumeNamed', { title: workout.title })}
-      onPress={() => navigate('Workout')}
-      style={styles.strip}
-    >
-      <Inline gap="md" style={column}>
-        <Stack gap="xs" grow>
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {exercise ? nameOf(exercise.exerciseId) : workout.title}
-          </Text>
-          {exercise && <ExerciseBeads exercise={exercise} size="sm" />}
-        </Stack>
-        <Status workout={workout} />
-        <Icon name="chevron-up" color="secondary" />
-      </Inline>
-    </Pressable>
+    <Unhurried>
+      <Pressable
+        aria-label={t('start.resumeNamed', { title: workout.title })}
+        onPress={() => navigate('Workout')}
+        style={styles.strip}
+      >
+        <Inline gap="md" style={column}>
+          <Stack gap="xs" grow>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {exercise ? nameOf(exercise.exerciseId) : workout.title}
+            </Text>
+            {exercise && <ExerciseBeads exercise={exercise} size="sm" />}
+          </Stack>
+          <Status workout={workout} />
+          <Icon name="chevron-up" color="secondary" />
+        </Inline>
+      </Pressable>
+    </Unhurried>
   );
 }
 
