@@ -63,6 +63,11 @@ test('a member signs up with a mailed code, and later recovers her number and pa
   await fill(page, { 'E-mail': 'nora@list.example' });
   await look(page, 'accounts/forgot');
   await press(page, 'Send the mail');
+  await sees(page, 'Check your mail');
+  await page.goBack();
+  await sees(page, 'Get back in');
+  await expect(field(page, 'E-mail')).toHaveValue('nora@list.example');
+  await press(page, 'I have a code or an invitation');
   const mail = await club.nextMail('nora@list.example');
   expect(mail.text).toContain('0042');
   await fill(page, { 'Six-digit code': mail.code, 'New password': 'second password' });
