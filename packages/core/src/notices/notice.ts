@@ -48,6 +48,7 @@ export type Notice =
   | ({ type: 'reply'; authorName: string; body: string } & ThreadFacts)
   | ({ type: 'thread_new'; memberName: string } & ThreadFacts)
   | ({ type: 'thread_waiting'; memberName: string } & ThreadFacts)
+  | ({ type: 'thread_assigned'; memberName: string } & ThreadFacts)
   | { type: 'program_assigned'; programId: string; programName: string; coachName: string }
   | { type: 'membership_ending'; validUntil: CalendarDate };
 
@@ -86,6 +87,7 @@ const kinds: Record<NoticeType, NoticeKind> = {
   reply: 'reply',
   thread_new: 'desk',
   thread_waiting: 'desk',
+  thread_assigned: 'desk',
   program_assigned: 'program',
   membership_ending: 'membership',
 };

@@ -70,6 +70,7 @@ export const de: NoticeTexts = {
     `${memberName} wartet noch auf eine Antwort`,
     subject,
   ],
+  thread_assigned: ({ memberName, subject }) => [`Dir zugewiesen: ${memberName}`, subject],
   program_assigned: ({ coachName, programName }) => [
     'Ein neues Programm für dich',
     `${coachName} hat „${programName}“ für dich ausgewählt.`,

@@ -68,6 +68,7 @@ export const en: NoticeTexts = {
     `${memberName} is still waiting for a reply`,
     subject,
   ],
+  thread_assigned: ({ memberName, subject }) => [`Assigned to you: ${memberName}`, subject],
   program_assigned: ({ coachName, programName }) => [
     'A new program for you',
     `${coachName} chose “${programName}” for you.`,

@@ -65,6 +65,7 @@ export const es: NoticeTexts = {
   ],
   thread_new: ({ memberName, subject }) => [`Nuevo mensaje de ${memberName}`, subject],
   thread_waiting: ({ memberName, subject }) => [`${memberName} sigue esperando respuesta`, subject],
+  thread_assigned: ({ memberName, subject }) => [`Se te ha asignado: ${memberName}`, subject],
   program_assigned: ({ coachName, programName }) => [
     'Un nuevo programa para ti',
     `${coachName} ha elegido «${programName}» para ti.`,

@@ -70,6 +70,7 @@ export const fr: NoticeTexts = {
     `${memberName} attend toujours une réponse`,
     subject,
   ],
+  thread_assigned: ({ memberName, subject }) => [`À vous de répondre à ${memberName}`, subject],
   program_assigned: ({ coachName, programName }) => [
     'Un nouveau programme pour vous',
     `${coachName} a choisi « ${programName} » pour vous.`,
