@@ -5,10 +5,11 @@ import { api, queryClient } from '../../data';
 export const clubKey = ['club'];
 
 /** Works before sign-in too. */
-export function useClub(): UseQueryResult<ClubInfo> {
+export function useClub({ refetchOnMount = true } = {}): UseQueryResult<ClubInfo> {
   return useQuery({
     queryKey: clubKey,
     queryFn: ({ signal }) => api.get<ClubInfo>('/club', { signal, anonymous: true }),
+    refetchOnMount,
   });
 }
 

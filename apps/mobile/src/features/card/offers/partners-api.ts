@@ -6,8 +6,8 @@ import { readAll } from '../../../data/read-all';
 export const partnersKey = ['partners'];
 
 /** All of them, so that the search and every partner's page work offline. */
-export function usePartners(): UseQueryResult<Partner[]> {
-  return useQuery({ queryKey: partnersKey, queryFn: () => readAll<Partner>('/partners') });
+export function usePartners({ enabled = true } = {}): UseQueryResult<Partner[]> {
+  return useQuery({ queryKey: partnersKey, queryFn: () => readAll<Partner>('/partners'), enabled });
 }
 
 async function thenRefresh<Answer>(change: Promise<Answer>): Promise<Answer> {

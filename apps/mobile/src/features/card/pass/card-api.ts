@@ -8,6 +8,8 @@ export function useCard(): UseQueryResult<Card> {
   return useQuery({
     queryKey: cardKey,
     queryFn: ({ signal }) => api.get<Card>('/card', { signal }),
+    // `CardKeeper` keeps it fresh, so drawing the card starts no call.
+    refetchOnMount: false,
   });
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { refresh } from '../../../data';
 import { navigate } from '../../../shell';
 import { Button, confirm, ListScreen, Section, toast, useAction } from '../../../ui';
@@ -25,8 +25,13 @@ function ResetButton(): ReactElement {
 
 export function CardScreen(): ReactElement {
   const t = useT();
-  const { data, error } = usePartners();
+  // She is standing at a till: the code is drawn first, and all that lies under it a moment later.
+  const codeIsDrawn = useDeferredValue(true, false);
+  const { data, error } = usePartners({ enabled: codeIsDrawn });
   const filter = usePartnerFilter(data);
+  useEffect(() => {
+    if (codeIsDrawn) void refresh(cardKey);
+  }, [codeIsDrawn]);
 
   return (
     <ListScreen
@@ -37,18 +42,22 @@ export function CardScreen(): ReactElement {
         <>
           <Pass />
           <EndingNotice />
-          <Section
-            title={t('partners.title')}
-            action={{ label: t('used.title'), onPress: () => navigate('UsedOffers') }}
-          />
-          {filter.controls}
+          {codeIsDrawn && (
+            <>
+              <Section
+                title={t('partners.title')}
+                action={{ label: t('used.title'), onPress: () => navigate('UsedOffers') }}
+              />
+              {filter.controls}
+            </>
+          )}
         </>
       }
       query={{ data, error, refetch: () => refresh(cardKey, partnersKey) }}
-      items={filter.shown}
+      items={codeIsDrawn ? filter.shown : []}
       keyOf={(partner) => partner.id}
       renderItem={(partner) => <PartnerRow partner={partner} />}
-      empty={filter.empty}
+      empty={codeIsDrawn ? filter.empty : undefined}
     />
   );
 }

@@ -58,7 +58,7 @@ function TodaysCode(): ReactElement {
 export function Pass(): ReactElement {
   const t = useT();
   const user = useUser();
-  const clubName = useClub().data?.name;
+  const clubName = useClub({ refetchOnMount: false }).data?.name;
   const validUntil = useValidUntil();
   const valid = membershipCovers(validUntil, useToday());
 
