@@ -18,8 +18,9 @@ interface QrCodeProps {
 
 /** Black on white, within the white margin that a scanner needs on a dark screen. */
 export function QrCode({ value, label, size = sizes.qr, svgRef }: QrCodeProps): ReactElement {
+  // Only the size is wanted here, so a fixed mask skips the search for the best one.
   const modules = useMemo(
-    () => create(value, { errorCorrectionLevel: ERROR_CORRECTION }).modules.size,
+    () => create(value, { errorCorrectionLevel: ERROR_CORRECTION, maskPattern: 0 }).modules.size,
     [value],
   );
   return (
