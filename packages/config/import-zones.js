@@ -19,6 +19,6 @@ export const importZones = [
   only(api, 'media', 'accounts', 'platform'),
   { target: `${api}/!(workflows)/**/*`, from: `${api}/workflows/**/*` },
 
-  { target: `${app}/{ui,data,device,i18n}/**/*`, from: `${app}/{app,features}/**/*` },
+  { target: `${app}/{ui,data,device,i18n,shell}/**/*`, from: `${app}/{app,features}/**/*` },
   { target: `${app}/features`, from: `${app}/app` },
 ];

@@ -25,7 +25,7 @@ const KEEP_ALIVE_MS = 125_000;
 /** Time for the largest video over a slow uplink; Node's own limit is five minutes. */
 const REQUEST_TIMEOUT_MS = HOUR;
 
-function securityHeaders({ publicUrl }: Settings): RequestHandler {
+function securityHeaders({ settings: { publicUrl }, browserAppOrigin }: HttpParts): RequestHandler {
   const secure = publicUrl.startsWith('https:');
   return helmet({
     contentSecurityPolicy: {
@@ -42,7 +42,7 @@ function securityHeaders({ publicUrl }: Settings): RequestHandler {
         frameAncestors: ["'self'"],
       },
     },
-    crossOriginResourcePolicy: { policy: 'same-site' },
+    crossOriginResourcePolicy: { policy: browserAppOrigin ? 'cross-origin' : 'same-origin' },
     strictTransportSecurity: secure && { includeSubDomains: false },
   });
 }
@@ -69,7 +69,7 @@ export function setUpHttp(app: NestExpressApplication, parts: HttpParts): void {
   app.set('trust proxy', parts.settings.trustedProxies);
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
   app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
-  app.use(securityHeaders(parts.settings), compression());
+  app.use(securityHeaders(parts), compression());
   leadToBrowserApp(app, parts);
   app.use(jsonBody());
   app.useGlobalFilters(new ErrorsFilter());
