@@ -14,6 +14,7 @@ test('the chart, the search and the detail work offline, also after a cold start
   await button(page, 'Lats').click();
   await expect(rows(page).first()).toContainText('Assisted pull-up');
   await look(page, 'library/muscle');
+  await button(page, 'Back to the body chart').click();
   await cutOff(page);
 
   for (const name of Object.keys(musclePoints)) {

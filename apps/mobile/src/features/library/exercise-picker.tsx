@@ -5,7 +5,7 @@ import {
   type Exercise,
   type MuscleGroupId,
 } from '@spotset/core/library';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import {
   Button,
@@ -28,6 +28,7 @@ import { useT } from './locales';
 import { noExerciseFound } from './no-exercise-found';
 import { useExerciseSearch } from './use-exercise-search';
 import { useExercises } from './use-exercises';
+import { byPosition, useFirstScreenful } from './use-first-screenful';
 
 interface ExercisePickerProps {
   /** It may also simply be mounted while it is open. */
@@ -57,6 +58,11 @@ function OpenPicker(props: ExercisePickerProps): ReactElement {
     if (scope !== 'alternatives') return exercisesForMuscle(offered, scope);
     return replaced ? alternativesTo(replaced, offered) : offered;
   };
+  const question = `${scope} ${typed}`;
+  const shown = useFirstScreenful(search(typed, inScope()), question);
+  const list = useRef<FlatList<Exercise>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+
   const finish = (ids: string[]): void => {
     onPick(ids.flatMap((id) => byId.get(id) ?? []));
     onClose();
@@ -119,9 +125,9 @@ function OpenPicker(props: ExercisePickerProps): ReactElement {
       <QueryState query={query} skeleton="rows">
         {() => (
           <FlatList
-            key={`${scope} ${typed}`}
-            data={search(typed, inScope())}
-            keyExtractor={({ id }) => id}
+            ref={list}
+            data={shown}
+            keyExtractor={byPosition}
             renderItem={({ item }) => option(item)}
             ListEmptyComponent={
               <Empty

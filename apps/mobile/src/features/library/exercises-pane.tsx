@@ -21,6 +21,7 @@ import { useT } from './locales';
 import { noExerciseFound } from './no-exercise-found';
 import { useExerciseSearch } from './use-exercise-search';
 import { useExercises } from './use-exercises';
+import { byPosition, useFirstScreenful } from './use-first-screenful';
 
 type Scope = MuscleGroupId | 'all';
 
@@ -52,6 +53,8 @@ export function ExercisesPane(): ReactElement {
 
   const muscle = scope === 'all' ? undefined : scope;
   const found = search(typed, muscle ? exercisesForMuscle(offered, muscle) : offered);
+  const question = `${scope} ${typed}`;
+  const shown = useFirstScreenful(found, question);
   const backToChart = (): void => {
     setScope(undefined);
     setTyped('');
@@ -79,10 +82,10 @@ export function ExercisesPane(): ReactElement {
       </Stack>
       {scope || typed.trim() ? (
         <List
-          key={`${scope} ${typed}`}
-          items={query.data && found}
+          showing={question}
+          items={query.data && shown}
           query={query}
-          keyOf={({ id }) => id}
+          keyOf={byPosition}
           renderItem={(exercise) => <ExerciseRow exercise={exercise} />}
           empty={noExerciseFound(!!muscle, () => setScope('all'), backToChart)}
         />
