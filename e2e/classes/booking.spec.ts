@@ -180,3 +180,33 @@ test('the timetable remembers her filter, and opens offline with its age', async
   await button(page, 'Book').click();
   await expect(page.getByRole('dialog', { name: "You're booked" })).toBeVisible();
 });
+
+test('a full weekly class says how often her rank got in', async ({ open }) => {
+  const [admin, [first, second, ana]] = await Promise.all([club.admin(), club.members(3)]);
+  const mondays = ['02-15', '02-22', '03-01', '03-08', '03-15', '03-22'].map(
+    (day) => `2027-${day}`,
+  );
+  await club.clock.set(`${mondays[0]}T08:00:00Z`);
+  const classTypeId = (await admin.post('/class-types', { name: 'HIIT', durationMin: 45 })).body.id;
+  await admin
+    .post('/series', { classTypeId, startDate: mondays[0], time: '20:00', capacity: 1 })
+    .expect(201);
+  for (const [week, monday] of mondays.entries()) {
+    await club.clock.set(`${monday}T08:00:00Z`);
+    const [session] = (await admin.get(`/timetable?classTypeId=${classTypeId}`)).body.items;
+    const place = await book(first, session);
+    if (week < 5) await book(second, session);
+    if (week < 3) await first.delete(`/bookings/${place.body.id}`).expect(204);
+  }
+
+  const page = await open(club, ana, '/classes');
+  const chance = page.getByRole('main').getByText('This rank got in 3 of the last 5 times');
+  await card(page, 'HIIT').click();
+  await expect(chance).toBeVisible();
+  await button(page, 'Join waitlist').click();
+  await button(page, 'Done').click();
+  await button(page, 'Back').click();
+  await tab(page, 'My bookings').click();
+  await expect(card(page, 'HIIT')).toContainText('Waitlist · no. 1');
+  await expect(chance).toBeVisible();
+});

@@ -150,3 +150,21 @@ test('a coach works through the roster of her own class', async ({ open }) => {
   await card(page, 'Sparring').click();
   await expect(row('Kira')).toContainText('1 no-show in 60 days');
 });
+
+test('an admin caps bookings and lifts the cap, and the button follows', async ({ open }) => {
+  const ana = await club.member();
+  await book(ana, await schedule(club, 'Core', '2027-03-23T08:00'));
+  const stretch = await schedule(club, 'Stretch', '2027-03-23T20:00');
+  const anas = await open(club, ana, `/sessions/${stretch.id}`);
+  const desk = await open(club, await club.admin(), '/manage');
+  const setLimit = async (limit: string) => {
+    await desk.getByRole('button', { name: 'Booking limit' }).click();
+    await desk.getByLabel('Upcoming bookings per member').fill(limit);
+    await button(desk, 'Save').click();
+  };
+
+  await setLimit('1');
+  await expect(button(anas, 'Booking limit reached')).toBeDisabled();
+  await setLimit('');
+  await expect(button(anas, 'Book')).toBeEnabled();
+});
