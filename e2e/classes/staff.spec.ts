@@ -75,7 +75,7 @@ test('an admin adds a class with a video, runs it weekly, and ends the series', 
   await button(page, 'Coach: Choose').click();
   await page.getByRole('radio', { name: 'Noor Aziz' }).click();
   await button(page, 'Add to timetable').click();
-  await expect(card(page, 'Kettlebell')).toContainText(/07:15.*Noor Aziz/);
+  await expect(card(page, 'Kettlebell')).toContainText(/07:15.*Noor\sAziz/);
 
   await button(page, 'Next week').click();
   await card(page, 'Kettlebell').click();

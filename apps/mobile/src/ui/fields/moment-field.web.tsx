@@ -3,6 +3,9 @@ import { colors, space, typography } from '../tokens';
 import { Field, FieldBox } from './field';
 import type { MomentFieldProps } from './moment-field-props';
 
+/** Without an upper limit, a browser takes years of six digits. */
+const LAST_DATE = '9999-12-31';
+
 const inputStyle: CSSProperties = {
   flex: 1,
   width: 0,
@@ -32,7 +35,7 @@ export function MomentField(props: MomentFieldProps): ReactElement {
           aria-describedby={field.error || field.hint ? noteId : undefined}
           value={value ?? ''}
           min={min}
-          max={max}
+          max={mode === 'date' ? (max ?? LAST_DATE) : undefined}
           onChange={(event) => onChange(event.target.value || null)}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

@@ -37,16 +37,14 @@ export function Skeleton({ shape = 'rows', count = 4 }: SkeletonProps): ReactEle
     <View accessible role="progressbar" aria-label={t('loading')}>
       <Animated.View style={[styles.shapes, pulse]}>
         {shape === 'detail' && <View style={[styles.block, styles.picture]} />}
-        {Array.from({ length: count }, (_, index) =>
-          shape === 'cards' ? (
-            <View key={index} style={[styles.block, styles.card]} />
-          ) : (
-            <Inline key={index} gap="md" style={styles.row}>
-              {shape === 'rows' && <View style={[styles.block, styles.disc]} />}
-              <Lines />
-            </Inline>
-          ),
-        )}
+        {Array.from({ length: count }, (_, index) => (
+          <Inline key={index} gap="md" style={shape === 'cards' ? styles.card : styles.row}>
+            {shape !== 'detail' && (
+              <View style={[styles.block, shape === 'cards' ? styles.thumbnail : styles.disc]} />
+            )}
+            <Lines />
+          </Inline>
+        ))}
       </Animated.View>
     </View>
   );
@@ -56,7 +54,8 @@ const styles = StyleSheet.create({
   shapes: { gap: space.md },
   block: { borderRadius: radius.card, backgroundColor: colors.surface3 },
   picture: { aspectRatio: 16 / 9 },
-  card: { height: sizes.row + space.gutter },
+  card: { padding: space.lg, borderRadius: radius.card, backgroundColor: colors.surface1 },
+  thumbnail: { width: sizes.thumbnail, height: sizes.thumbnail, borderRadius: radius.button },
   row: { height: sizes.row - space.md },
   disc: { width: sizes.touch, height: sizes.touch, borderRadius: radius.pill },
   line: { height: space.md, borderRadius: radius.pill, backgroundColor: colors.surface3 },

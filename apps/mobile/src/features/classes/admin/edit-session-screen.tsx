@@ -49,7 +49,7 @@ function EditSession({ session }: { session: ClassSession }): ReactElement {
           label: t('scope.title'),
           options: scopeOptions(),
         },
-        ...shared.when,
+        ...shared.when(values),
         ...shared.setup(values),
       ]}
     />

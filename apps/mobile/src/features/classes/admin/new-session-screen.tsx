@@ -62,7 +62,7 @@ export function NewSessionScreen({ route }: ScreenProps<'NewClassSession'>): Rea
                 icon: classIconNames[icon],
               })),
             },
-            ...shared.when,
+            ...shared.when(values),
             {
               type: 'switch',
               name: 'weekly',

@@ -1,6 +1,7 @@
 import { fullName } from '@spotset/core/accounts';
 import { changeScopes, type Impact } from '@spotset/core/classes';
 import { useToday } from '../../../data';
+import { useFormat } from '../../../i18n';
 import type { Draft, Option, StockFieldSpec } from '../../../ui';
 import { useCoaches } from '../../members/staff-calls';
 import { t, useT } from '../locales';
@@ -10,13 +11,20 @@ type Shared = Omit<EditSessionForm, 'scope'>;
 type Fields = (StockFieldSpec<Shared> | false)[];
 
 /** The fields that adding a session and editing one have in common. */
-export function useSessionFields(): { when: Fields; setup: (values: Draft<Shared>) => Fields } {
+export function useSessionFields(): Record<'when' | 'setup', (values: Draft<Shared>) => Fields> {
   const t = useT();
+  const format = useFormat();
   const today = useToday();
   const coaches = useCoaches().data ?? [];
   return {
-    when: [
-      { type: 'date', name: 'startDate', label: t('form.date'), min: today },
+    when: ({ startDate }) => [
+      {
+        type: 'date',
+        name: 'startDate',
+        label: t('form.date'),
+        min: today,
+        hint: startDate ? format.date(startDate, 'long') : undefined,
+      },
       { type: 'time', name: 'time', label: t('form.time'), hint: t('form.timeHint') },
     ],
     setup: ({ coachId }) => [

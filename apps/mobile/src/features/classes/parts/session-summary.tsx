@@ -47,12 +47,9 @@ export function SessionSummary({
           </Text>
           {!dated && standing}
         </View>
-        <View style={styles.line}>
-          <Text variant="row" color={faded ? 'muted' : 'text'}>
-            {session.className}
-          </Text>
-          {dated && standing}
-        </View>
+        <Text variant="row" color={faded ? 'muted' : 'text'}>
+          {session.className}
+        </Text>
         <Text variant="caption" color="muted">
           {joined(format.minutes(session.durationMin), whereText(session))}
         </Text>
@@ -61,6 +58,7 @@ export function SessionSummary({
             {moved}
           </Text>
         )}
+        {dated && <View style={styles.below}>{standing}</View>}
       </Stack>
     </Inline>
   );
@@ -68,6 +66,7 @@ export function SessionSummary({
 
 const styles = StyleSheet.create({
   faded: { opacity: motion.disabledOpacity },
+  below: { marginTop: space.xs },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

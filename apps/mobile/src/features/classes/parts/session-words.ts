@@ -17,6 +17,7 @@ import type { BadgeProps } from '../../../ui';
 import { t } from '../locales';
 
 const FEW_PLACES = 3;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function joined(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -29,7 +30,7 @@ export function whenText(session: ClassSession, format: Format): string {
 }
 
 export function whereText({ room, coachName }: ClassSession): string {
-  return joined(room, coachName);
+  return joined(room, coachName.replaceAll(' ', NO_BREAK_SPACE));
 }
 
 export function movedText(session: ClassSession, format: Format, timeZone: string): string | null {
