@@ -167,4 +167,10 @@ test('an admin caps bookings and lifts the cap, and the button follows', async (
   await expect(button(anas, 'Booking limit reached')).toBeDisabled();
   await setLimit('');
   await expect(button(anas, 'Book')).toBeEnabled();
+
+  await test.step("an untouched form takes up a colleague's change", async () => {
+    await desk.getByRole('button', { name: 'Booking limit' }).click();
+    await (await club.admin()).put('/booking-policy', { maxUpcomingBookings: 50 }).expect(200);
+    await expect(desk.getByLabel('Upcoming bookings per member')).toHaveValue('50');
+  });
 });

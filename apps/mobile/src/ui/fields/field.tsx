@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../base/icon';
 import { Inline, Stack } from '../base/layout';
 import { Pressable } from '../base/pressable';
@@ -100,7 +100,10 @@ export function OpenerField(props: OpenerFieldProps): ReactElement {
       <FieldBox invalid={!!props.error}>
         <Pressable
           aria-label={`${label}: ${text || placeholder}`}
-          onPress={onOpen}
+          onPress={() => {
+            Keyboard.dismiss();
+            onOpen();
+          }}
           style={styles.opener}
         >
           <Text variant="input" color={text ? 'text' : 'muted'} grow>

@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { Button } from '../controls/button';
 import { FormSubmit } from '../form/bound-fields';
 import { useAppForm, type AppForm, type Draft, type FormOptions } from '../form/use-app-form';
+import { useFreshDefaults } from '../form/use-fresh-defaults';
 import { useT } from '../locales';
 import { confirm, toast, type Question } from '../overlays/overlay-store';
 import { useAction } from '../overlays/use-action';
@@ -48,6 +49,7 @@ export function FormFrame<Values extends FieldValues>(props: FormFrameProps<Valu
       return true;
     },
   });
+  useFreshDefaults(form, defaults);
   const removal = useAction(async () => {
     if (!remove) return;
     if (!(await confirm({ ...remove.question, confirmLabel: remove.label, danger: true }))) return;

@@ -47,7 +47,7 @@ export function Timetable({
   const format = useFormat();
   const now = useNow();
   const today = useToday();
-  const { role, clubTimeZone } = useUser();
+  const { clubTimeZone } = useUser();
   const filter = useClassFilter();
   const week = useQuery(weekQuery(date));
   const staleNotice = useStaleNotice(week);
