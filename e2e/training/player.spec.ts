@@ -47,7 +47,7 @@ test('she lifts what she lifted last time, one tap a set, and the rest survives 
 
   const began = Date.now();
   await page.clock.setFixedTime(began);
-  await button(page, 'Log set').dblclick({ delay: 30 });
+  await button(page, 'Log set').dblclick();
   await expect(page.getByRole('timer')).toHaveText('1:30');
   await expect(button(page, 'Log set')).toBeEnabled();
   await page.clock.setFixedTime(began + 60_000);
@@ -69,7 +69,7 @@ test('she lifts what she lifted last time, one tap a set, and the rest survives 
 
   await tap(page, 'Extra set', 'Log set');
   await expect(beads(page, '4 of 3')).toBeVisible();
-  await button(page, 'Next: Lat pulldown').dblclick({ delay: 30 });
+  await button(page, 'Next: Lat pulldown').dblclick();
   await expect(beads(page, '0 of 3')).toBeVisible();
   await tap(page, 'Undo last set', 'Finish');
   await expect(page.getByRole('dialog')).toContainText('Lat pulldown: 3 sets left');

@@ -53,7 +53,7 @@ export function useTrainingWords(): TrainingWords {
     },
     score(measure, score) {
       if (measure === 'longest') return format.stopwatch(score);
-      if (measure === 'mostReps') return t('reps', { count: score });
+      if (measure === 'mostReps') return format.number(score);
       return weight(Math.abs(score), measure === 'oneRepMax' ? 1 : 2);
     },
   };

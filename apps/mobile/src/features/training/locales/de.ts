@@ -202,7 +202,7 @@ export const de: typeof en = {
     tab: 'Verlauf',
     emptyTitle: 'Noch nichts hier',
     emptyMessage: 'Hier erscheinen deine Trainings und besuchten Kurse.',
-    add: 'Aktivität eintragen',
+    add: 'Neue Aktivität',
     edit: 'Eintrag bearbeiten',
     delete: 'Eintrag löschen',
     deleteMessage: 'Er verschwindet samt Sätzen von all deinen Geräten. Das ist endgültig.',

@@ -202,7 +202,7 @@ export const fr: typeof en = {
     tab: 'Historique',
     emptyTitle: 'Rien pour l’instant',
     emptyMessage: 'Vos entraînements et les cours suivis s’afficheront ici.',
-    add: 'Ajouter une activité',
+    add: 'Nouvelle activité',
     edit: 'Modifier l’entrée',
     delete: 'Supprimer l’entrée',
     deleteMessage: 'Elle disparaît de tous vos appareils, avec ses séries. C’est définitif.',
