@@ -1,0 +1,92 @@
+import type { Thread, ThreadChange } from '@spotset/core/contact';
+import { useState, type ReactElement } from 'react';
+import {
+  Badge,
+  Chip,
+  ChipRow,
+  IconButton,
+  Inline,
+  QueryState,
+  Screen,
+  Sheet,
+  useAction,
+  useIsWide,
+} from '../../../ui';
+import { Conversation } from '../conversation/conversation';
+import { useT } from '../locales';
+import { changeThread } from '../thread-calls';
+import { useStanding } from '../thread-looks';
+import { AssignChip } from './assign-chip';
+import { useCorrespondent } from './desk-calls';
+import { DeskComposer } from './desk-composer';
+import { MemberPanel } from './member-panel';
+
+export function DeskThread({ thread }: { thread: Thread }): ReactElement {
+  const { id, subject, memberName, status, helped, messages } = thread;
+  const t = useT();
+  const wide = useIsWide();
+  const member = useCorrespondent(id);
+  const [showsMember, setShowsMember] = useState(false);
+  const hideMember = (): void => setShowsMember(false);
+  const change = useAction((fields: ThreadChange) => changeThread(id, fields));
+
+  return (
+    <Screen
+      wide
+      compact
+      scroll={false}
+      title={subject}
+      subtitle={`${memberName} · ${useStanding(thread)}`}
+      actions={
+        !wide && (
+          <IconButton
+            icon="id-card-outline"
+            label={t('desk.member')}
+            onPress={() => setShowsMember(true)}
+          />
+        )
+      }
+      sticky={
+        <>
+          {wide && member.data && <MemberPanel name={memberName} member={member.data} />}
+          <ChipRow label={t('desk.actions')}>
+            <AssignChip thread={thread} />
+            {status === 'closed' ? (
+              <Chip
+                icon="refresh"
+                label={t('desk.reopen')}
+                onPress={() => change.run({ status: 'open' })}
+              />
+            ) : (
+              <Chip
+                icon="checkmark-done"
+                label={t('desk.close')}
+                onPress={() => change.run({ status: 'closed', afterId: messages.at(-1)?.id })}
+              />
+            )}
+          </ChipRow>
+        </>
+      }
+      footer={<DeskComposer thread={thread} />}
+    >
+      <Conversation thread={thread}>
+        {status === 'closed' && (
+          <Inline justify="center" wrap>
+            <Badge icon="checkmark-done" label={t('status.closed')} />
+            {helped === true && (
+              <Badge tone="good" icon="thumbs-up-outline" label={t('desk.helped')} />
+            )}
+            {helped === false && (
+              <Badge tone="bad" icon="thumbs-down-outline" label={t('desk.notHelped')} />
+            )}
+          </Inline>
+        )}
+      </Conversation>
+      <Sheet visible={showsMember} title={t('desk.member')} onClose={hideMember}>
+        <QueryState query={member}>
+          {(data) => <MemberPanel name={memberName} member={data} onLeave={hideMember} />}
+        </QueryState>
+      </Sheet>
+    </Screen>
+  );
+}
