@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { api, notKept } from '../../../data';
 import { useFormat } from '../../../i18n';
-import { openLink, openTab, type ScreenProps } from '../../../shell';
+import { openLink, type ScreenProps } from '../../../shell';
 import { Badge, Button, Inline, QueryScreen, Screen, Text, type Action } from '../../../ui';
 import { kindLooks } from '../kind-looks';
 import { t, useT } from '../locales';
@@ -17,7 +17,7 @@ function nextStep(item: Announcement): Action | undefined {
   if (item.kind === 'closure')
     return { label: t('open.hours'), onPress: () => openLink('/club/info') };
   if (item.kind === 'membership')
-    return { label: t('open.contact'), onPress: () => openTab('Club') };
+    return { label: t('open.contact'), onPress: () => openLink('/contact/new?topic=membership') };
   return undefined;
 }
 
