@@ -41,14 +41,20 @@ export function noticeTools(club) {
       )
       .toEqual([]);
 
-  /** Runs the waiting jobs now, as if their pauses were over. Each still asks the club's clock. */
-  async function runJobs() {
-    await jobsDone();
+  /** Starts the waiting jobs, as if their pauses were over. Each still asks the club's clock. */
+  async function startJobs() {
     await club.sql(`SELECT graphile_worker.reschedule_jobs(
       array(SELECT id FROM graphile_worker.jobs), run_at => now(), attempts => 0)`);
     await club.sql(`SELECT pg_notify('jobs:insert', '{"count": 8}')`);
-    await jobsDone();
   }
 
-  return { tell: inTransaction('tell'), announce: inTransaction('announce'), jobsDone, runJobs };
+  const runJobs = () => jobsDone().then(startJobs).then(jobsDone);
+
+  return {
+    tell: inTransaction('tell'),
+    announce: inTransaction('announce'),
+    jobsDone,
+    startJobs,
+    runJobs,
+  };
 }

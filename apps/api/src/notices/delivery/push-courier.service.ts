@@ -1,7 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { SECOND } from '@spotset/core';
 import { kindOf, wantsAlert, type PushSender } from '@spotset/core/notices';
-import { firstValueFrom, from, timeout } from 'rxjs';
+import { firstValueFrom, from, throwError, timeout } from 'rxjs';
 import { DataSource } from 'typeorm';
 import { Clock } from '../../platform/clock.js';
 import { PUSH_CHANNEL } from '../push-channel.js';
@@ -12,6 +12,11 @@ import { grouped } from './grouped.js';
 import { markPushed } from './parcels.queries.js';
 
 const CHANNEL_PATIENCE_MS = 10 * SECOND;
+
+function inTime<Answer>(call: Promise<Answer>): Promise<Answer> {
+  const late = throwError(() => new Error('The push channel did not answer.'));
+  return firstValueFrom(from(call).pipe(timeout({ first: CHANNEL_PATIENCE_MS, with: () => late })));
+}
 
 @Injectable()
 export class PushCourier implements Courier {
@@ -49,7 +54,7 @@ export class PushCourier implements Courier {
       announcement: toAnnouncement(first, first.language, this.clock.timeZone),
       tokens: Object.fromEntries(parcels.map(({ userId, pushTokens }) => [userId, pushTokens])),
     });
-    const result = await firstValueFrom(from(sending).pipe(timeout(CHANNEL_PATIENCE_MS)));
+    const result = await inTime(sending);
     await markPushed(this.database.manager, first.id, userIds, this.clock.now());
     await this.tokens.forget(result?.deadTokens ?? []);
   }

@@ -88,10 +88,11 @@ export function createInbox(parts: InboxParts): Inbox {
 
   return {
     catchUp: () =>
-      fetchInTurn(() => {
+      fetchInTurn(async () => {
         const { checkpoint, language, items } = state.get();
-        const usable = checkpoint && language === parts.language() && items.length <= MAX_KEPT;
-        return usable ? fetchSince(checkpoint) : fetchAfresh(parts.language());
+        if (checkpoint !== null) await fetchSince(checkpoint);
+        const wanted = parts.language();
+        if (language !== wanted || items.length > MAX_KEPT) await fetchAfresh(wanted);
       }).then(sendMarks),
     loadOlder: () =>
       fetchInTurn(async () => {
