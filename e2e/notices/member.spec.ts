@@ -4,6 +4,7 @@ import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
 import {
   bannerOf,
   button,
+  cancelBooking,
   HOUR,
   inboxIsKnown,
   mayNotify,
@@ -25,7 +26,7 @@ test('with no push channel, a promotion and a move alert her once each', async (
 
   await test.step('away from the app, by system notification', async () => {
     await setInFront(page, false);
-    await spin.freeThePlace();
+    await cancelBooking(await open(club, spin.holder, `/sessions/${spin.session.id}`));
     await expect.poll(alerts.titles).toEqual(['You’re in: Spin']);
     await moveBy(admin, spin.session, 2);
     await expect.poll(alerts.titles).toEqual(['You’re in: Spin', 'Spin has moved']);
@@ -49,6 +50,14 @@ test('with no push channel, a promotion and a move alert her once each', async (
     await expect(page.getByText('no longer among your upcoming bookings')).toBeVisible();
     expect((await seen(ana, boxing.session)).myBooking).toBeNull();
     expect(await alerts.titles()).toHaveLength(2);
+  });
+
+  await test.step('and not again after a restart', async () => {
+    const caughtUp = page.waitForResponse(/\/announcements\?since=/);
+    await page.goto(`${club.url}/app/inbox`);
+    await (await caughtUp).finished();
+    await expect(button(page, /You’re in: Boxing/)).toHaveCount(1);
+    expect(await bannerOf(page).count()).toBe(0);
   });
 });
 
@@ -109,8 +118,7 @@ test('a reminder moves with its class, goes with its booking, and rings offline'
   await page.clock.install();
   await page.goto(`${club.url}/app/sessions/${rowing.id}`);
   const alerts = await watchAlerts(page);
-  await button(page, 'Cancel booking').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Cancel booking' }).click();
+  await cancelBooking(page);
   await button(page, 'Back').click();
   await moveBy(admin, yoga, 4);
   await expect(button(page, /Yoga.*Moved from/)).toBeVisible();
@@ -119,14 +127,12 @@ test('a reminder moves with its class, goes with its booking, and rings offline'
   await page.clock.fastForward(7.25 * HOUR);
   expect(await alerts.titles()).toEqual([]);
   await page.clock.fastForward(0.5 * HOUR);
-  await expect
-    .poll(alerts.all)
-    .toMatchObject([
-      {
-        title: 'Coming up: Yoga',
-        body: expect.stringMatching(/Studio 1\nLast confirmed with the club: /),
-      },
-    ]);
+  await expect.poll(alerts.all).toMatchObject([
+    {
+      title: 'Coming up: Yoga',
+      body: expect.stringMatching(/Studio 1\nLast confirmed with the club: /),
+    },
+  ]);
 });
 
 test('she follows a weekly class and chooses what to hear', async ({ open }) => {

@@ -60,7 +60,17 @@ export async function queueBehindSomeone(club, admin, member, name: string) {
   const holder = await club.member();
   const held = await book(holder, session);
   await book(member, session);
-  return { session, freeThePlace: () => holder.delete(`/bookings/${held.id}`).ok(({ ok }) => ok) };
+  return {
+    session,
+    holder,
+    freeThePlace: () => holder.delete(`/bookings/${held.id}`).ok(({ ok }) => ok),
+  };
+}
+
+/** On a class's screen. */
+export async function cancelBooking(page: Page) {
+  await button(page, 'Cancel booking').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel booking' }).click();
 }
 
 export function moveBy(admin, session, hours: number) {

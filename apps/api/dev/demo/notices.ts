@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@spotset/core';
+import { bookingOpensAt } from '@spotset/core/classes';
+import { MoreThan } from 'typeorm';
 import { BroadcastSender } from '../../src/broadcasts/broadcast-sender.service.js';
 import { Broadcast } from '../../src/broadcasts/broadcast.entity.js';
+import { ClassSession } from '../../src/classes/class-session.entity.js';
 import { ClassType } from '../../src/classes/class-type.entity.js';
 import { ClosuresService } from '../../src/club/closures.service.js';
 import { Follow } from '../../src/follows/follow.entity.js';
+import { OpenedSession } from '../../src/follows/opened-session.entity.js';
 import { Announcement } from '../../src/notices/announcement.entity.js';
 import { everyMember } from '../../src/notices/every-member.queries.js';
 import { NoticesService } from '../../src/notices/notices.service.js';
@@ -38,7 +42,12 @@ const broadcasts = [
 ] as const;
 
 /** Dates an announcement back. About two in three members have read it by now. */
-async function age({ tx, people }: Demo, id: string, sentAt: Date, readByLogins: boolean) {
+async function age(
+  { tx, people }: Demo,
+  id: string,
+  sentAt: Date,
+  readByLogins: boolean,
+): Promise<void> {
   await tx.update(Announcement, id, { sentAt });
   await tx.query(
     `UPDATE notice_recipients SET "receivedAt" = $2, "readAt" = CASE
@@ -75,6 +84,12 @@ export async function loadNotices(demo: Demo): Promise<void> {
   const boxing = await tx.findOneByOrFail(ClassType, { name: 'Boxing Basics' });
   await tx.insert(Follow, { userId: people.member.id, classTypeId: boxing.id });
 
-  // None of the demo's past is news, so none of it fills the mailbox.
+  // None of the demo's past is news, so none of it alerts anyone or fills the mailbox.
+  const coming = await tx.findBy(ClassSession, { startAt: MoreThan(clock.now()) });
+  const opened = coming.filter((session) => bookingOpensAt(session) <= clock.now());
+  await tx.insert(
+    OpenedSession,
+    opened.map(({ id }) => ({ sessionId: id })),
+  );
   await tx.query('UPDATE notice_recipients SET "seenAt" = $1', [clock.now()]);
 }

@@ -23,6 +23,8 @@ export interface Courier {
   readonly batchSize: number;
   /** How long it leaves a notice to the quicker ways. */
   readonly waitMs: number;
+  /** Of its jobs; lower runs first. */
+  readonly priority: number;
   carries(notice: Notice): boolean;
   isOwed(parcel: Parcel): boolean;
   /** Answers those that it should try again later. If it throws, the whole job is tried again. */

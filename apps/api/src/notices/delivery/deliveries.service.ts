@@ -12,7 +12,7 @@ import { PushCourier } from './push-courier.service.js';
 
 const TRY_AGAIN_MS = 10 * MINUTE;
 /** The rest of a large audience gives way to a promotion that comes meanwhile. */
-const BULK_PRIORITY = 1;
+const BULK_PRIORITY = 2;
 
 const jobOf = ({ name }: Courier): Job<Batch> => defineJob(`${name}-notice`);
 
@@ -36,7 +36,8 @@ export class Deliveries {
 
   async start(tx: EntityManager, announcementId: string, notice: Notice): Promise<void> {
     for (const courier of this.couriers.filter((each) => each.carries(notice))) {
-      await this.jobs.add(tx, jobOf(courier), { announcementId }, { delayMs: courier.waitMs });
+      const { waitMs: delayMs, priority } = courier;
+      await this.jobs.add(tx, jobOf(courier), { announcementId }, { delayMs, priority });
     }
   }
 

@@ -28,6 +28,7 @@ export class MailCourier implements Courier {
   readonly name = 'mail';
   readonly batchSize = 25;
   readonly waitMs = MAIL_AFTER;
+  readonly priority = 1;
   private readonly logger = new Logger('Notices');
 
   constructor(

@@ -23,6 +23,7 @@ export class PushCourier implements Courier {
   readonly name = 'push';
   readonly batchSize = 250;
   readonly waitMs = 0;
+  readonly priority = 0;
 
   constructor(
     @Inject(PUSH_CHANNEL) private readonly channel: PushSender | null,

@@ -17,7 +17,7 @@ import { AnnouncementScreen } from './inbox/announcement-screen';
 import { hearOfNews } from './inbox/inbox';
 import { InboxScreen } from './inbox/inbox-screen';
 import { KeepInbox, KeepPushToken, KeepReminders, ReadWhatIsOpen } from './keepers';
-import { forgetNotices, startNotices } from './lifecycle';
+import { afterLiveGap, forgetNotices, startNotices } from './lifecycle';
 import { NoticeSettingsScreen } from './settings/settings-screen';
 
 declare module '../../shell/routes' {
@@ -58,7 +58,7 @@ export const notices: Feature = {
     [BROADCASTS_TOPIC]: () => refresh(broadcastsKey),
     // A new password makes the server forget every token, this device's too.
     [accountTopics.account]: syncPushToken,
-    [LIVE_READY]: syncPushToken,
+    [LIVE_READY]: afterLiveGap,
   },
   mounted: [KeepInbox, KeepPushToken, KeepReminders, ReadWhatIsOpen, NoticeBanner],
   started: startNotices,

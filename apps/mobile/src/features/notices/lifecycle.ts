@@ -43,6 +43,12 @@ export function startNotices(): void {
   if (!currentUser()) quietly(syncPushToken());
 }
 
+/** Whatever was written before the live connection was ready is not announced on it. */
+export function afterLiveGap(): void {
+  quietly(inbox.catchUp());
+  quietly(syncPushToken());
+}
+
 export async function forgetNotices(): Promise<void> {
   clearBanners();
   inboxState.clear();

@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { api, notKept } from '../../../data';
 import { useFormat } from '../../../i18n';
 import { openLink, type ScreenProps } from '../../../shell';
-import { Badge, Button, Inline, QueryScreen, Screen, Text, type Action } from '../../../ui';
+import { Button, Card, IconDisc, QueryScreen, Screen, Text, type Action } from '../../../ui';
 import { kindLooks } from '../kind-looks';
 import { t, useT } from '../locales';
 import { GiveUpPlace } from './give-up-place';
@@ -24,14 +24,15 @@ function nextStep(item: Announcement): Action | undefined {
 function Detail({ item, onAsked }: { item: Announcement; onAsked?: () => void }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { name: icon, tone } = kindLooks[item.kind];
   const step = nextStep(item);
   useEffect(() => markAs('read', [item]), [item]);
 
   return (
     <Screen
-      compact
+      hero={<IconDisc {...kindLooks[item.kind]} large />}
+      eyebrow={t(`kind.${item.kind}`)}
       title={item.title}
+      subtitle={t('inbox.sent', { when: format.dateTime(item.sentAt) })}
       footer={
         step && (
           <>
@@ -43,11 +44,9 @@ function Detail({ item, onAsked }: { item: Announcement; onAsked?: () => void })
         )
       }
     >
-      <Inline wrap>
-        <Badge label={t(`kind.${item.kind}`)} icon={icon} tone={tone} />
-        <Text color="muted">{format.dayTime(item.sentAt)}</Text>
-      </Inline>
-      <Text selectable>{item.body}</Text>
+      <Card>
+        <Text selectable>{item.body}</Text>
+      </Card>
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export const inbox = createInbox({
   onArrival: alertOf,
 });
 
-/** As a query, the catch-up runs at the start, after each gap and on coming to the front. */
+/** As a query, the catch-up runs at the start and on coming to the front. */
 export const catchUpQuery = queryOptions({
   queryKey: ['notices', 'catch-up'],
   queryFn: () => inbox.catchUp().then(() => true),

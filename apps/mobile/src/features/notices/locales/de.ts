@@ -6,7 +6,7 @@ export const de: typeof en = {
   bell_other: 'Mitteilungen, {{count}} ungelesen',
   latest: 'Neues vom Club',
   kind: {
-    promotion: 'Warteliste',
+    promotion: 'Platz bestätigt',
     moved: 'Änderung',
     closure: 'Ausfall',
     booking: 'Buchung',
@@ -34,6 +34,7 @@ export const de: typeof en = {
   },
   inbox: {
     unread: 'Ungelesen',
+    sent: 'Gesendet am {{when}}',
     markAll: 'Alle als gelesen markieren',
     offline: 'Du bist offline. Neues kommt an, sobald du wieder online bist.',
     empty: {

@@ -4,7 +4,7 @@ export const en = {
   bell_other: 'Notifications, {{count}} unread',
   latest: 'Latest from the club',
   kind: {
-    promotion: 'Waitlist',
+    promotion: 'Place confirmed',
     moved: 'Moved',
     closure: 'Cancelled or closed',
     booking: 'Booking',
@@ -32,6 +32,7 @@ export const en = {
   },
   inbox: {
     unread: 'Unread',
+    sent: 'Sent {{when}}',
     markAll: 'Mark all read',
     offline: "You're offline. Anything new will arrive when you're back.",
     empty: {

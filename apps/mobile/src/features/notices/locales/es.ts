@@ -6,7 +6,7 @@ export const es: typeof en = {
   bell_other: 'Notificaciones, {{count}} sin leer',
   latest: 'Lo último del club',
   kind: {
-    promotion: 'Lista de espera',
+    promotion: 'Plaza confirmada',
     moved: 'Cambio',
     closure: 'Cancelación o cierre',
     booking: 'Reserva',
@@ -34,6 +34,7 @@ export const es: typeof en = {
   },
   inbox: {
     unread: 'Sin leer',
+    sent: 'Enviado el {{when}}',
     markAll: 'Marcar todo como leído',
     offline: 'Estás sin conexión. Las novedades llegarán cuando vuelvas.',
     empty: {

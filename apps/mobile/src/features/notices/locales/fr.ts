@@ -6,7 +6,7 @@ export const fr: typeof en = {
   bell_other: 'Notifications, {{count}} non lues',
   latest: 'Dernière info du club',
   kind: {
-    promotion: 'Liste d’attente',
+    promotion: 'Place confirmée',
     moved: 'Cours modifié',
     closure: 'Annulation ou fermeture',
     booking: 'Réservation',
@@ -34,6 +34,7 @@ export const fr: typeof en = {
   },
   inbox: {
     unread: 'Non lue',
+    sent: 'Envoyé le {{when}}',
     markAll: 'Tout marquer comme lu',
     offline: 'Vous êtes hors ligne. Les nouveautés arriveront à la reconnexion.',
     empty: {
