@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { commonErrors, idSchema, type Page } from '@spotset/core';
+import { idSchema, type Page } from '@spotset/core';
 import {
   plannedSession,
   programErrors,
@@ -9,6 +9,7 @@ import {
   type NewEnrolment,
 } from '@spotset/core/programs';
 import { DataSource, type EntityManager } from 'typeorm';
+import { checkActsFor } from '../accounts/act-for.js';
 import { PersonalData } from '../accounts/personal-data.service.js';
 import { User } from '../accounts/user.entity.js';
 import { NoticesService } from '../notices/notices.service.js';
@@ -38,7 +39,7 @@ export class EnrolmentsService {
     { userId = actor.id, cursor, limit }: EnrolmentQuery,
   ): Promise<Page<Enrolment>> {
     const { manager } = this.database;
-    await this.checkAccess(manager, actor, userId);
+    await checkActsFor(manager, actor, userId);
     const afterId = readCursor(cursor, idSchema);
     const rows = await enrolmentsOf(manager, userId, { afterId, limit: limit + 1 });
     return toPage(rows, limit, ({ id }) => id);
@@ -47,7 +48,7 @@ export class EnrolmentsService {
   /** Ends the program that she follows. Starting the one that she is in the middle of changes nothing. */
   enrol(actor: Actor, { programId, userId = actor.id }: NewEnrolment): Promise<Enrolment> {
     return this.database.transaction(async (tx) => {
-      await this.checkAccess(tx, actor, userId);
+      await checkActsFor(tx, actor, userId);
       found(await tx.findOne(User, { where: { id: userId }, lock: { mode: 'for_no_key_update' } }));
       const program = found(await tx.findOneBy(ProgramEntity, { id: programId }));
       const followed = await this.followedBy(tx, userId);
@@ -72,17 +73,10 @@ export class EnrolmentsService {
   leave(actor: Actor, id: string): Promise<void> {
     return this.database.transaction(async (tx) => {
       const { userId } = found(await tx.findOneBy(EnrolmentEntity, { id }));
-      await this.checkAccess(tx, actor, userId);
+      await checkActsFor(tx, actor, userId);
       await tx.update(EnrolmentEntity, id, { active: false });
       await this.live.publish(tx, { userIds: [userId] }, { topic: programTopics.enrolment });
     });
-  }
-
-  /** Admits the member herself, whoever is her coach at this moment, and admins. */
-  private async checkAccess(manager: EntityManager, actor: Actor, userId: string): Promise<void> {
-    if (actor.id === userId || actor.role === 'admin') return;
-    const coaches = await manager.existsBy(User, { id: userId, membership: { coachId: actor.id } });
-    if (!coaches) throw new Refusal(commonErrors.forbidden);
   }
 
   private async followedBy(tx: EntityManager, userId: string): Promise<Enrolment | undefined> {

@@ -1,3 +1,37 @@
+import { referralTopics } from '@spotset/core/referrals';
 import type { Feature } from '../../shell';
+import { ManageReferralsScreen } from './admin/manage-referrals-screen';
+import { ReferralForm } from './admin/referral-form';
+import { RuleFormScreen } from './admin/rule-form';
+import { RulesScreen } from './admin/rules-screen';
+import { ManageRows, ReferralSummary } from './entries';
+import { refreshReferrals } from './referral-calls';
+import { ReferralScreen } from './referral-screen';
+import { refreshRules } from './rule-calls';
 
-export const referrals: Feature = {};
+declare module '../../shell/routes' {
+  interface Screens {
+    Referral: undefined;
+    ManageReferrals: undefined;
+    NewReferral: undefined;
+    ReferralRules: undefined;
+    ReferralRuleForm: { id?: string } | undefined;
+  }
+}
+
+const roles = ['admin'] as const;
+
+export const referrals: Feature = {
+  screens: {
+    Referral: { component: ReferralScreen, link: 'referral', roles: ['member'] },
+    ManageReferrals: { component: ManageReferralsScreen, link: 'manage/referrals', roles },
+    NewReferral: { component: ReferralForm, link: 'manage/referrals/new', roles },
+    ReferralRules: { component: RulesScreen, link: 'manage/referral-rules', roles },
+    ReferralRuleForm: { component: RuleFormScreen, link: 'manage/referral-rules/edit', roles },
+  },
+  slots: {
+    clubSections: [{ component: ReferralSummary, order: 40, roles: ['member'] }],
+    managePeople: [{ component: ManageRows, order: 40 }],
+  },
+  live: { [referralTopics.changed]: refreshReferrals, [referralTopics.rules]: refreshRules },
+};

@@ -1,0 +1,39 @@
+import type { ReferralStatus } from '@spotset/core/referrals';
+import { Column, Entity, ForeignKey, Generated, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { Membership } from '../accounts/membership.entity.js';
+import { User } from '../accounts/user.entity.js';
+
+/** It outlives both accounts, so that deleting one lets nobody be referred a second time. */
+@Entity('referrals')
+export class ReferralEntity {
+  @PrimaryGeneratedColumn('uuid')
+  id!: string;
+
+  @Index()
+  @Column('int')
+  @Generated('increment')
+  serial!: number;
+
+  @Index()
+  @Column('uuid', { nullable: true })
+  @ForeignKey(() => User, { onDelete: 'SET NULL' })
+  referrerId!: string | null;
+
+  /** The referee's. */
+  @Column('uuid', { unique: true })
+  @ForeignKey(() => Membership, { onDelete: 'CASCADE' })
+  membershipId!: string;
+
+  /** The referee has deleted her account, so the referrer no longer sees her name. */
+  @Column('boolean', { default: false })
+  nameHidden!: boolean;
+
+  @Column('text')
+  status!: ReferralStatus;
+
+  @Column('text', { nullable: true })
+  rewardLabel!: string | null;
+
+  @Column('timestamptz')
+  createdAt!: Date;
+}

@@ -1,0 +1,65 @@
+import { isByCoach, metrics } from '@spotset/core/assessment';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../i18n';
+import { navigate } from '../../shell';
+import { Badge, Button, Inline, List, Row, Text } from '../../ui';
+import { syncBadge } from '../training/sync-state';
+import { useT } from './locales';
+import { useEntries, type Entry } from './metric-entries';
+import { Trends } from './trends';
+import { useMetricWords } from './use-metric-words';
+
+function EntryRow({ entry: { id, record, state } }: { entry: Entry }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const words = useMetricWords();
+  const unsent = syncBadge(state);
+  const values = metrics.flatMap((metric) => {
+    const value = record[metric];
+    return value === null ? [] : `${words.name(metric)} ${words.amount(metric, value)}`;
+  });
+  return (
+    <Row
+      title={format.date(record.date, 'short')}
+      onPress={() => navigate('MetricForm', { id, userId: record.userId })}
+    >
+      <Text color="secondary">
+        {values.map((value) => value.replaceAll(' ', '\u00a0')).join('\u00a0· ')}
+      </Text>
+      {!!record.note && (
+        <Text color="muted" numberOfLines={3}>
+          {record.note}
+        </Text>
+      )}
+      <Inline wrap>
+        {isByCoach(record) && <Badge tone="accent" label={t('byCoach')} />}
+        {unsent && <Badge {...unsent} />}
+      </Inline>
+    </Row>
+  );
+}
+
+/** A member's charts, over her entries. */
+export function AssessmentList(props: { userId: string; emptyMessage: string }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const query = useEntries(props.userId);
+  return (
+    <List
+      header={<Trends records={query.data?.map(({ record }) => record) ?? []} />}
+      query={query}
+      items={query.data}
+      keyOf={({ id }) => id}
+      sectionOf={({ record }) => format.date(record.date, 'month')}
+      renderItem={(entry) => <EntryRow entry={entry} />}
+      empty={{ icon: 'analytics-outline', title: t('emptyTitle'), message: props.emptyMessage }}
+    />
+  );
+}
+
+export function AddEntryButton({ userId }: { userId: string }): ReactElement {
+  const t = useT();
+  return (
+    <Button icon="add" label={t('form.add')} onPress={() => navigate('MetricForm', { userId })} />
+  );
+}

@@ -1,0 +1,60 @@
+import type { en } from './en';
+
+export const es: typeof en = {
+  title: 'Evaluación',
+  summary: 'Peso y medidas',
+  emptyTitle: 'Aún no hay registros',
+  emptyMessage:
+    'Sigue tu peso y tus medidas semana a semana. Solo los ves tú, tu entrenador y la administración del club.',
+  byCoach: 'del entrenador',
+  metric: {
+    weightKg: 'Peso',
+    bodyFatPct: 'Grasa corporal',
+    waistCm: 'Cintura',
+    hipCm: 'Cadera',
+    chestCm: 'Pecho',
+    armCm: 'Brazo',
+    thighCm: 'Muslo',
+    restingHr: 'Pulso en reposo',
+  },
+  unit: {
+    kg: 'kg',
+    percent: '%',
+    cm: 'cm',
+    bpm: 'lpm',
+  },
+  trend: {
+    pick: 'Gráfico',
+    since: '{{change}} desde el {{date}}',
+    needsMore: 'Añade otro registro para ver la tendencia',
+    weekly: 'El gráfico toma el último valor de cada semana.',
+  },
+  form: {
+    add: 'Añadir registro',
+    edit: 'Editar registro',
+    hint: 'Basta con un valor.',
+    date: 'Fecha',
+    note: 'Nota',
+    delete: 'Eliminar registro',
+    deleteTitle: '¿Eliminar este registro?',
+    deleteMessage: 'Sus valores desaparecen de los gráficos. No se puede deshacer.',
+  },
+  coach: {
+    title: 'Mis socios',
+    emptyTitle: 'Aún no tienes socios',
+    emptyMessage: 'Pide a la administración que te asigne socios.',
+    number: 'N.º {{memberNo}}',
+    noAccount: 'Aún sin cuenta',
+    expired: 'Abono caducado',
+    program: 'Programa',
+    noEntries: 'Registra una primera evaluación. {{name}} la verá en la app.',
+    notYoursTitle: 'No es uno de tus socios',
+    notYoursMessage: 'Solo el entrenador actual de un socio puede ver su evaluación.',
+    showList: 'Ver mis socios',
+    dropped: 'No se guardó un registro: ya no entrenas a ese socio.',
+  },
+  fieldErrors: {
+    metric_value_missing: 'Introduce al menos un valor.',
+    metric_date_ahead: 'La fecha no puede ser futura.',
+  },
+};

@@ -1,0 +1,60 @@
+import type { en } from './en';
+
+export const fr: typeof en = {
+  title: 'Bilan',
+  summary: 'Poids et mensurations',
+  emptyTitle: 'Aucune mesure',
+  emptyMessage:
+    'Suivez votre poids et vos mensurations semaine après semaine. Seuls vous, votre coach et les administrateurs du club les voient.',
+  byCoach: 'par le coach',
+  metric: {
+    weightKg: 'Poids',
+    bodyFatPct: 'Masse grasse',
+    waistCm: 'Tour de taille',
+    hipCm: 'Hanches',
+    chestCm: 'Poitrine',
+    armCm: 'Bras',
+    thighCm: 'Cuisse',
+    restingHr: 'Pouls au repos',
+  },
+  unit: {
+    kg: 'kg',
+    percent: '%',
+    cm: 'cm',
+    bpm: 'bpm',
+  },
+  trend: {
+    pick: 'Graphique',
+    since: '{{change}} depuis le {{date}}',
+    needsMore: 'Ajoutez une autre mesure pour voir une tendance',
+    weekly: 'Le graphique retient la dernière valeur de chaque semaine.',
+  },
+  form: {
+    add: 'Ajouter une mesure',
+    edit: 'Modifier la mesure',
+    hint: 'Une seule valeur suffit.',
+    date: 'Date',
+    note: 'Note',
+    delete: 'Supprimer la mesure',
+    deleteTitle: 'Supprimer cette mesure ?',
+    deleteMessage: 'Ses valeurs disparaissent des graphiques. C’est définitif.',
+  },
+  coach: {
+    title: 'Mes membres',
+    emptyTitle: 'Aucun membre',
+    emptyMessage: 'Demandez à un administrateur de vous attribuer des membres.',
+    number: 'N° {{memberNo}}',
+    noAccount: 'Pas encore de compte',
+    expired: 'Abonnement expiré',
+    program: 'Programme',
+    noEntries: 'Saisissez un premier bilan. {{name}} le verra dans l’appli.',
+    notYoursTitle: 'Ce membre ne vous est pas attribué',
+    notYoursMessage: 'Seul le coach actuel d’un membre peut voir son bilan.',
+    showList: 'Voir mes membres',
+    dropped: 'Une mesure n’a pas été enregistrée : vous ne suivez plus ce membre.',
+  },
+  fieldErrors: {
+    metric_value_missing: 'Saisissez au moins une valeur.',
+    metric_date_ahead: 'La date ne peut pas être dans le futur.',
+  },
+};

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { navigate } from '../../shell';
+import { Card, Icon, IconDisc, Inline, Row, Stack, Text } from '../../ui';
+import { useT } from './locales';
+import { useOwnReferrals } from './referral-calls';
+import { useRules } from './rule-calls';
+
+/** In the Club tab. */
+export function ReferralSummary(): ReactElement {
+  const t = useT();
+  const count = useOwnReferrals().data?.items.length;
+  const reward = useRules().data?.[0]?.rewardLabel;
+  const invitation = reward ? t('summary.reward', { reward }) : t('summary.plain');
+  return (
+    <Card onPress={() => navigate('Referral')}>
+      <Inline gap="md">
+        <IconDisc tone="accent" name="gift-outline" />
+        <Stack gap="xs" grow>
+          <Text variant="heading">{t('title')}</Text>
+          <Text color="secondary">{count ? t('summary.made', { count }) : invitation}</Text>
+        </Stack>
+        <Icon name="chevron-forward" size="sm" color="muted" />
+      </Inline>
+    </Card>
+  );
+}
+
+export function ManageRows(): ReactElement {
+  const t = useT();
+  return (
+    <>
+      <Row
+        icon="gift-outline"
+        title={t('admin.title')}
+        onPress={() => navigate('ManageReferrals')}
+      />
+      <Row
+        icon="ribbon-outline"
+        title={t('rules.title')}
+        onPress={() => navigate('ReferralRules')}
+      />
+    </>
+  );
+}

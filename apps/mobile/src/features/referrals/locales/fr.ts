@@ -1,0 +1,83 @@
+import type { en } from './en';
+
+export const fr: typeof en = {
+  title: 'Parrainage',
+  reward: 'Récompense',
+  formerMember: 'Ancien membre',
+  status: {
+    pending: 'En attente',
+    confirmed: 'Confirmé',
+    rewarded: 'Récompensé',
+  },
+  summary: {
+    plain: 'Partagez votre code et entraînez-vous ensemble.',
+    reward: 'À gagner : {{reward}}',
+    made_one: 'Vous avez parrainé {{count}} personne.',
+    made_other: 'Vous avez parrainé {{count}} personnes.',
+  },
+  own: {
+    code: 'Votre code',
+    codeHint:
+      'Votre proche le donne à l’accueil en s’abonnant, ou en créant son compte dans l’appli.',
+    share: 'Partager mon code',
+    invitation:
+      'Viens t’entraîner avec moi ! Donne mon code {{code}} en t’abonnant au club, ou crée ton compte ici dès que tu as ton numéro de membre : {{link}}',
+    copied: 'Invitation copiée',
+    rules: 'Ce que vous pouvez gagner',
+    noRules: 'Le club n’a pas encore annoncé de récompense.',
+    referrals: 'Vos parrainages',
+    emptyTitle: 'Aucun parrainage',
+    emptyMessage: 'Partagez votre code. Les proches qui l’utilisent apparaissent ici.',
+    rewards: 'Récompenses obtenues',
+    rewardFor: 'Pour avoir parrainé {{name}}',
+  },
+  admin: {
+    title: 'Parrainages',
+    by: 'Parrainage de {{name}}',
+    empty: {
+      pending: 'Rien à confirmer',
+      confirmed: 'Rien à récompenser',
+      rewarded: 'Aucune récompense remise',
+    },
+    emptyMessage:
+      'Un code donné à l’inscription ou saisi ici crée un parrainage. Vous le confirmez, puis le récompensez.',
+    enter: 'Nouveau parrainage',
+    referee: 'Nouveau membre',
+    refereeHint: 'Doit figurer sur la liste des membres. Aucun compte n’est nécessaire.',
+    referrer: 'Parrainé par',
+    code: 'Code de parrainage',
+    orMember: 'Ou choisissez le membre',
+    confirm: 'Confirmer le parrainage',
+    confirmed: 'Parrainage confirmé',
+    reward: 'Marquer comme récompensé',
+    rewarded: 'Récompense enregistrée',
+    remove: 'Retirer le parrainage',
+    removeTitle: 'Retirer ce parrainage ?',
+    removeMessage: 'Il disparaît aussi de la liste du parrain et ne donne aucune récompense.',
+  },
+  rules: {
+    title: 'Règles de parrainage',
+    emptyTitle: 'Aucune règle',
+    emptyMessage: 'Dites aux membres ce qu’ils gagnent en parrainant un proche.',
+    add: 'Nouvelle règle',
+    edit: 'Modifier la règle',
+    rewardHint: 'Par exemple : Un mois offert',
+    text: 'Comment l’obtenir',
+    textHint: 'Par exemple : Pour chaque proche qui s’abonne un an.',
+    delete: 'Supprimer la règle',
+    deleteTitle: 'Supprimer cette règle ?',
+    deleteMessage: 'Les membres ne la verront plus. Les récompenses déjà remises restent.',
+  },
+  errors: {
+    referral_out_of_turn: 'Quelqu’un a déjà traité ce parrainage.',
+    referral_rewarded: 'Un parrainage récompensé ne peut pas être retiré.',
+  },
+  fieldErrors: {
+    referral_code_unknown: 'Aucun membre n’a ce code. Vérifiez-le ou laissez le champ vide.',
+    referral_code_too_late: 'Un autre membre vous a déjà parrainé. Laissez ce champ vide.',
+    referrer_required: 'Saisissez le code ou choisissez le membre, mais pas les deux.',
+    referral_of_self: 'Un membre ne peut pas se parrainer lui-même.',
+    referral_mutual: 'Deux membres ne peuvent pas se parrainer l’un l’autre.',
+    already_referred: 'Ce membre a déjà été parrainé.',
+  },
+};
