@@ -10,7 +10,8 @@ import { Deliveries } from './delivery/deliveries.service.js';
 
 /** Up to this many recipients are called by name, and fetch the notice at once. */
 const MAX_CALLED = 300;
-const SPREAD = { leastMs: 2 * SECOND, mostMs: 10 * SECOND, msEach: 0.2 };
+/** Any more fetch it over a while, so that they do not hold up those who are booking. */
+const SPREAD = { leastMs: 2 * SECOND, mostMs: 30 * SECOND, msEach: 0.6 };
 
 const store = statement(`
   WITH announcement AS (
