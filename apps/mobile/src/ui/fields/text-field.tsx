@@ -147,7 +147,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   area: { minHeight: sizes.textArea, textAlignVertical: 'top' },
-  slim: { maxHeight: sizes.textArea },
+  slim: { maxHeight: sizes.textArea, alignSelf: 'center' },
   unit: { flexShrink: 0, paddingRight: space.lg },
   search: {
     minHeight: sizes.touch,
