@@ -16,7 +16,6 @@ import { useExercises } from '../../library/use-exercises';
 import { ExerciseNote } from '../exercise/exercise-note';
 import { useT } from '../locales';
 import { useTypedSet } from '../sets/use-typed-set';
-import { Unhurried } from '../unhurried';
 import { usePreferences } from '../use-preferences';
 import { useTrainingWords } from '../use-training-words';
 import { ExerciseTools } from './exercise-tools';
@@ -28,13 +27,12 @@ import { RecordCheer } from './record-cheer';
 import { RestCard } from './rest-card';
 import { SetCounter } from './set-counter';
 import { SetTable } from './set-table';
-import type { SetLogger } from './use-set-logger';
 
 interface ExerciseStageProps {
   workout: Workout;
   exercise: WorkoutExercise;
   past: ExercisePast | undefined;
-  logger: SetLogger;
+  justLogged: boolean;
   actions: ReactNode;
   onAdd: () => void;
   onFinish: () => unknown;
@@ -42,7 +40,7 @@ interface ExerciseStageProps {
 
 /** The player on one exercise: where she stands above, and her next move under her thumb. */
 export function ExerciseStage(props: ExerciseStageProps): ReactElement {
-  const { workout, exercise, past, logger, actions, onAdd, onFinish } = props;
+  const { workout, exercise, past, justLogged, actions, onAdd, onFinish } = props;
   const { exerciseId, key, logged } = exercise;
   const t = useT();
   const words = useTrainingWords();
@@ -58,8 +56,8 @@ export function ExerciseStage(props: ExerciseStageProps): ReactElement {
   const isLogging = mayLogSet(workout);
 
   function footer(): ReactElement {
-    if (workout.hold) return <HoldBar hold={workout.hold} logger={logger} />;
-    if (isLogging || logger.justLogged) return <LogBar key={key} {...{ facts, fields, logger }} />;
+    if (workout.hold) return <HoldBar hold={workout.hold} />;
+    if (isLogging || justLogged) return <LogBar key={key} {...{ facts, fields, justLogged }} />;
     return <NextBar {...{ workout, onAdd, onFinish }} />;
   }
 
@@ -68,31 +66,29 @@ export function ExerciseStage(props: ExerciseStageProps): ReactElement {
     <Screen
       eyebrow={t('player.place', place)}
       title={words.nameOf(exerciseId)}
-      actions={<Unhurried>{actions}</Unhurried>}
+      actions={actions}
       footer={footer()}
       topKey={setKey}
     >
       <SetCounter workout={workout} exercise={exercise} />
-      <Unhurried>
-        <ExerciseNote exerciseId={exerciseId} />
-        <RecordCheer workout={workout} />
-        {workout.rest && <RestCard rest={workout.rest} />}
-        {isFull(workout) && <Banner tone="wait" message={t('player.full')} />}
-        {suggestedKg !== undefined && (
-          <Banner
-            tone="accent"
-            icon="trending-up"
-            message={t('player.hint')}
-            action={{
-              label: t('player.tryWeight', { weight: words.weight(suggestedKg) }),
-              onPress: () => fields.setWeight(suggestedKg),
-            }}
-          />
-        )}
-        {usesBar && isLogging && <Plates weightKg={fields.effort?.weightKg ?? 0} />}
-        <SetTable exercise={exercise} facts={facts} records={records} />
-        <ExerciseTools exercise={exercise} />
-      </Unhurried>
+      <ExerciseNote exerciseId={exerciseId} />
+      <RecordCheer workout={workout} />
+      {workout.rest && <RestCard rest={workout.rest} />}
+      {isFull(workout) && <Banner tone="wait" message={t('player.full')} />}
+      {suggestedKg !== undefined && (
+        <Banner
+          tone="accent"
+          icon="trending-up"
+          message={t('player.hint')}
+          action={{
+            label: t('player.tryWeight', { weight: words.weight(suggestedKg) }),
+            onPress: () => fields.setWeight(suggestedKg),
+          }}
+        />
+      )}
+      {usesBar && isLogging && <Plates weightKg={fields.effort?.weightKg ?? 0} />}
+      <SetTable exercise={exercise} facts={facts} records={records} />
+      <ExerciseTools exercise={exercise} />
     </Screen>
   );
 }

@@ -5,11 +5,11 @@ import { useFormat } from '../../../i18n';
 import { Button, ProgressBar, Text } from '../../../ui';
 import { useT } from '../locales';
 import { changeWorkout } from '../running-workout';
+import { logOnce } from './log-button';
 import { TICK_MS } from './tick';
-import type { SetLogger } from './use-set-logger';
 
 /** The stopwatch of a timed set. It runs on past the target, until she stops it. */
-export function HoldBar({ hold, logger }: { hold: Countdown; logger: SetLogger }): ReactElement {
+export function HoldBar({ hold }: { hold: Countdown }): ReactElement {
   const t = useT();
   const format = useFormat();
   const durationSec = heldSec(hold, useNow(TICK_MS));
@@ -33,7 +33,7 @@ export function HoldBar({ hold, logger }: { hold: Countdown; logger: SetLogger }
       <Button
         icon="stop"
         label={t('hold.stop')}
-        onPress={() => logger.log({ weightKg: 0, reps: null, durationSec, warmUp: false })}
+        onPress={() => logOnce({ weightKg: 0, reps: null, durationSec, warmUp: false })}
       />
     </>
   );

@@ -6,34 +6,33 @@ import {
   type SetFacts,
 } from '@spotset/core/training';
 import { useState, type ReactElement } from 'react';
-import { Button, Chip, Inline } from '../../../ui';
+import { Chip, Inline } from '../../../ui';
 import { useT } from '../locales';
 import { PastDoubleTap } from '../past-double-tap';
 import { changeWorkout } from '../running-workout';
 import { Stepper } from '../sets/stepper';
 import type { TypedSetFields } from '../sets/use-typed-set';
 import { useTrainingWords } from '../use-training-words';
-import type { SetLogger } from './use-set-logger';
+import { LogButton, logOnce } from './log-button';
 
 interface LogBarProps {
   facts: SetFacts;
   fields: TypedSetFields;
-  logger: SetLogger;
+  justLogged: boolean;
 }
 
 /** The fields of the next set and the button that logs it. Nothing here moves between sets. */
-export function LogBar({ facts, fields, logger }: LogBarProps): ReactElement {
+export function LogBar({ facts, fields, justLogged }: LogBarProps): ReactElement {
   const t = useT();
   const words = useTrainingWords();
   const [warmUp, setWarmUp] = useState(false);
-  const { justLogged } = logger;
   const lastTime = sameSetLastTime(facts);
   const offersLastTime =
     lastTime && !warmUp && !(fields.effort && isSameEffort(lastTime, fields.effort));
 
   function log(effort: Effort | undefined): void {
     if (!effort) return;
-    logger.log({ ...effort, warmUp });
+    logOnce({ ...effort, warmUp });
     setWarmUp(false);
   }
 
@@ -52,12 +51,11 @@ export function LogBar({ facts, fields, logger }: LogBarProps): ReactElement {
           <Chip label={t('set.warmUp')} selected={warmUp} onPress={() => setWarmUp(!warmUp)} />
         )}
         {offersLastTime && (
-          <Button
+          <LogButton
             small
             grow
             kind="secondary"
             label={t('player.lastTime', { set: words.effort(lastTime, facts.target.exerciseId) })}
-            disabled={justLogged}
             onPress={() => log(lastTime)}
           />
         )}
@@ -65,10 +63,9 @@ export function LogBar({ facts, fields, logger }: LogBarProps): ReactElement {
       {fields.steppers.map((stepper) => (
         <Stepper key={stepper.label} {...stepper} />
       ))}
-      <Button
+      <LogButton
         icon="checkmark"
         label={justLogged ? t('player.logged') : logLabel}
-        disabled={justLogged}
         onPress={() => log(fields.check())}
       />
     </PastDoubleTap>

@@ -10,7 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { Badge, Beads, IconButton, Inline, Stack, Text, type BadgeProps } from '../../../ui';
 import { t, useT } from '../locales';
-import { changeWorkout } from '../running-workout';
+import { changeWorkout, runningWorkout } from '../running-workout';
 import { useTrainingWords } from '../use-training-words';
 
 interface ExerciseBeadsProps {
@@ -24,6 +24,12 @@ export function ExerciseBeads({ exercise, size }: ExerciseBeadsProps): ReactElem
   return (
     <Beads done={done} target={count} size={size} label={t('player.beads', { done, count })} />
   );
+}
+
+/** Reads the workout for itself, and so is a frame ahead of the player around it. */
+function LiveBeads({ exercise }: { exercise: WorkoutExercise }): ReactElement {
+  const latest = runningWorkout.useValue()?.exercises.find(({ key }) => key === exercise.key);
+  return <ExerciseBeads exercise={latest ?? exercise} size="lg" />;
 }
 
 export function statusBadge(exercise: WorkoutExercise): BadgeProps | null {
@@ -47,7 +53,7 @@ export function SetCounter({ workout, exercise }: SetCounterProps): ReactElement
     <Stack gap="xs">
       <Inline>
         <Inline gap="md" wrap grow>
-          <ExerciseBeads key={exercise.key} exercise={exercise} size="lg" />
+          <LiveBeads key={exercise.key} exercise={exercise} />
           {status && <Badge {...status} />}
         </Inline>
         <IconButton

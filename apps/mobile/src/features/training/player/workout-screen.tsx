@@ -14,26 +14,32 @@ import { Button, Empty, IconButton, QueryScreen, Screen } from '../../../ui';
 import { ExercisePicker } from '../../library/exercise-picker';
 import { useT } from '../locales';
 import { runningWorkout } from '../running-workout';
+import { Unhurried } from '../unhurried';
 import { usePasts, type Pasts } from '../use-history';
 import { ElapsedTime } from './elapsed-time';
 import { ExerciseStage } from './exercise-stage';
 import { ForgottenWorkout } from './forgotten-workout';
+import { useJustLogged } from './log-button';
 import { OverviewSheet } from './overview-sheet';
 import { useAddExercises } from './use-add-exercises';
-import { useSetLogger } from './use-set-logger';
 import { useWorkoutEnd } from './use-workout-end';
 
-function Player({ workout, pasts }: { workout: Workout; pasts: Pasts }): ReactElement {
+interface PlayerProps {
+  workout: Workout;
+  pasts: Pasts;
+  justLogged: boolean;
+}
+
+function Player({ workout, pasts, justLogged }: PlayerProps): ReactElement {
   const t = useT();
   const [sheet, setSheet] = useState<'overview' | 'add' | null>(null);
   const addExercises = useAddExercises();
-  const logger = useSetLogger();
   const { finish } = useWorkoutEnd();
   const [isFocused, inFront] = [useIsFocused(), useInFront()];
   useStayAwake(isFocused && inFront);
 
   // A superset moves on only once she has seen her bead fill.
-  const justDone = logger.justLogged ? loggedSets(workout).at(-1) : undefined;
+  const justDone = justLogged ? loggedSets(workout).at(-1) : undefined;
   const exercise = currentExercise(justDone ? goTo(workout, justDone.key) : workout);
   const add = (): void => setSheet('add');
   const close = (): void => setSheet(null);
@@ -49,7 +55,7 @@ function Player({ workout, pasts }: { workout: Workout; pasts: Pasts }): ReactEl
     <>
       {exercise ? (
         <ExerciseStage
-          {...{ workout, exercise, logger, actions }}
+          {...{ workout, exercise, justLogged, actions }}
           past={pasts[exercise.exerciseId]}
           onAdd={add}
           onFinish={finish}
@@ -77,6 +83,7 @@ export function WorkoutScreen(): ReactElement {
   const t = useT();
   const workout = runningWorkout.useValue();
   const pasts = usePasts();
+  const justLogged = useJustLogged();
   const now = useNow();
   const [goesOn, setGoesOn] = useState(false);
 
@@ -92,8 +99,10 @@ export function WorkoutScreen(): ReactElement {
     return <ForgottenWorkout workout={workout} onGoOn={() => setGoesOn(true)} />;
   }
   return (
-    <QueryScreen title={workout.title} query={pasts} skeleton="detail">
-      {(known) => <Player workout={workout} pasts={known} />}
-    </QueryScreen>
+    <Unhurried>
+      <QueryScreen title={workout.title} query={pasts} skeleton="detail">
+        {(known) => <Player workout={workout} pasts={known} justLogged={justLogged} />}
+      </QueryScreen>
+    </Unhurried>
   );
 }
