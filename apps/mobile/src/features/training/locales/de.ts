@@ -24,7 +24,7 @@ export const de: typeof en = {
     title: 'Training starten',
     action: 'Training starten',
     first: 'Starte dein erstes Training',
-    invitation: 'Ein Tipp pro Satz, auch offline',
+    invitation: 'Einmal tippen pro Satz, auch offline',
     last: 'Zuletzt: {{title}} · {{day}}',
     empty: 'Freies Training',
     emptyMessage: 'Starte ein freies Training und füge Übungen nach und nach hinzu.',
