@@ -74,6 +74,11 @@ test('an admin adds a class with a video, runs it weekly, and ends the series', 
   await page.getByRole('switch', { name: 'Repeat every week' }).click();
   await button(page, 'Coach: Choose').click();
   await page.getByRole('radio', { name: 'Noor Aziz' }).click();
+  await page.getByLabel('Booking opens').fill('0');
+  await page.getByLabel('Booking opens').evaluate((input) => input.scrollIntoView(false));
+  await button(page, 'Add to timetable').click();
+  await expect(page.getByText('Must be between 1 and 8760.')).toBeInViewport({ ratio: 0.9 });
+  await page.getByLabel('Booking opens').fill('72');
   await button(page, 'Add to timetable').click();
   await expect(card(page, 'Kettlebell')).toContainText(/07:15.*Noor\sAziz/);
 

@@ -1,4 +1,4 @@
-import { useId, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useId, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from '../base/icon';
 import { Text } from '../base/text';
@@ -6,6 +6,7 @@ import { IconButton } from '../controls/icon-button';
 import { useT } from '../locales';
 import { colors, radius, sizes, space, typography } from '../tokens';
 import { Field, FieldBox, type FieldProps } from './field';
+import { reveal } from './reveal';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -47,6 +48,9 @@ export function TextField(props: TextFieldProps): ReactElement {
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  useEffect(() => {
+    if (focused && error) reveal(noteId);
+  }, [focused, error, noteId]);
   const secret = kind === 'password' || kind === 'newPassword';
   return (
     <Field {...{ label, hint, error, optional, grow, hideLabel, noteId }}>
