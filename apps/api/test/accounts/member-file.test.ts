@@ -1,5 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
+import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { ImportPlan } from '../../src/workflows/membership-changes/member-file/import-plan.js';
 import { readMemberFile } from '../../src/workflows/membership-changes/member-file/read-member-file.js';
@@ -35,6 +36,17 @@ test.each(Object.entries(savedForms))('%s gives the same members', async (_, sav
   });
 });
 
+test.each([
+  ['00000', 42, '00042'],
+  ['000', 12345, '12345'],
+  ['"M-"0000', 42, 'M-0042'],
+  ['000\\-000', 1042, '001-042'],
+  ['#,##0.00', 1042, '1042'],
+])('under the format %s, a workbook’s %i is the number %s', async (format, value, memberNo) => {
+  const content = await workbook([['memberNo'], [{ value, format }]]);
+  expect((await readMemberFile(content, {})).rows).toMatchObject([{ memberNo }]);
+});
+
 test('a missing member, a missing column and a blank cell change nothing', async () => {
   const { updates } = await planOf(
     'Number,Name,E-mail,End date\nk-9,Jörg Groß,,2032-01-01',
@@ -54,17 +66,24 @@ test.each([
   [`5,Al,${'o'.repeat(101)},,2030-01-01`, 'too_long', 'lastName'],
   ['1.23457E+11,Al,Bo,,2030-01-01', 'damaged_number', 'memberNo'],
   ['71,Maëlle,Maçon,,2030-01-01', 'lost_zeros', 'memberNo'],
+  ['71,MAELLE,MACON,,2030-01-01', 'lost_zeros', 'memberNo'],
   ['5,Al,Bo, Jr.,,2030-01-01', 'extra_cells', null],
 ])('the row %s is refused as %s', async (line, reason, field) => {
   const { refused } = await planOf(`${HEADINGS}\n${line}`, onTheList);
   expect(refused).toMatchObject([{ row: 3, reason, field }]);
 });
 
-test('quoted cells are read whole, wherever a long file is cut into pieces', async () => {
-  const lines = Array.from({ length: 9000 }, (_, index) => `${index},"A""l\nf","B,o" ,,2030-01-01`);
-  const { additions } = await planOf(HEADINGS + lines.join('\r\n'));
-  expect(additions.map(({ firstName, lastName }) => firstName + lastName)).toEqual(
-    lines.map(() => 'A"l fB,o'),
+test.each([
+  ['utf8', '\r\n'],
+  ['utf-16', '\r'],
+])('cells are read whole, wherever a long file in %s is cut into pieces', async (encoding, end) => {
+  const lines = Array.from(
+    { length: 9000 },
+    (_, index) => `${index},"Ä""l\nf", "B,ö" ,,2030-01-01`,
+  );
+  const { rows } = await readMemberFile(iconv.encode(HEADINGS + lines.join(end), encoding), {});
+  expect(rows.map(({ number, firstName, lastName }) => number + firstName + lastName)).toEqual(
+    lines.map((_, index) => `${index + 2}Ä"l fB,ö`),
   );
 });
 

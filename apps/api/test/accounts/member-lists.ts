@@ -89,6 +89,14 @@ export const savedForms = {
       .normalize('NFD')
       .replace("'", '’'),
   'with numbers guarded from Excel': () => csv(table()).replace(/^0\d+/gm, '="$&"'),
+  'a workbook that stores 71 and shows 0071': () =>
+    workbook(
+      [['Read me'], [{ value: 1, format: '000000' }]],
+      table().map(([number, ...rest]) => [
+        Number(number) ? { value: Number(number), format: '0000' } : number,
+        ...rest,
+      ]),
+    ),
   'a workbook whose second sheet has real dates': () =>
     workbook(
       [['Read me']],

@@ -1,4 +1,4 @@
-import { emailSchema } from '@spotset/core';
+import { emailSchema, foldText } from '@spotset/core';
 import {
   fullName,
   IMPORT_MAX_LISTED,
@@ -18,8 +18,7 @@ import type {
   ListEntry,
   ListUpdate,
 } from '../../../accounts/memberships/member-list.service.js';
-import type { MemberFile } from './read-member-file.js';
-import type { SheetRow } from './sheet-row.js';
+import type { MemberFile, MemberRow } from './read-member-file.js';
 import { readDate } from './written-dates.js';
 
 type Values = Partial<Record<ImportField, string>>;
@@ -56,8 +55,8 @@ export class ImportPlan {
 
   private readonly listed = new Map<string, ListedMember>();
   private readonly listedWithoutZeros = new Map<string, ListedMember>();
-  /** The first two rows of each number in the file. */
-  private readonly rowsByNumber = new Map<string, number[]>();
+  private readonly firstRowOf = new Map<string, number>();
+  private readonly secondRowOf = new Map<string, number>();
 
   constructor(
     readonly file: MemberFile,
@@ -69,50 +68,42 @@ export class ImportPlan {
       this.listedWithoutZeros.set(withoutZeros(key), member);
     }
     for (const row of file.rows) {
-      const key = memberNoKey(this.cell(row, 'memberNo'));
-      this.rowsByNumber.set(key, [...(this.rowsByNumber.get(key) ?? []), row.number].slice(0, 2));
+      const key = memberNoKey(row.memberNo);
+      if (!this.firstRowOf.has(key)) this.firstRowOf.set(key, row.number);
+      else if (!this.secondRowOf.has(key)) this.secondRowOf.set(key, row.number);
     }
   }
 
-  take(row: SheetRow): void {
+  take(row: MemberRow): void {
     const values: Values = {};
     const fault = this.checkShape(row) ?? this.readInto(values, row) ?? this.place(row, values);
     if (fault && this.counts.refused++ < IMPORT_MAX_LISTED) {
-      const value = fault.field ? this.cell(row, fault.field).slice(0, 100) : '';
+      const value = fault.field ? row[fault.field].slice(0, 100) : '';
       this.refused.push({ ...this.line(row), ...fault, value, message: messages[fault.reason] });
     }
   }
 
-  private cell({ cells }: SheetRow, field: ImportField): string {
-    const column = this.file.layout.columns[field];
-    return column === undefined ? '' : (cells[column] ?? '');
-  }
-
-  private line(row: SheetRow, member?: ListEntry): ImportLine {
-    const written = {
-      firstName: this.cell(row, 'firstName'),
-      lastName: this.cell(row, 'lastName'),
-    };
+  private line(row: MemberRow, member?: ListEntry): ImportLine {
     return {
       row: row.number,
-      memberNo: this.cell(row, 'memberNo').slice(0, 100),
-      name: fullName(member ?? written).slice(0, 200),
+      memberNo: row.memberNo.slice(0, 100),
+      name: fullName(member ?? row).slice(0, 200),
     };
   }
 
-  private checkShape(row: SheetRow): Fault | undefined {
-    const key = memberNoKey(this.cell(row, 'memberNo'));
-    if (row.cells.slice(this.file.width).some(Boolean))
-      return { reason: 'extra_cells', field: null };
+  private checkShape(row: MemberRow): Fault | undefined {
+    const key = memberNoKey(row.memberNo);
+    if (row.hasExtraCells) return { reason: 'extra_cells', field: null };
     if (!key) return { reason: 'missing', field: 'memberNo' };
     if (/^\d([.,]\d+)?E\+\d+$/.test(key)) return { reason: 'damaged_number', field: 'memberNo' };
-    const otherRow = this.rowsByNumber.get(key)?.find((number) => number !== row.number);
+    const firstRow = this.firstRowOf.get(key);
+    const otherRow = firstRow === row.number ? this.secondRowOf.get(key) : firstRow;
     return otherRow ? { reason: 'duplicate_number', field: 'memberNo', otherRow } : undefined;
   }
 
-  private readInto(values: Values, row: SheetRow): Fault | undefined {
+  private readInto(values: Values, row: MemberRow): Fault | undefined {
     for (const field of importFields) {
-      const written = this.cell(row, field);
+      const written = row[field];
       if (!written) continue;
       const value =
         field === 'validUntil'
@@ -125,7 +116,7 @@ export class ImportPlan {
     return undefined;
   }
 
-  private place(row: SheetRow, { memberNo = '', ...values }: Values): Fault | undefined {
+  private place(row: MemberRow, { memberNo = '', ...values }: Values): Fault | undefined {
     const before = this.listed.get(memberNoKey(memberNo));
     if (before) {
       this.update(row, before, values);
@@ -143,11 +134,11 @@ export class ImportPlan {
   /** A spreadsheet turns 00042 into 42, which would put the same person on the list twice. */
   private hasLostZeros(memberNo: string, { firstName, email }: Values): boolean {
     const twin = this.listedWithoutZeros.get(withoutZeros(memberNoKey(memberNo)));
-    if (!twin || this.rowsByNumber.has(memberNoKey(twin.memberNo))) return false;
-    return !firstName || firstName === twin.firstName || email === twin.email;
+    if (!twin || this.firstRowOf.has(memberNoKey(twin.memberNo))) return false;
+    return !firstName || foldText(firstName) === foldText(twin.firstName) || email === twin.email;
   }
 
-  private update(row: SheetRow, before: ListedMember, values: Values): void {
+  private update(row: MemberRow, before: ListedMember, values: Values): void {
     const changes = importFields.flatMap((field) => {
       const to = values[field];
       return to === undefined || to === before[field] ? [] : { field, from: before[field], to };

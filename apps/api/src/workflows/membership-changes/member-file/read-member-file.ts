@@ -3,6 +3,7 @@ import {
   membershipErrors,
   type ColumnMatch,
   type DateOrder,
+  type ImportField,
   type ImportLayout,
   type ImportOptions,
 } from '@spotset/core/accounts';
@@ -11,25 +12,34 @@ import { Refusal } from '../../../platform/errors/refusal.js';
 import { findHeadings, HEADING_SEARCH_ROWS, matchHeadings } from './headings.js';
 import { readCsv } from './read-csv.js';
 import { readWorkbook } from './read-workbook.js';
-import type { SheetRow } from './sheet-row.js';
+import { sheetRow, type SheetRow, type TakeRow } from './sheet-row.js';
 import { findDateOrder, readDate } from './written-dates.js';
 
 const MAX_OFFERED_COLUMNS = 200;
+const EXAMPLE_ROWS = 50;
+
+/** A row's matched cells, as they are written. A field without a column is blank. */
+export interface MemberRow extends Record<ImportField, string> {
+  number: number;
+  hasExtraCells: boolean;
+}
 
 export interface MemberFile {
   layout: ImportLayout;
   dateOrder: DateOrder | null;
-  /** The number of cells in the row of headings. */
-  width: number;
-  rows: SheetRow[];
+  rows: MemberRow[];
+}
+
+interface Table extends Omit<MemberFile, 'dateOrder'> {
+  add: (row: SheetRow) => void;
 }
 
 /** The content decides, since a file's name and declared type are often wrong. */
-async function readRows(bytes: Buffer): Promise<SheetRow[]> {
+async function readRows(bytes: Buffer, take: TakeRow): Promise<void> {
   const type = await fileTypeFromBuffer(bytes).catch(() => ({ ext: 'zip', mime: '' }));
-  if (type?.ext === 'xlsx' || type?.ext === 'zip') return readWorkbook(bytes);
+  if (type?.ext === 'xlsx' || type?.ext === 'zip') return readWorkbook(bytes, take);
   // UTF-16's byte-order mark passes for the start of MPEG audio.
-  if (!type || type.mime.startsWith('audio/')) return readCsv(bytes);
+  if (!type || type.mime.startsWith('audio/')) return readCsv(bytes, take);
   throw new Refusal(membershipErrors.import_unreadable);
 }
 
@@ -55,11 +65,47 @@ function splitAtHeadings(rows: SheetRow[]): { headings: string[]; body: SheetRow
 
 function describe(all: string[], body: SheetRow[], columns: ColumnMatch): ImportLayout {
   const headings = all.slice(0, MAX_OFFERED_COLUMNS).map((heading) => heading.slice(0, 100));
-  const sample = body.slice(0, 50);
+  const sample = body.slice(0, EXAMPLE_ROWS);
   const examples = headings.map(
     (_, column) => sample.find((row) => row.cells[column])?.cells[column]?.slice(0, 100) ?? '',
   );
   return { headings, examples, columns };
+}
+
+/** A file's first rows show how to read all of them. */
+function tableFrom(top: SheetRow[], chosen: ColumnMatch | undefined): Table {
+  const { headings, body } = splitAtHeadings(top);
+  const columns = chosen ?? matchHeadings(headings);
+  const rows: MemberRow[] = [];
+
+  function add({ number, cells }: SheetRow): void {
+    if (rows.length === IMPORT_MAX_ROWS) throw new Refusal(membershipErrors.import_too_many_rows);
+    const cell = (column?: number): string => (column === undefined ? '' : (cells[column] ?? ''));
+    rows.push({
+      number,
+      hasExtraCells: cells.slice(headings.length).some(Boolean),
+      memberNo: cell(columns.memberNo),
+      firstName: cell(columns.firstName),
+      lastName: cell(columns.lastName),
+      email: cell(columns.email),
+      validUntil: cell(columns.validUntil),
+    });
+  }
+
+  body.forEach(add);
+  return { layout: describe(headings, body, columns), rows, add };
+}
+
+async function readTable(bytes: Buffer, chosen: ColumnMatch | undefined): Promise<Table> {
+  const top: SheetRow[] = [];
+  let table: Table | undefined;
+  await readRows(bytes, (number, raw) => {
+    const row = sheetRow(number, raw);
+    if (!row) return;
+    if (table) table.add(row);
+    else if (top.push(row) === HEADING_SEARCH_ROWS + EXAMPLE_ROWS) table = tableFrom(top, chosen);
+  });
+  return table ?? tableFrom(top, chosen);
 }
 
 /** Reads an upload as a table, or stops with the question that only the admin can answer. */
@@ -67,22 +113,16 @@ export async function readMemberFile(
   bytes: Buffer,
   options: Pick<ImportOptions, 'columns' | 'dateOrder'>,
 ): Promise<MemberFile> {
-  const { headings, body } = splitAtHeadings(await readRows(bytes));
-  if (body.length === 0) throw new Refusal(membershipErrors.import_empty);
-  if (body.length > IMPORT_MAX_ROWS) throw new Refusal(membershipErrors.import_too_many_rows);
-
-  const layout = describe(headings, body, options.columns ?? matchHeadings(headings));
-  const { memberNo, validUntil } = layout.columns;
-  if (memberNo === undefined) {
+  const { layout, rows } = await readTable(bytes, options.columns);
+  if (rows.length === 0) throw new Refusal(membershipErrors.import_empty);
+  if (layout.columns.memberNo === undefined) {
     throw new Refusal(membershipErrors.import_columns_unmatched, { details: layout });
   }
 
-  const file = { layout, width: headings.length, rows: body };
-  if (options.dateOrder) return { ...file, dateOrder: options.dateOrder };
-  const dates = validUntil === undefined ? [] : body.map((row) => row.cells[validUntil] ?? '');
-  const found = findDateOrder(dates);
+  if (options.dateOrder) return { layout, rows, dateOrder: options.dateOrder };
+  const found = findDateOrder(rows.map((row) => row.validUntil));
   if ('example' in found) {
     throw new Refusal(membershipErrors.import_date_order, { details: { ...layout, ...found } });
   }
-  return { ...file, dateOrder: found.order };
+  return { layout, rows, dateOrder: found.order };
 }

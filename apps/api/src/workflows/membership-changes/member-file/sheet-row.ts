@@ -1,5 +1,9 @@
 /** Empty cells cost a file next to nothing, and the server as much as any others. */
 export const MAX_CELLS = 10_000_000;
+export const PIECE_LENGTH = 64 * 1024;
+
+/** Is handed each row as it is read, so that only what is needed of it is kept. */
+export type TakeRow = (number: number, raw: string[]) => void;
 
 /** A row that holds something, with the number that a spreadsheet shows beside it. */
 export interface SheetRow {
