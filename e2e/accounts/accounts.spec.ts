@@ -84,7 +84,11 @@ test('a mailed link outlives a scanner, takes over from the first tab and works 
   const ana = await club.member();
   const first = await open(club, null, '/profile');
   await first.getByRole('tab', { name: 'E-mail link' }).click();
-  await fill(first, { 'E-mail': ana.email, 'Membership number': ana.memberNo });
+  await fill(first, { 'E-mail': ana.email });
+  await press(first, 'Send me a link');
+  await sees(first, 'Go back and add your membership number');
+  await press(first, 'Back');
+  await fill(first, { 'Membership number': ana.memberNo });
   await press(first, 'Send me a link');
   await sees(first, 'Check your mail');
   const { link } = await club.nextMail(ana.email);
@@ -227,6 +231,17 @@ test('only a refused refresh signs out, and the next person sees nothing of the 
   await typeSignIn(page, ben);
   await sees(page, 'Hi, Ben');
   await expect(page.locator('#root')).not.toContainText(/Anabel|Aqua Fit/);
+
+  await press(page, 'Profile');
+  const signIns = async () =>
+    (await club.sql('SELECT FROM sign_ins WHERE "userId" = $1', ben.id)).length;
+  const before = await signIns();
+  reconnect = await cutOff(page);
+  await signOut(page);
+  await page.reload();
+  await sees(page, 'Signing in needs a connection.');
+  await reconnect();
+  await expect.poll(signIns).toBe(before - 1);
   await club.clock.set(null);
 });
 

@@ -109,12 +109,14 @@ test('the desk adds a member, gives her a code and a coach, then ends and renews
 
   await button(page, 'Edit member').click();
   await page.getByLabel('Last name').fill('Roy');
+  await page.getByLabel('Sign-in e-mail').fill('zoe.roy@test.example');
   const reconnect = await cutOff(page);
   await button(page, 'Save').click();
   await expect(shown(page, "You're offline").first()).toBeVisible();
   await reconnect();
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Zoé Roy' })).toBeVisible();
+  await expect(page.getByText('Signs in as zoe.roy@test.example')).toBeVisible();
 });
 
 test('on a tablet, in German, an admin invites, promotes and deactivates staff', async ({
@@ -151,4 +153,11 @@ test('on a tablet, in German, an admin invites, promotes and deactivates staff',
   await button(page.getByRole('dialog'), 'Deaktivieren').click();
   await expect(button(page, 'Wieder aktivieren')).toBeVisible();
   await expect(button(his, /^Sign in$/)).toBeVisible();
+
+  await club.sql(`UPDATE users SET role = 'coach' WHERE role = 'admin' AND id <> $1`, admin.id);
+  await button(page, admin.email).click();
+  await button(page, 'Deaktivieren').click();
+  await expect(page.getByRole('dialog')).toContainText('Das ist dein eigenes Konto.');
+  await button(page.getByRole('dialog'), 'Deaktivieren').click();
+  await expect(page.getByRole('alert')).toContainText('mindestens einen Admin');
 });

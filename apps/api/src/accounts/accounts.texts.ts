@@ -53,13 +53,13 @@ export const accountTexts: Record<Language, AccountTexts> = {
   },
   fr: {
     hello: (name) => `Bonjour ${name},`,
-    number: (memberNo) => `Votre numéro d’adhérent est le ${memberNo}.`,
+    number: (memberNo) => `Votre numéro de membre est le ${memberNo}.`,
     lastsMinutes: (minutes) =>
       `Le code et le lien sont à usage unique et valables ${minutes} minutes. Ne les donnez à personne. Si vous ne les avez pas demandés, ignorez ce message.`,
     lastsDays: (days) => `Le code et le lien sont à usage unique et valables ${days} jours.`,
     codes: {
       signup: {
-        subject: (club) => `Terminez votre inscription à ${club}`,
+        subject: (club) => `Terminez votre inscription chez ${club}`,
         body: 'Pour créer votre compte, saisissez ce code dans l’appli ou ouvrez le lien.',
         action: 'Créer mon compte',
       },
@@ -75,12 +75,12 @@ export const accountTexts: Record<Language, AccountTexts> = {
       },
       invite: {
         subject: (club) => `Rejoignez l’équipe de ${club}`,
-        body: 'Le club vous invite dans son appli. Pour choisir votre mot de passe, ouvrez le lien ou saisissez ce code dans l’appli. L’équipe se connecte sans numéro d’adhérent.',
+        body: 'Le club vous invite dans son appli. Pour choisir votre mot de passe, ouvrez le lien ou saisissez ce code dans l’appli. L’équipe se connecte sans numéro de membre.',
         action: 'Accepter l’invitation',
       },
     },
     noAccountYet: {
-      subject: (club) => `Votre numéro d’adhérent à ${club}`,
+      subject: (club) => `Votre numéro de membre chez ${club}`,
       body: 'Vous n’avez pas encore de compte. Inscrivez-vous avec ce numéro et cette adresse.',
       action: 'Ouvrir l’appli',
     },
@@ -89,8 +89,8 @@ export const accountTexts: Record<Language, AccountTexts> = {
     hello: (name) => `Hola, ${name}:`,
     number: (memberNo) => `Tu número de socio es el ${memberNo}.`,
     lastsMinutes: (minutes) =>
-      `El código y el enlace son de un solo uso y valen ${minutes} minutos. No se los des a nadie. Si no los has pedido, ignora este correo.`,
-    lastsDays: (days) => `El código y el enlace son de un solo uso y valen ${days} días.`,
+      `El código y el enlace son de un solo uso y caducan en ${minutes} minutos. No se los des a nadie. Si no los has pedido, ignora este correo.`,
+    lastsDays: (days) => `El código y el enlace son de un solo uso y caducan en ${days} días.`,
     codes: {
       signup: {
         subject: (club) => `Termina tu registro en ${club}`,
@@ -123,8 +123,8 @@ export const accountTexts: Record<Language, AccountTexts> = {
     hello: (name) => `Hallo ${name},`,
     number: (memberNo) => `Deine Mitgliedsnummer lautet ${memberNo}.`,
     lastsMinutes: (minutes) =>
-      `Code und Link gelten einmal und ${minutes} Minuten lang. Gib sie nicht weiter. Wenn du sie nicht angefordert hast, ignoriere diese E-Mail.`,
-    lastsDays: (days) => `Code und Link gelten einmal und ${days} Tage lang.`,
+      `Code und Link sind ${minutes} Minuten gültig und nur einmal verwendbar. Gib sie nicht weiter. Wenn du sie nicht angefordert hast, ignoriere diese E-Mail.`,
+    lastsDays: (days) => `Code und Link sind ${days} Tage gültig und nur einmal verwendbar.`,
     codes: {
       signup: {
         subject: (club) => `Schließe deine Registrierung bei ${club} ab`,

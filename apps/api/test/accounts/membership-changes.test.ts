@@ -68,6 +68,22 @@ describe('one membership', () => {
     expect((await admin.get(`/sessions/${session.id}`)).body.bookedCount).toBe(0);
   });
 
+  test('the desk corrects a sign-in address, and what was mailed to the old one dies', async () => {
+    const { email, memberNo, membershipId } = await club.member();
+    await club.anonymous.post('/auth/forgot', { email }).expect(202);
+    const stray = { email, code: (await club.nextMail(email)).code, password: 'not her password' };
+
+    const { body } = await admin
+      .patch(`/memberships/${membershipId}`, { accountEmail: ' Right@Test.example' })
+      .expect(200);
+    expect(body).toMatchObject({ email, accountEmail: 'right@test.example' });
+    await club.anonymous.post('/auth/reset', stray).expect(422);
+    const her = { email: 'right@test.example', memberNo };
+    await club.anonymous.post('/auth/magic', her).expect(202);
+    const { code } = await club.nextMail(her.email);
+    await club.anonymous.post('/auth/magic', { ...her, code }).expect(200);
+  });
+
   test('a renewal and a coach reach her open app, and only staff can be her coach', async () => {
     const [ana, coach] = await Promise.all([
       club.member({ validUntil: '2020-01-01' }),

@@ -42,9 +42,12 @@ export const newMembershipSchema = z.object({
 });
 export type NewMembership = z.infer<typeof newMembershipSchema>;
 
-/** `PATCH /memberships/:id`. An earlier `validUntil` releases her places after that day. */
+/**
+ * `PATCH /memberships/:id`. An earlier `validUntil` releases her places after that day.
+ * `accountEmail` is the way back in for a member who mistyped or lost her sign-in address.
+ */
 export const membershipChangeSchema = newMembershipSchema
-  .extend({ coachId: idSchema.nullable() })
+  .extend({ coachId: idSchema.nullable(), accountEmail: nullableText(emailSchema) })
   .partial();
 export type MembershipChange = z.infer<typeof membershipChangeSchema>;
 

@@ -7,7 +7,7 @@ import {
   type Membership as MembershipView,
   type NewMembership,
 } from '@spotset/core/accounts';
-import { DataSource, IsNull, type EntityManager } from 'typeorm';
+import { DataSource, IsNull, Not, type EntityManager } from 'typeorm';
 import { found, Refusal } from '../../platform/errors/refusal.js';
 import { OneTimeCodes } from '../auth/one-time-codes.service.js';
 import { findByNumber } from '../find-membership.js';
@@ -36,13 +36,18 @@ export class MembershipsService {
   }
 
   /** Leaves her bookings to the caller. */
-  async change(tx: EntityManager, id: string, change: MembershipChange): Promise<ListUpdate> {
+  async change(
+    tx: EntityManager,
+    id: string,
+    { accountEmail, ...change }: MembershipChange,
+  ): Promise<ListUpdate> {
     await this.list.open(tx);
     const before = await this.list.one(tx, id);
     if (change.memberNo) await this.refuseTakenNumber(tx, change.memberNo, id);
     if (change.coachId) await this.refuseUnknownCoach(tx, change.coachId);
     const update = { before, after: { ...before, ...change } };
     await this.list.update(tx, [update]);
+    if (accountEmail && before.userId) await this.moveAccount(tx, before.userId, accountEmail);
     return update;
   }
 
@@ -66,6 +71,11 @@ export class MembershipsService {
       });
       return { code, expiresAt: expiresAt.toISOString() };
     });
+  }
+
+  private async moveAccount(tx: EntityManager, userId: string, email: string): Promise<void> {
+    await tx.update(User, userId, { email });
+    await this.codes.voidFor(tx, { userId, sentTo: Not(email) });
   }
 
   private async refuseClaimed(tx: EntityManager, id: string): Promise<void> {

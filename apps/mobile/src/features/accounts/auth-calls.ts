@@ -11,13 +11,15 @@ import {
 import { api } from '../../data';
 import { beginSignIn } from '../../data/sign-in';
 import { currentLanguage } from '../../i18n';
+import { revokingSignIn } from './revocation';
 
 function post<Answer = void>(action: string, body: object): Promise<Answer> {
   return api.post<Answer>(`/auth/${action}`, body, { anonymous: true });
 }
 
 async function enter(action: string, body: object): Promise<void> {
-  await beginSignIn(signedInSchema.parse(await post(action, body)));
+  const signedIn = signedInSchema.parse(await post(action, body));
+  await revokingSignIn(() => beginSignIn(signedIn));
 }
 
 const inLanguage = (body: object): object => ({ ...body, language: currentLanguage() });
@@ -26,7 +28,6 @@ export const startSignUp = (body: SignUp): Promise<SignUpStarted> =>
   post('signup', inLanguage(body));
 export const askForSignInLink = (body: Magic): Promise<void> => post('magic', inLanguage(body));
 export const askForReset = (body: Forgot): Promise<void> => post('forgot', inLanguage(body));
-export const logOut = (refreshToken: string): Promise<void> => post('logout', { refreshToken });
 
 export const logIn = (body: LogIn): Promise<void> => enter('login', body);
 export const logInWithCode = (body: Magic): Promise<void> => enter('magic', inLanguage(body));

@@ -11,6 +11,7 @@ import { EditProfileScreen } from './profile/edit-profile-screen';
 import { PasswordScreen } from './profile/password-screen';
 import { ProfileButton, ProfileScreen } from './profile/profile-screen';
 import { ProfileSetupScreen } from './profile/profile-setup-screen';
+import { keepRevoking } from './revocation';
 
 declare module '../../shell/routes' {
   interface Screens {
@@ -45,4 +46,5 @@ export const accounts: Feature = {
   slots: { headerButtons: [{ component: ProfileButton, order: 30 }] },
   live: { [accountTopics.account]: () => refresh(meKey) },
   mounted: [AccountKeeper],
+  started: keepRevoking,
 };

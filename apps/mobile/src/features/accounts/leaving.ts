@@ -1,11 +1,10 @@
 import { SECOND } from '@spotset/core';
 import type { AccountDeletion } from '@spotset/core/accounts';
-import { currentSignIn } from '../../data';
 import { endSignIn, forgetAccount, signOutHooks } from '../../data/sign-in';
 import { confirm } from '../../ui';
-import { logOut } from './auth-calls';
 import { t } from './locales';
 import { deleteMe } from './me-calls';
+import { revokingSignIn } from './revocation';
 
 /** A server that does not answer must not keep her from leaving. */
 const LONGEST_FAREWELL = 3 * SECOND;
@@ -27,10 +26,7 @@ export async function askThenSignOut(): Promise<void> {
     Promise.allSettled(hooks.map(async ({ before }) => before?.())),
     new Promise((resolve) => setTimeout(resolve, LONGEST_FAREWELL)),
   ]);
-  const refreshToken = currentSignIn()?.refreshToken;
-  await endSignIn('asked');
-  // Offline, the token is forgotten here and runs out by itself.
-  if (refreshToken) await logOut(refreshToken).catch(() => undefined);
+  await revokingSignIn(() => endSignIn('asked'));
 }
 
 export async function deleteAccount(accountId: string, proof: AccountDeletion): Promise<void> {

@@ -85,7 +85,9 @@ export function SignInScreen(): ReactElement {
     return (
       <CodeStep
         title={t('code.checkMail')}
-        message={t('signIn.mailed', { email: mailed.email })}
+        message={t(mailed.memberNo ? 'signIn.mailed' : 'signIn.mailedToStaff', {
+          email: mailed.email,
+        })}
         submitLabel={t('signIn.action')}
         onSubmit={({ code }) => logInWithCode({ ...mailed, code })}
         onResend={() => askForSignInLink(mailed)}

@@ -34,6 +34,8 @@ export const de: typeof en = {
     newHere: 'Neu in der App?',
     mailed:
       'Wenn deine Angaben zu einem Konto passen, sind ein Link und ein Code unterwegs an {{email}}. Eines von beiden genügt.',
+    mailedToStaff:
+      'Wenn {{email}} zum Team gehört, sind ein Link und ein Code unterwegs. Du bist Mitglied? Geh zurück und gib deine Mitgliedsnummer an, sonst kommt keine E-Mail.',
     offline: 'Zum Anmelden brauchst du eine Verbindung.',
   },
   signUp: {
@@ -43,7 +45,7 @@ export const de: typeof en = {
     referralCode: 'Empfehlungscode',
     referralHint: 'Vom Mitglied, das dir den Club empfohlen hat.',
     mailed:
-      'Wir haben einen Code an {{email}} gesendet, die beim Club hinterlegte Adresse. Nicht mehr deine? Der Empfang hilft.',
+      'Wir haben einen Code an {{email}} gesendet, die beim Club hinterlegte Adresse. Nicht mehr deine? Frag am Empfang.',
     deskTitle: 'Frag am Empfang',
     desk: 'Für diese Mitgliedschaft ist keine E-Mail-Adresse hinterlegt. Du bekommst deinen Code am Empfang.',
   },

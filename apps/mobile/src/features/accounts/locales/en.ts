@@ -32,6 +32,8 @@ export const en = {
     newHere: 'New to the app?',
     mailed:
       'If your details match an account, a link and a code are on their way to {{email}}. Use either one.',
+    mailedToStaff:
+      'If {{email}} is on the staff, a link and a code are on their way. Are you a member? Go back and add your membership number, or no mail is sent.',
     offline: 'Signing in needs a connection.',
   },
   signUp: {

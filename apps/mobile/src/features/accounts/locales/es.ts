@@ -17,7 +17,7 @@ export const es: typeof en = {
     lose_weight: 'Perder peso',
     build_muscle: 'Ganar músculo',
     tone: 'Tonificar',
-    general_fitness: 'Forma general',
+    general_fitness: 'Estar en forma',
   },
   language: 'Idioma',
   continue: 'Continuar',
@@ -34,6 +34,8 @@ export const es: typeof en = {
     newHere: '¿Primera vez?',
     mailed:
       'Si tus datos coinciden con una cuenta, recibirás un enlace y un código en {{email}}. Usa cualquiera de los dos.',
+    mailedToStaff:
+      'Si {{email}} es del equipo, recibirás un enlace y un código. ¿Eres socio? Vuelve atrás y añade tu número; sin él no se envía ningún correo.',
     offline: 'Necesitas conexión para iniciar sesión.',
   },
   signUp: {
@@ -45,7 +47,7 @@ export const es: typeof en = {
     mailed:
       'Hemos enviado un código a {{email}}, la dirección que tiene el club. ¿Ya no la usas? Pregunta en recepción.',
     deskTitle: 'Pregunta en recepción',
-    desk: 'El club no tiene un correo para este socio, así que te darán el código en recepción.',
+    desk: 'El club no tiene tu correo, así que te darán el código en recepción.',
   },
   code: {
     checkMail: 'Revisa tu correo',
@@ -79,7 +81,7 @@ export const es: typeof en = {
     },
     invite: {
       title: 'Únete al equipo',
-      message: 'Elige una contraseña para tu cuenta de personal.',
+      message: 'Elige una contraseña para tu cuenta del equipo.',
     },
     close: 'Cerrar',
     continueHere: 'Continuar aquí',
@@ -118,7 +120,7 @@ export const es: typeof en = {
     optionalRule: 'Al menos {{min}} caracteres. Sin ella, entrarás con un enlace por correo.',
     change: 'Cambiar contraseña',
     set: 'Crear contraseña',
-    otherDevices: 'Aquí seguirás dentro. Se cerrará la sesión en tus otros dispositivos.',
+    otherDevices: 'Tu sesión seguirá abierta aquí y se cerrará en tus otros dispositivos.',
     saved: 'Contraseña guardada',
     saveAndSignIn: 'Guardar y entrar',
   },
@@ -133,10 +135,10 @@ export const es: typeof en = {
     erased:
       'Se borran tu perfil, entrenamientos, medidas y mensajes. Expórtalos antes si quieres conservarlos.',
     released: 'Tus reservas y puestos en lista de espera pasan a otros socios.',
-    membership: 'No te da de baja del club. Puedes registrarte de nuevo con el mismo número.',
+    membership: 'Esto no te da de baja del club. Puedes registrarte de nuevo con el mismo número.',
     staff: 'Se borran tu cuenta y tus datos personales. Para volver necesitarás otra invitación.',
     question: '¿Eliminar tu cuenta?',
-    confirm: 'Eliminar para siempre',
+    confirm: 'Eliminar definitivamente',
     done: 'Tu cuenta se ha eliminado.',
   },
   errors: {

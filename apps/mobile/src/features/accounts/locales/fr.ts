@@ -33,7 +33,9 @@ export const fr: typeof en = {
     sendLink: 'M’envoyer un lien',
     newHere: 'Première visite ?',
     mailed:
-      'Si ces informations correspondent à un compte, un lien et un code arrivent à {{email}}. Utilisez l’un ou l’autre.',
+      'Si ces informations correspondent à un compte, un lien et un code viennent d’être envoyés à {{email}}. Utilisez l’un ou l’autre.',
+    mailedToStaff:
+      'Si {{email}} fait partie de l’équipe, un lien et un code viennent d’être envoyés. Vous êtes membre ? Revenez en arrière et indiquez votre numéro, sinon aucun e-mail ne partira.',
     offline: 'Il faut du réseau pour se connecter.',
   },
   signUp: {
@@ -51,7 +53,7 @@ export const fr: typeof en = {
     checkMail: 'Consultez vos e-mails',
     label: 'Code à six chiffres',
     resend: 'Envoyer un nouveau code',
-    resent: 'Un nouveau code est en route.',
+    resent: 'Un nouveau code vous a été envoyé.',
   },
   forgot: {
     link: 'Mot de passe ou numéro oublié ?',
@@ -63,7 +65,7 @@ export const fr: typeof en = {
     enterCode: 'Saisissez votre code',
     earlierCode: 'Utilisez le dernier code envoyé à {{email}} et choisissez un mot de passe.',
     mailed:
-      'Si {{email}} a un compte, votre numéro et un code sont en route. Le numéro vous suffit ? Revenez à la connexion.',
+      'Si un compte existe pour {{email}}, vous allez recevoir votre numéro et un code. Le numéro vous suffit ? Revenez à la connexion.',
   },
   link: {
     signup: {
@@ -71,7 +73,7 @@ export const fr: typeof en = {
       message: 'Si vous voulez un mot de passe, saisissez-le ici, même si vous l’avez déjà fait.',
     },
     signin: {
-      title: 'Bon retour',
+      title: 'Bon retour parmi nous',
       message: 'Ce lien vous connecte et ne sert qu’une fois.',
     },
     reset: {
@@ -80,11 +82,11 @@ export const fr: typeof en = {
     },
     invite: {
       title: 'Rejoignez l’équipe',
-      message: 'Choisissez un mot de passe pour votre compte d’équipe.',
+      message: 'Choisissez un mot de passe pour votre compte professionnel.',
     },
     close: 'Fermer',
     continueHere: 'Continuer ici',
-    openApp: 'Ouvrir dans l’application',
+    openApp: 'Ouvrir dans l’appli',
     replaces: 'La session de {{email}} est ouverte. Ce lien la remplacera.',
     dead: 'Ce lien n’est plus valable',
   },
@@ -154,7 +156,7 @@ export const fr: typeof en = {
   },
   fieldErrors: {
     member_no_unknown: 'Ce numéro ne figure pas sur la liste des membres.',
-    member_no_claimed: 'Cet abonnement a déjà un compte. Connectez-vous.',
+    member_no_claimed: 'Un compte existe déjà pour ce numéro. Connectez-vous.',
     member_no_required: 'Les membres se connectent avec leur numéro.',
     member_no_taken: 'Un autre membre a déjà ce numéro.',
     staff_email_taken: 'Un membre de l’équipe a déjà cette adresse.',

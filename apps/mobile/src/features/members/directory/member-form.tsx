@@ -1,4 +1,6 @@
+import { emailSchema } from '@spotset/core';
 import {
+  membershipChangeSchema,
   newMembershipSchema,
   type Membership,
   type MembershipChange,
@@ -11,11 +13,13 @@ import { useT } from '../locales';
 import { addMembership, useMembership } from '../membership-calls';
 import { saveMembership } from './save-membership';
 
+const claimedSchema = newMembershipSchema.extend({ accountEmail: emailSchema });
+
 /** The form may have opened on an old copy, and must not write back what the admin left alone. */
-function edited(opened: Membership, values: NewMembership): MembershipChange {
-  const differing = newMembershipSchema
+function edited(opened: Membership, values: MembershipChange): MembershipChange {
+  const differing = membershipChangeSchema
     .keyof()
-    .options.filter((field) => values[field] !== opened[field]);
+    .options.filter((field) => field in values && values[field] !== opened[field]);
   return Object.fromEntries(differing.map((field) => [field, values[field]]));
 }
 
@@ -23,9 +27,9 @@ function MemberForm({ membership }: { membership?: Membership }): ReactElement {
   const t = useT();
   const [opened] = useState(membership);
   return (
-    <FormFrame
+    <FormFrame<NewMembership & Pick<MembershipChange, 'accountEmail'>>
       title={membership ? t('member.edit') : t('form.newTitle')}
-      schema={newMembershipSchema}
+      schema={opened?.userId ? claimedSchema : newMembershipSchema}
       defaults={opened ?? {}}
       onSubmit={(values) =>
         membership && opened
@@ -51,6 +55,13 @@ function MemberForm({ membership }: { membership?: Membership }): ReactElement {
           hint: membership?.userId ? t('form.emailAfterSignUp') : t('form.emailBeforeSignUp'),
         },
         { type: 'date', name: 'validUntil', label: t('field.validUntil') },
+        Boolean(opened?.userId) && {
+          type: 'text',
+          name: 'accountEmail',
+          kind: 'email',
+          label: t('form.accountEmail'),
+          hint: t('form.accountEmailHint'),
+        },
       ]}
     />
   );

@@ -58,7 +58,10 @@ export const de: typeof en = {
     numberInUse:
       'Das Mitglied meldet sich mit dieser Nummer an. Sag Bescheid, wenn du sie änderst.',
     emailBeforeSignUp:
-      'Der Registrierungscode geht an diese Adresse. Ohne Adresse gibst du am Empfang einen Code aus.',
+      'Der Registrierungscode geht an diese Adresse. Ohne Adresse gibst du am Empfang einen Startcode aus.',
+    accountEmail: 'E-Mail für die Anmeldung',
+    accountEmailHint:
+      'Ändere sie nur, wenn das Mitglied persönlich darum bittet. Wer dieses Postfach liest, kommt in das Konto.',
     emailAfterSignUp: 'Die Adresse, mit der sich das Mitglied anmeldet, ändert sich dadurch nicht.',
   },
   validity: {
@@ -80,13 +83,13 @@ export const de: typeof en = {
   releases: {
     title_one: '{{count}} Buchung freigeben?',
     title_other: '{{count}} Buchungen freigeben?',
-    message: 'Plätze nach dem neuen letzten Tag gehen an die Wartenden.',
+    message: 'Plätze nach dem neuen Enddatum gehen an die Wartenden.',
     more: 'und {{more}} weitere',
     confirm: 'Freigeben und speichern',
   },
   deskCode: {
-    title: 'Empfangscode',
-    issue: 'Empfangscode ausgeben',
+    title: 'Startcode',
+    issue: 'Startcode ausgeben',
     why: 'Zum Registrieren ohne Code per E-Mail',
     how: '{{firstName}} registriert sich in der App mit der Nummer {{memberNo}} und einer beliebigen E-Mail-Adresse und gibt dann diesen Code ein.',
     expires: 'Einmal gültig, bis {{when}}',
@@ -152,7 +155,7 @@ export const de: typeof en = {
       released_other: 'Frühere Enddaten geben {{count}} Buchungen frei.',
     },
     done: {
-      title: 'Import fertig',
+      title: 'Import beendet',
       refused_one: '{{count}} Zeile wurde ausgelassen.',
       refused_other: '{{count}} Zeilen wurden ausgelassen.',
       released_one: '{{count}} Buchung wurde freigegeben.',
@@ -196,6 +199,7 @@ export const de: typeof en = {
       coach: '{{name}} zum Coach machen?',
       admin: '{{name}} zum Admin machen?',
     },
+    ownAccount: 'Das ist dein eigenes Konto. Nur ein anderer Admin kann das rückgängig machen.',
     changeRole: 'Rolle ändern',
     deactivate: 'Deaktivieren',
     deactivateTitle: '{{name}} deaktivieren?',

@@ -53,6 +53,9 @@ export const en = {
     newTitle: 'New member',
     numberInUse: 'The member signs in with this number. Tell them if you change it.',
     emailBeforeSignUp: 'The sign-up code goes to this address. Without one, issue a desk code.',
+    accountEmail: 'Sign-in e-mail',
+    accountEmailHint:
+      'Change it only when the member asks in person. Whoever reads this mailbox can get into the account.',
     emailAfterSignUp: 'Changing this does not change the address the member signs in with.',
   },
   validity: {
@@ -186,6 +189,7 @@ export const en = {
       coach: 'Make {{name}} a coach?',
       admin: 'Make {{name}} an admin?',
     },
+    ownAccount: 'This is your own account. Only another admin can undo this.',
     changeRole: 'Change role',
     deactivate: 'Deactivate',
     deactivateTitle: 'Deactivate {{name}}?',

@@ -6,7 +6,7 @@ export const es: typeof en = {
     firstName: 'Nombre',
     lastName: 'Apellidos',
     email: 'Correo electrónico',
-    validUntil: 'Válida hasta',
+    validUntil: 'Válido hasta',
   },
   role: {
     coach: 'Entrenador',
@@ -40,7 +40,7 @@ export const es: typeof en = {
     number: 'N.º {{memberNo}}',
     edit: 'Editar socio',
     valid: 'Vigente',
-    expired: 'Caducada',
+    expired: 'Caducado',
     listEmail: 'Correo en la lista',
     noEmail: 'Ninguno',
     account: 'Cuenta en la app',
@@ -58,7 +58,10 @@ export const es: typeof en = {
     numberInUse: 'El socio entra con este número. Avísale si lo cambias.',
     emailBeforeSignUp:
       'El código de registro se envía a esta dirección. Si no hay, genera un código en recepción.',
-    emailAfterSignUp: 'Cambiarla no cambia la dirección con la que entra el socio.',
+    accountEmail: 'Correo de acceso',
+    accountEmailHint:
+      'Cámbialo solo si el socio lo pide en persona. Quien lea ese buzón puede entrar en la cuenta.',
+    emailAfterSignUp: 'Este cambio no afecta al correo con el que entra el socio.',
   },
   validity: {
     lastDay: 'Último día de validez',
@@ -68,18 +71,18 @@ export const es: typeof en = {
     tonight: 'Al acabar el día',
     saved: 'Último día de validez: {{date}}',
     renew: {
-      title: 'Renovar membresía',
-      hint: 'Hasta ahora: {{date}}',
+      title: 'Renovar abono',
+      hint: 'Fecha de fin actual: {{date}}',
     },
     end: {
-      title: 'Finalizar membresía',
+      title: 'Finalizar abono',
       hint: 'Se liberan las reservas y los puestos en lista de espera posteriores a ese día.',
     },
   },
   releases: {
     title_one: '¿Liberar {{count}} reserva?',
     title_other: '¿Liberar {{count}} reservas?',
-    message: 'Las plazas posteriores al nuevo último día pasan a quien esté esperando.',
+    message: 'Las plazas posteriores a la nueva fecha de fin pasan a quien esté esperando.',
     more: 'y {{more}} más',
     confirm: 'Liberar y guardar',
   },
@@ -117,7 +120,7 @@ export const es: typeof en = {
     unnamed: 'Columna {{number}}',
     example: 'Por ejemplo: {{example}}',
     skipped: 'No se importa',
-    allFound: 'Las cinco encontradas',
+    allFound: 'Todas reconocidas',
     check: 'Comprobar el archivo',
     keep: 'Volver a la vista previa',
   },
@@ -148,7 +151,7 @@ export const es: typeof en = {
       released_other: 'Las fechas de fin anteriores liberarán {{count}} reservas.',
     },
     done: {
-      title: 'Importación lista',
+      title: 'Socios importados',
       refused_one: 'Se ha omitido {{count}} fila.',
       refused_other: 'Se han omitido {{count}} filas.',
       released_one: 'Se ha liberado {{count}} reserva.',
@@ -191,6 +194,7 @@ export const es: typeof en = {
       coach: '¿Dar a {{name}} el rol de entrenador?',
       admin: '¿Dar a {{name}} el rol de admin?',
     },
+    ownAccount: 'Es tu propia cuenta. Solo otro admin podrá deshacerlo.',
     changeRole: 'Cambiar rol',
     deactivate: 'Desactivar',
     deactivateTitle: '¿Desactivar a {{name}}?',

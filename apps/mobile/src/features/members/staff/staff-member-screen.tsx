@@ -1,5 +1,6 @@
 import { fullName, staffRoles, type StaffMember, type StaffRole } from '@spotset/core/accounts';
 import type { ReactElement } from 'react';
+import { useUser } from '../../../data';
 import type { ScreenProps } from '../../../shell';
 import {
   Banner,
@@ -18,12 +19,13 @@ export function StaffMemberDetail({ person }: { person: StaffMember }): ReactEle
   const t = useT();
   const name = fullName(person);
   const deactivated = person.status === 'deactivated';
+  const ownWarning = useUser().id === person.id ? t('staff.ownAccount') : undefined;
 
   const changeRole = useAction(async (role: StaffRole) => {
     if (role === person.role) return;
     const sure = await confirm({
       title: t(`staff.make.${role}`, { name }),
-      message: t(`roleRights.${role}`),
+      message: ownWarning ?? t(`roleRights.${role}`),
       confirmLabel: t('staff.changeRole'),
     });
     if (sure) await changeStaff(person.id, { role });
@@ -31,7 +33,7 @@ export function StaffMemberDetail({ person }: { person: StaffMember }): ReactEle
   const deactivate = useAction(async () => {
     const sure = await confirm({
       title: t('staff.deactivateTitle', { name }),
-      message: t('staff.deactivateMessage'),
+      message: ownWarning ?? t('staff.deactivateMessage'),
       confirmLabel: t('staff.deactivate'),
       danger: true,
     });
