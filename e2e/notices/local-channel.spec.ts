@@ -51,9 +51,18 @@ test('the local channel alerts her once, and nothing of hers stays on a shared p
     await expect(button(page, 'Notifications, 2 unread')).toBeVisible();
   });
 
+  await test.step('after a change of password, only the device that made it gets pushes', async () => {
+    await ana.put('/push-tokens', { token: 'the token of her lost phone' }).expect(204);
+    await button(page, /Profile/).click();
+    await button(page, 'Change password').click();
+    await page.getByLabel('Current password', { exact: true }).fill(ana.password);
+    await page.getByLabel('New password', { exact: true }).fill('a better password');
+    await button(page, 'Save').click();
+    await expect.poll(() => tokensOf(club, ana)).toEqual([token]);
+  });
+
   await test.step('she signs out offline', async () => {
     const reconnect = await cutOff(page);
-    await button(page, /Profile/).click();
     await button(page, 'Sign out').click();
     await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
     await expect(button(page, 'Sign in')).toBeVisible();

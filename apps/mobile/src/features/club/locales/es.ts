@@ -13,7 +13,7 @@ export const es: typeof en = {
     closedFor: 'Hoy cerrado: {{reason}}',
   },
   hours: {
-    title: 'Horario',
+    title: 'Horario del club',
     closed: 'Cerrado',
     allDay: '24 horas',
     today: 'Hoy',
