@@ -10,8 +10,8 @@ export const de: typeof en = {
     rewarded: 'Belohnt',
   },
   summary: {
-    plain: 'Teile deinen Code und trainiert zusammen.',
-    reward: 'Deine Prämie: {{reward}}',
+    plain: 'Teile deinen Code und trainiere mit Freunden.',
+    reward: 'Mögliche Prämie: {{reward}}',
     made_one: 'Du hast {{count}} Person geworben.',
     made_other: 'Du hast {{count}} Personen geworben.',
   },

@@ -33,7 +33,7 @@ export const fr: typeof en = {
   },
   admin: {
     title: 'Parrainages',
-    by: 'Parrainage de {{name}}',
+    by: 'Parrainé par {{name}}',
     empty: {
       pending: 'Rien à confirmer',
       confirmed: 'Rien à récompenser',
