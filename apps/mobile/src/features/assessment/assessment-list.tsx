@@ -1,8 +1,8 @@
 import { isByCoach, metrics } from '@spotset/core/assessment';
 import type { ReactElement } from 'react';
-import { useFormat } from '../../i18n';
+import { errorText, useFormat } from '../../i18n';
 import { navigate } from '../../shell';
-import { Badge, Button, Inline, List, Row, Text } from '../../ui';
+import { Badge, Banner, Button, Inline, List, Row, Text } from '../../ui';
 import { syncBadge } from '../training/sync-state';
 import { useT } from './locales';
 import { useEntries, type Entry } from './metric-entries';
@@ -46,7 +46,13 @@ export function AssessmentList(props: { userId: string; emptyMessage: string }):
   const query = useEntries(props.userId);
   return (
     <List
-      header={<Trends records={query.data?.map(({ record }) => record) ?? []} />}
+      header={
+        query.onlyUnsent ? (
+          <Banner tone="wait" title={errorText(query.error)} message={t('coach.onlyUnsent')} />
+        ) : (
+          <Trends records={query.data?.map(({ record }) => record) ?? []} />
+        )
+      }
       query={query}
       items={query.data}
       keyOf={({ id }) => id}

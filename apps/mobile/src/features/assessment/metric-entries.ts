@@ -54,7 +54,7 @@ function merged(fetched: FetchedEntry[], local: Entry[]): Entry[] {
  * One's own entries are all on the phone. A member's are fetched, and her coach's unsent ones are
  * laid over them. An admin may open anyone's, so her device stores none.
  */
-export function useEntries(userId: string): QueryLike<Entry[]> {
+export function useEntries(userId: string): QueryLike<Entry[]> & { onlyUnsent: boolean } {
   const { id, role } = useUser();
   const isOwn = userId === id;
   const local = useRecords(metricRecords, { refId: userId });
@@ -74,6 +74,7 @@ export function useEntries(userId: string): QueryLike<Entry[]> {
   const isKnown = isOwn || !!data || !!local.data?.length;
   return {
     data: local.data && isKnown ? merged(data ?? [], local.data) : undefined,
+    onlyUnsent: isKnown && !data && !!error,
     error: local.error ?? error,
     refetch: isOwn ? local.refetch : refetch,
   };

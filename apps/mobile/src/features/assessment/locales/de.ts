@@ -49,6 +49,7 @@ export const de: typeof en = {
     expired: 'Mitgliedschaft abgelaufen',
     program: 'Programm',
     noEntries: 'Trag die ersten Werte ein. {{name}} sieht sie in der App.',
+    onlyUnsent: 'Frühere Einträge und die Diagramme erscheinen, sobald sie geladen sind.',
     notYoursTitle: 'Keines deiner Mitglieder',
     notYoursMessage: 'Nur der aktuelle Coach eines Mitglieds sieht dessen Werte.',
     showList: 'Meine Mitglieder zeigen',

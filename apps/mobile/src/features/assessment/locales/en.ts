@@ -46,6 +46,7 @@ export const en = {
     expired: 'Membership expired',
     program: 'Program',
     noEntries: 'Record a first assessment. {{name}} sees it in the app.',
+    onlyUnsent: 'Earlier entries and the charts appear once they have loaded.',
     notYoursTitle: 'Not one of your members',
     notYoursMessage: "Only a member's current coach can see the assessment.",
     showList: 'Show my members',

@@ -48,6 +48,7 @@ export const es: typeof en = {
     expired: 'Abono caducado',
     program: 'Programa',
     noEntries: 'Registra una primera evaluación. {{name}} la verá en la app.',
+    onlyUnsent: 'Los registros anteriores y los gráficos aparecerán cuando se carguen.',
     notYoursTitle: 'No es uno de tus socios',
     notYoursMessage: 'Solo el entrenador actual de un socio puede ver su evaluación.',
     showList: 'Ver mis socios',

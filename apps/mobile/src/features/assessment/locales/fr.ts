@@ -48,6 +48,7 @@ export const fr: typeof en = {
     expired: 'Abonnement expiré',
     program: 'Programme',
     noEntries: 'Saisissez un premier bilan. {{name}} le verra dans l’appli.',
+    onlyUnsent: 'Les mesures précédentes et les graphiques apparaîtront une fois chargés.',
     notYoursTitle: 'Ce membre ne vous est pas attribué',
     notYoursMessage: 'Seul le coach actuel d’un membre peut voir son bilan.',
     showList: 'Voir mes membres',

@@ -14,9 +14,9 @@ export function ManageReferralsScreen(): ReactElement {
   const [opened, setOpened] = useState<Referral | null>(null);
   const query = useClubReferrals(status);
 
-  const row = ({ refereeName, referrerName, createdAt, rewardLabel }: Referral): RowProps => ({
+  const row = ({ refereeName, referrerName, rewardLabel }: Referral): RowProps => ({
     title: refereeName ?? t('formerMember'),
-    subtitle: `${t('admin.by', { name: referrerName ?? t('formerMember') })} · ${format.date(createdAt)}`,
+    subtitle: t('admin.by', { name: referrerName ?? t('formerMember') }),
     leading: <Avatar name={refereeName ?? ''} />,
     badge: rewardLabel ? { label: rewardLabel, tone: 'good' } : null,
   });
@@ -32,6 +32,7 @@ export function ManageReferralsScreen(): ReactElement {
         query={query}
         items={query.data}
         row={row}
+        sectionOf={({ createdAt }) => format.date(createdAt, 'month')}
         filters={
           <Tabs
             value={status}
