@@ -1,51 +1,65 @@
-import { commonErrors } from '@spotset/core';
-import type { Card } from '@spotset/core/card';
+import { tokenDates, tokenOn, type Card } from '@spotset/core/card';
 import {
-  cancelRefusal,
-  classErrors,
-  placesLeft,
-  type TimetableSession,
-} from '@spotset/core/classes';
+  newThreadSchema,
+  threadSummarySchema,
+  type NewThread,
+  type Thread,
+} from '@spotset/core/contact';
+import { referralLink, type Referral, type ReferralPage } from '@spotset/core/referrals';
+import { PUBLIC_URL, today, type Member } from './member';
 
-/** A test fills `sessions`, `card` and `referrals` with what it needs. */
-export function clubRoutes() {
-  const sessions: TimetableSession[] = [];
-  const card: Card = { cardToken: null, validUntil: null, tokens: [], publicUrl: '' };
-  const referrals: object[] = [];
-  const threads = new Map<string, object>();
+function startThread(member: Member, { id, topic, subject, body }: NewThread): Thread {
+  const at = new Date().toISOString();
+  const preview = { side: 'member', body, at } as const;
+  const author = { authorId: member.id, authorName: member.firstName };
+  return {
+    id,
+    userId: member.id,
+    memberName: member.firstName,
+    topic,
+    subject,
+    status: 'open',
+    context: null,
+    helped: null,
+    createdAt: at,
+    waitingSince: at,
+    preview,
+    unread: false,
+    seenUpTo: 0,
+    messages: [{ ...preview, ...author, id, number: 1, note: false, photo: null }],
+    next: null,
+  };
+}
+
+/** A test fills `referrals` with what it needs. */
+export function clubRoutes(member: Member) {
+  const referrals: Referral[] = [];
+  const threads = new Map<string, Thread>();
 
   const routes = {
-    'GET /timetable': () => ({ items: sessions, next: null }),
-    'POST /sessions/:id/bookings'({ waitlist }: { waitlist?: boolean }, sessionId: string) {
-      const session = sessions.find(({ id }) => id === sessionId);
-      if (!session) return commonErrors.not_found;
-      if (session.myBooking) return session.myBooking;
-      const id = crypto.randomUUID();
-      if (placesLeft(session) > 0) {
-        session.bookedCount++;
-        session.myBooking = { id, status: 'booked', position: null };
-      } else if (waitlist) {
-        session.myBooking = { id, status: 'waitlisted', position: ++session.waitlistCount };
-      }
-      return session.myBooking ?? classErrors.full;
+    'GET /card'(): Card {
+      const { validUntil } = member;
+      const tokens = tokenDates(validUntil, today()).map((date) => ({
+        date,
+        cardToken: `token-${date}`,
+      }));
+      return { cardToken: tokenOn(tokens, today()), validUntil, tokens, publicUrl: PUBLIC_URL };
     },
-    'DELETE /bookings/:id'(_body: object, id: string) {
-      const session = sessions.find(({ myBooking }) => myBooking?.id === id);
-      if (!session?.myBooking) return commonErrors.not_found;
-      const refusal = cancelRefusal({ ...session.myBooking, session }, new Date());
-      if (refusal) return classErrors[refusal];
-      session[session.myBooking.status === 'booked' ? 'bookedCount' : 'waitlistCount']--;
-      session.myBooking = null;
-      return {};
+    'GET /referrals'(): ReferralPage {
+      const { referralCode } = member;
+      const link = referralLink(PUBLIC_URL, referralCode);
+      return { items: referrals, next: null, referralCode, link };
     },
-    'GET /card': () => card,
-    'GET /referrals': () => ({ items: referrals, next: null }),
-    'GET /threads': () => ({ items: [...threads.values()], next: null }),
-    'POST /threads'({ id, subject, body }: Record<'id' | 'subject' | 'body', string>) {
-      const thread = { id, subject, status: 'open', messages: [{ body, at: new Date() }] };
-      threads.set(id, thread);
+    'GET /threads': () => ({
+      items: [...threads.values()].map((thread) => threadSummarySchema.parse(thread)).reverse(),
+      next: null,
+    }),
+    'POST /threads'(body: unknown): Thread {
+      const sent = newThreadSchema.parse(body);
+      const thread = threads.get(sent.id) ?? startThread(member, sent);
+      threads.set(thread.id, thread);
       return thread;
     },
   };
-  return { routes, state: { sessions, card, referrals } };
+  return { routes, state: { referrals } };
 }

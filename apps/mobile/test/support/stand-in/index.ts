@@ -1,7 +1,10 @@
-import { commonErrors, type ErrorKind } from '@spotset/core';
+import { commonErrors, fieldErrorsOf, type ErrorKind } from '@spotset/core';
 import { AxiosError, type AxiosAdapter } from 'axios';
+import { ZodError } from 'zod';
 import { createApiClient } from '../../../src/data/api-client';
+import { bookingRoutes } from './booking-routes';
 import { clubRoutes } from './club-routes';
+import { createMember } from './member';
 import { recordRoutes } from './record-routes';
 
 /**
@@ -17,18 +20,32 @@ export function createStandIn() {
     /** Refusing: every call gets this 4xx or 5xx. */
     refusal: null as ErrorKind | null,
   };
-  const [records, club] = [recordRoutes(), clubRoutes()];
-  const routes = { ...records.routes, ...club.routes };
+  const member = createMember();
+  const [records, bookings, club] = [
+    recordRoutes(member),
+    bookingRoutes(member),
+    clubRoutes(member),
+  ];
+  const routes = { ...records.routes, ...bookings.routes, ...club.routes };
 
-  function answer(method: string, path: string, body: unknown) {
+  function callRoute(method: string, path: string, body: unknown): object | null {
     const id = /[\da-f-]{36}/.exec(path)?.[0] ?? ':id';
     const name = `${method.toUpperCase()} ${path.replace(id, ':id')}`;
     const route = routes[name as keyof typeof routes] ?? (() => commonErrors.not_found);
-    const data: object = switches.refusal ?? route(body as never, id);
-    return {
-      status: 'code' in data ? (data as ErrorKind).status : 200,
-      data: JSON.stringify(data),
-    };
+    try {
+      return route(body as never, id);
+    } catch (error) {
+      if (!(error instanceof ZodError)) throw error;
+      return { ...commonErrors.invalid, fields: fieldErrorsOf(error.issues) };
+    }
+  }
+
+  function answer(method: string, path: string, body: unknown) {
+    const data = switches.refusal ?? callRoute(method, path, body);
+    if (data === null) return { status: 204, data: '' };
+    if (!('code' in data)) return { status: 200, data: JSON.stringify(data) };
+    const { status, ...refusal } = data as ErrorKind;
+    return { status, data: JSON.stringify(refusal) };
   }
 
   const adapter: AxiosAdapter = async (config) => {
@@ -49,5 +66,5 @@ export function createStandIn() {
     onRefused() {},
     adapter,
   });
-  return { ...records.state, ...club.state, switches, adapter, api };
+  return { ...records.state, ...bookings.state, ...club.state, member, switches, adapter, api };
 }

@@ -1,19 +1,33 @@
 import type { ErrorBody } from '@spotset/core';
 import {
+  METRIC_RECORD_TYPE,
+  metricRecordSchema,
+  newMetricEntrySchema,
+} from '@spotset/core/assessment';
+import {
   judgeChange,
   type Change,
   type ChangeResult,
   type SyncAnswer,
   type Version,
 } from '@spotset/core/sync';
+import type { Member } from './member';
 
 /** Far smaller than the server's, so that a few records already take several pages. */
 const PAGE_SIZE = 3;
 
-export function recordRoutes() {
+export function recordRoutes(member: Member) {
   const stored = new Map<string, { change: Change; version: Version; seq: number }>();
   const refusedIds = new Map<string, ErrorBody>();
   let seq = 0;
+
+  /** With the fields that the server works out itself. */
+  function completed({ type, record }: Change, createdAt: string) {
+    const userId = member.id;
+    if (type === 'history') return { ...(record as object), userId };
+    if (type !== METRIC_RECORD_TYPE) return record;
+    return { createdAt, ...metricRecordSchema.parse(record), userId, authorId: userId };
+  }
 
   function receive(change: Change): ChangeResult {
     const { type, id } = change;
@@ -23,7 +37,11 @@ export function recordRoutes() {
     if (verdict.status === 'applied') {
       const updatedAt = new Date(verdict.version.updatedAt).toISOString();
       stored.set(type + id, {
-        change: { ...change, updatedAt },
+        change: {
+          ...change,
+          updatedAt,
+          ...(!change.deleted && { record: completed(change, updatedAt) }),
+        },
         version: verdict.version,
         seq: ++seq,
       });
@@ -49,15 +67,15 @@ export function recordRoutes() {
       };
     },
     'GET /history': () => ({ items: recordsOf('history'), next: null }),
-    'GET /metrics': () => ({ items: recordsOf('metric'), next: null }),
-    'POST /metrics'(record: object) {
+    'GET /metrics': () => ({ items: recordsOf(METRIC_RECORD_TYPE), next: null }),
+    'POST /metrics'(body: unknown) {
       const { id } = receive({
-        type: 'metric',
+        type: METRIC_RECORD_TYPE,
         id: crypto.randomUUID(),
         updatedAt: new Date().toISOString(),
-        record,
+        record: newMetricEntrySchema.parse(body),
       });
-      return { ...record, id };
+      return recordsOf(METRIC_RECORD_TYPE).find((entry) => entry.id === id) ?? null;
     },
   };
   return { routes, state: { recordsOf, refusedIds } };
