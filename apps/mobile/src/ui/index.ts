@@ -47,6 +47,7 @@ export { ListFrame } from './frames/list-frame';
 export { Cover } from './media/cover';
 export { LineChart, type ChartPoint } from './media/line-chart';
 export { QrCode } from './media/qr-code';
+export { qrDrawing } from './media/qr-drawing';
 export { QrScanner } from './media/qr-scanner';
 export { useQrImages } from './media/use-qr-images';
 export { VideoPlayer } from './media/video-player';

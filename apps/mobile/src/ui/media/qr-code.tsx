@@ -1,12 +1,8 @@
-import { create } from 'qrcode';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
-import type Svg from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { colors, radius, sizes } from '../tokens';
-
-const MARGIN_MODULES = 4;
-const ERROR_CORRECTION = 'M';
+import { qrDrawing } from './qr-drawing';
 
 interface QrCodeProps {
   value: string;
@@ -16,24 +12,15 @@ interface QrCodeProps {
   svgRef?: (svg: Svg | null) => void;
 }
 
-/** Black on white, within the white margin that a scanner needs on a dark screen. */
+/** Black on white, within a white margin. */
 export function QrCode({ value, label, size = sizes.qr, svgRef }: QrCodeProps): ReactElement {
-  // Only the size is wanted here, so a fixed mask skips the search for the best one.
-  const modules = useMemo(
-    () => create(value, { errorCorrectionLevel: ERROR_CORRECTION, maskPattern: 0 }).modules.size,
-    [value],
-  );
+  const { side, path } = useMemo(() => qrDrawing(value), [value]);
   return (
     <View accessible role="img" aria-label={label} style={styles.code}>
-      <QRCode
-        value={value}
-        size={size}
-        ecl={ERROR_CORRECTION}
-        quietZone={(MARGIN_MODULES * size) / modules}
-        color={colors.inverse}
-        backgroundColor={colors.text}
-        getRef={svgRef}
-      />
+      <Svg ref={svgRef} width={size} height={size} viewBox={`0 0 ${side} ${side}`}>
+        <Rect width={side} height={side} fill={colors.text} />
+        <Path d={path} fill={colors.inverse} />
+      </Svg>
     </View>
   );
 }

@@ -40,7 +40,9 @@ function NextPage({ query }: { query: QueryLike | undefined }): ReactNode {
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, keyOf, renderItem, query, empty, header, kind = 'rows', sectionOf } = props;
   const list = useRef<FlatList<Item>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [props.showing]);
+  useEffect(() => {
+    if (props.showing !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [props.showing]);
 
   const headingAt = (item: Item, index: number): string | undefined => {
     const before = items?.[index - 1];

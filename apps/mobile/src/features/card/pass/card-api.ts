@@ -1,4 +1,5 @@
-import type { Card } from '@spotset/core/card';
+import type { CalendarDate } from '@spotset/core';
+import { cardLink, tokenOn, type Card } from '@spotset/core/card';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api, queryClient } from '../../../data';
 
@@ -11,6 +12,12 @@ export function useCard(): UseQueryResult<Card> {
     // `CardKeeper` keeps it fresh, so drawing the card starts no call.
     refetchOnMount: false,
   });
+}
+
+/** What her QR code holds on that day, if the phone has its token. */
+export function linkOn(card: Card | undefined, date: CalendarDate): string | null {
+  const token = card && tokenOn(card.tokens, date);
+  return card && token ? cardLink(card.publicUrl, token) : null;
 }
 
 export async function resetOwnCard(): Promise<void> {

@@ -1,14 +1,19 @@
 import { Image } from 'expo-image';
 import { useEffect, type ReactNode } from 'react';
 import { report, useToday, useUser } from '../../../data';
+import { qrDrawing } from '../../../ui';
 import { mediaUrl } from '../../media/media-url';
 import { usePartners } from '../offers/partners-api';
-import { useCard } from './card-api';
+import { linkOn, useCard } from './card-api';
 
 function MemberCardKeeper(): null {
-  const { refetch } = useCard();
+  const { data: card, refetch } = useCard();
   const today = useToday();
   const partners = usePartners().data;
+  const link = linkOn(card, today);
+  useEffect(() => {
+    if (link) qrDrawing(link);
+  }, [link]);
   useEffect(() => void refetch({ cancelRefetch: false }), [today, refetch]);
   useEffect(() => {
     const logos = partners?.flatMap(({ logoUrl }) => mediaUrl(logoUrl) ?? []);
@@ -17,7 +22,7 @@ function MemberCardKeeper(): null {
   return null;
 }
 
-/** Keeps a week of tokens and the partners on the phone, whether or not she opens the card. */
+/** Keeps a week of tokens, today's code and the partners ready before she opens the card. */
 export function CardKeeper(): ReactNode {
   return useUser().role === 'member' && <MemberCardKeeper />;
 }

@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { fullName, membershipCovers } from '@spotset/core/accounts';
-import { cardLink, tokenOn } from '@spotset/core/card';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useToday, useUser } from '../../../data';
@@ -9,7 +8,7 @@ import { errorText } from '../../../i18n';
 import { Button, Card, colors, IconDisc, QrCode, sizes, Stack, Text } from '../../../ui';
 import { useClub } from '../../club/club-api';
 import { useT } from '../locales';
-import { useCard } from './card-api';
+import { linkOn, useCard } from './card-api';
 import { MovingClock } from './moving-clock';
 import { useValidUntil } from './use-valid-until';
 import { ValidityBadge } from './validity-badge';
@@ -29,8 +28,8 @@ function TodaysCode(): ReactElement {
   const t = useT();
   const today = useToday();
   const { data: card, error, isFetching, refetch } = useCard();
-  const token = card && tokenOn(card.tokens, today);
-  if (card && token) return <BrightCode link={cardLink(card.publicUrl, token)} />;
+  const link = linkOn(card, today);
+  if (link) return <BrightCode link={link} />;
 
   return (
     <Stack align="center" justify="center" style={styles.noCode}>
