@@ -4,7 +4,10 @@ const SATURDAY_NIGHT = '2027-01-09T00:30:00+01:00';
 const club = clubForFile({ now: SATURDAY_NIGHT });
 
 test('an admin describes the club, and a member sees it at once and offline', async ({ open }) => {
-  const member = await open(club, await club.member(), '/card');
+  const member = await open(club, await club.member(), '/card', {
+    userAgent: 'Mozilla/5.0 (Windows NT 10.0; Win64; x64)',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   await expect(member.getByText('No partners yet')).toBeVisible();
   await member.goto(`${club.url}/app/club/info`);
   await expect(member.getByText('Nothing here yet')).toBeVisible();
@@ -50,4 +53,10 @@ test('an admin describes the club, and a member sees it at once and offline', as
   await member.reload();
   await expect(member.getByRole('status').getByText('Opens Monday 06:30')).toBeVisible();
   await expect(member.getByRole('button', { name: '04 65 71 12 34' })).toBeVisible();
+
+  await member.getByRole('button', { name: '4 Forge Lane' }).click();
+  await expect(member.getByText('Copied to the clipboard')).toBeVisible();
+  expect(await member.evaluate(() => navigator.clipboard.readText())).toBe(
+    '4 Forge Lane, 69001 Lyon',
+  );
 });

@@ -1,7 +1,8 @@
 import { Platform } from 'react-native';
+import { follow } from './follow';
+import { mapLink } from './map-link';
 
-/** The link that shows a postal address in the phone's own maps app. */
-export function mapLink(address: string): string {
-  const query = encodeURIComponent(address);
-  return Platform.OS === 'ios' ? `maps:?q=${query}` : `geo:0,0?q=${query}`;
+/** Shows a postal address in the device's own maps app. False if it has none. */
+export function openInMaps(address: string): Promise<boolean> {
+  return follow(mapLink(Platform.OS === 'ios' ? 'apple' : 'android', address));
 }

@@ -1,33 +1,39 @@
 import { dialledNumber } from '@spotset/core/club';
+import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
-import { mapLink } from '../../device/maps';
+import { follow } from '../../device/follow';
+import { openInMaps } from '../../device/maps';
 import { Row, Section, toast } from '../../ui';
 import { useT } from './locales';
 
 const ways = [
+  { field: 'address', icon: 'location-outline', open: openInMaps },
   {
-    field: 'address',
-    icon: 'location-outline',
-    link: (address: string) => mapLink(address.replace(/\s*\n\s*/g, ', ')),
+    field: 'phone',
+    icon: 'call-outline',
+    open: (phone: string) => follow(`tel:${dialledNumber(phone)}`),
   },
-  { field: 'phone', icon: 'call-outline', link: (phone: string) => `tel:${dialledNumber(phone)}` },
-  { field: 'email', icon: 'mail-outline', link: (email: string) => `mailto:${email}` },
-  { field: 'website', icon: 'globe-outline', link: (website: string) => website },
+  { field: 'email', icon: 'mail-outline', open: (email: string) => follow(`mailto:${email}`) },
+  { field: 'website', icon: 'globe-outline', open: follow },
 ] as const;
+type Way = (typeof ways)[number];
 
 interface ContactRowsProps {
   title: string;
-  details: Partial<Record<(typeof ways)[number]['field'], string>>;
+  details: Partial<Record<Way['field'], string>>;
 }
 
-/** The ways to reach the club or a partner. Each opens the device's own app for it. */
+/** The ways to reach the club or a partner. Each opens the device's own app, or else is copied. */
 export function ContactRows({ title, details }: ContactRowsProps): ReactNode {
   const t = useT();
-  const open = (link: string): unknown =>
-    Linking.openURL(link).catch(() => toast(t('noApp'), { tone: 'bad' }));
+  const openOrCopy = async (open: Way['open'], value: string): Promise<void> => {
+    const line = value.replace(/\s*\n\s*/g, ', ');
+    if (await open(line)) return;
+    if (await setStringAsync(line)) toast(t('copied'));
+    else toast(t('noApp'), { tone: 'bad' });
+  };
 
-  const rows = ways.flatMap(({ field, icon, link }) => {
+  const rows = ways.flatMap(({ field, icon, open }) => {
     const value = details[field];
     if (!value) return [];
     return (
@@ -36,7 +42,7 @@ export function ContactRows({ title, details }: ContactRowsProps): ReactNode {
         icon={icon}
         title={value.replace(/^https?:\/\/(www\.)?|\/$/g, '')}
         subtitle={t(`fields.${field}`)}
-        onPress={() => open(link(value))}
+        onPress={() => openOrCopy(open, value)}
       />
     );
   });

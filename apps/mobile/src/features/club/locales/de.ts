@@ -27,6 +27,7 @@ export const de: typeof en = {
     email: 'E-Mail',
     website: 'Website',
   },
+  copied: 'In die Zwischenablage kopiert',
   noApp: 'Keine App auf diesem Gerät kann das öffnen.',
   empty: {
     title: 'Noch keine Angaben',

@@ -25,6 +25,7 @@ export const en = {
     email: 'E-mail',
     website: 'Website',
   },
+  copied: 'Copied to the clipboard',
   noApp: 'No app on this device can open that.',
   empty: {
     title: 'Nothing here yet',

@@ -27,6 +27,7 @@ export const es: typeof en = {
     email: 'Correo electrónico',
     website: 'Sitio web',
   },
+  copied: 'Copiado al portapapeles',
   noApp: 'Ninguna app de este dispositivo puede abrirlo.',
   empty: {
     title: 'Aún no hay nada',

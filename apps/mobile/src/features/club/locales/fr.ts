@@ -27,6 +27,7 @@ export const fr: typeof en = {
     email: 'E-mail',
     website: 'Site web',
   },
+  copied: 'Copié dans le presse-papiers',
   noApp: 'Aucune application de cet appareil ne peut l’ouvrir.',
   empty: {
     title: 'Rien pour l’instant',
