@@ -39,6 +39,7 @@ async function addOffer(
       offerId: offer.id,
       offerTitle: offer.title,
       userId: user.id,
+      membershipId: user.membershipId,
       date,
       redeemedAt,
     };

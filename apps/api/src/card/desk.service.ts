@@ -24,7 +24,7 @@ export class DeskService {
     return this.withBookings(await this.holders.withId(this.database.manager, userId));
   }
 
-  private async withBookings(holder: Holder): Promise<CardHolder> {
+  private async withBookings({ membershipId, ...holder }: Holder): Promise<CardHolder> {
     return { ...holder, bookings: await this.places.today(this.database.manager, holder.userId) };
   }
 }

@@ -6,10 +6,10 @@ import { Clock } from '../platform/clock.js';
 import { statement } from '../platform/database/statement.js';
 import { found } from '../platform/errors/refusal.js';
 
-export type Holder = Omit<CardHolder, 'bookings'>;
+export type Holder = Omit<CardHolder, 'bookings'> & { membershipId: string };
 
 const HOLDERS = `
-  SELECT u.id AS "userId", u."firstName", u."lastName", m."memberNo", m."validUntil"
+  SELECT u.id AS "userId", u."membershipId", u."firstName", u."lastName", m."memberNo", m."validUntil"
   FROM users u JOIN memberships m ON m.id = u."membershipId" AND u.active`;
 
 const readById = statement<Holder>(`${HOLDERS} WHERE u.id = $1`);

@@ -12,9 +12,13 @@ import type { Response } from 'express';
 import { randomUUID } from 'node:crypto';
 import { rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DataSource } from 'typeorm';
+import { Clock } from '../platform/clock.js';
 import { Refusal } from '../platform/errors/refusal.js';
 import { Settings } from '../platform/settings.js';
+import { eraseVideoLocation } from './erase-video-location.js';
 import { Intake, type IntakeRules } from './intake.service.js';
+import { MediaFile } from './media-file.entity.js';
 import { scalePicture } from './scale-picture.js';
 import type { Upload } from './upload.js';
 
@@ -33,16 +37,21 @@ const FILE_NAME = /^[\da-f-]{36}(\.\w{3,4})?$/;
 @Injectable()
 export class MediaService {
   constructor(
+    private readonly database: DataSource,
     private readonly settings: Settings,
+    private readonly clock: Clock,
     private readonly intake: Intake,
   ) {}
 
   store(upload: Upload): Promise<Media> {
     return this.intake.take(upload, RULES, async ({ path, mime, ext, size }): Promise<Media> => {
       const id = randomUUID();
-      const target = join(this.settings.mediaDir, `${id}.${ext}`);
-      const media = { id, url: `/media/${id}.${ext}`, contentType: mime };
+      const name = `${id}.${ext}`;
+      const target = join(this.settings.mediaDir, name);
+      const media = { id, url: `/media/${name}`, contentType: mime };
+      await this.database.manager.insert(MediaFile, { id, name, usedAt: this.clock.now() });
       if (videoTypes.includes(mime)) {
+        if (ext !== 'webm') await eraseVideoLocation(path, size);
         await rename(path, target);
         return { ...media, kind: 'video', size };
       }

@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 import { DataSource } from 'typeorm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { PersonalData } from '../../src/accounts/personal-data.service.js';
+import { Redemption } from '../../src/card/redemptions/redemption.entity.js';
 import { openClub } from '../support/club.js';
 import type { Person } from '../support/people.js';
 import { addPartner, formsOf, headingOf, tillBrowser } from './till-browser.js';
@@ -46,6 +47,37 @@ describe('redeeming', () => {
     await expect
       .poll(() => live.events)
       .toContainEqual({ topic: cardTopics.redeemed, data: used[0] });
+  });
+
+  test('a confirmation has no button that the second half of a double tap could hit', async () => {
+    const { till, token } = await shop([{ title: 'A free juice' }, { title: 'A free bowl' }]);
+    const [, bowl] = formsOf(await till.open(token));
+    const confirmation = await till.redeem(token, bowl).expect(200);
+    expect(confirmation.text).toContain('A free bowl');
+    expect(formsOf(confirmation)).toEqual([]);
+  });
+
+  test('limits outlive a deleted account, and her other uses lose their tie to her', async () => {
+    const { partner, ana, redeem } = await shop([
+      { title: 'Once', limitPer: 'ever' },
+      { title: 'Weekly', limitPer: 'week' },
+      { title: 'Always' },
+    ]);
+    const redeemAll = (member: Person) =>
+      Promise.all(partner.offers.map(({ id }) => redeem(member, id)));
+    expect(await redeemAll(ana)).toEqual([200, 200, 200]);
+
+    await ana.delete('/me').send({ currentPassword: ana.password }).expect(204);
+    const { manager } = club.app.get(DataSource);
+    const { membershipId } = ana;
+    const kept = await manager.findBy(Redemption, { membershipId });
+    expect(kept.map(({ offerTitle }) => offerTitle).sort()).toEqual(['Once', 'Weekly']);
+
+    const again = await club.member();
+    await manager.update('users', { id: again.id }, { membershipId });
+    expect(await usedBy(again)).toEqual([]);
+    expect((await partnerAs(again, partner.id)).offers[0].usedAt).toHaveLength(1);
+    expect(await redeemAll(again)).toEqual([409, 409, 200]);
   });
 
   test('a once-only offer redeemed ten times at once is one redemption', async () => {

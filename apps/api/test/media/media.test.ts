@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import sharp from 'sharp';
@@ -12,6 +12,7 @@ import { DataSource } from 'typeorm';
 import { describe, expect, test } from 'vitest';
 import { Intake } from '../../src/media/intake.service.js';
 import { PrivatePictures } from '../../src/media/private-pictures.service.js';
+import { UnusedMedia } from '../../src/media/unused-media.service.js';
 import { openClub } from '../support/club.js';
 
 const club = await openClub();
@@ -61,6 +62,24 @@ describe('a video', () => {
       expect(clip.equals(body)).toBe(true);
     }
   });
+
+  test.each(['apple.mov', 'xyz.mov', 'loci.mp4'])(
+    'loses the place in located-%s, and nothing before its tags changes',
+    async (name) => {
+      const filmed = await readFile(join(import.meta.dirname, `located-${name}`));
+      const place = /\+48\.8584|loci/;
+      expect(filmed.toString('latin1')).toMatch(place);
+
+      const { body } = await club.anonymous.get((await upload(filmed).expect(201)).body.url);
+      expect(body.toString('latin1')).not.toMatch(place);
+      const tags = filmed.lastIndexOf('udta');
+      expect(body).toEqual(
+        Buffer.from(filmed)
+          .fill(0, tags)
+          .fill('free', tags, tags + 4),
+      );
+    },
+  );
 
   test('is served by ranges', async () => {
     const { url } = (await upload(clip)).body;
@@ -158,6 +177,35 @@ describe('an upload that never ends', () => {
     await club.app.get(Intake).removeAbandoned();
     expect(await readdir(incoming)).toEqual([]);
   });
+});
+
+test('an upload is removed once no record has used it for thirty days', async () => {
+  const [logo, replaced, video, neverSaved] = await Promise.all(
+    Array.from({ length: 4 }, async () => (await upload(clip).expect(201)).body),
+  );
+  const unlisted = { url: `/media/${randomUUID()}.mp4` };
+  await writeFile(join(club.settings.mediaDir, basename(unlisted.url)), clip);
+  const partner = { name: 'Juice Bar', category: 'food', offers: [{ title: 'A juice' }] };
+  const { id } = (await admin.post('/partners', { ...partner, logoUrl: replaced.url })).body;
+  await admin
+    .post('/machines', {
+      name: 'Rower',
+      howTo: 'Pull.',
+      why: 'For stamina.',
+      videoUrls: ['/media/other', `${club.url}/media/${video.id}`],
+    })
+    .expect(201);
+  const servedAfter = async (days: number) => {
+    await club.clock.advance(days * DAY);
+    await club.app.get(UnusedMedia).remove();
+    const files = [logo, video, unlisted, replaced, neverSaved];
+    return Promise.all(files.map(async ({ url }) => (await club.anonymous.get(url)).status));
+  };
+
+  expect(await servedAfter(29)).toEqual([200, 200, 200, 200, 200]);
+  await admin.patch(`/partners/${id}`, { logoUrl: logo.url }).expect(200);
+  expect(await servedAfter(2)).toEqual([200, 200, 200, 200, 404]);
+  expect(await servedAfter(40)).toEqual([200, 200, 200, 404, 404]);
 });
 
 describe('a private picture', () => {

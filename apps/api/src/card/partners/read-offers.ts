@@ -4,11 +4,13 @@ import { statement } from '../../platform/database/statement.js';
 
 const readRows = statement<Omit<Offer, 'usedAt'> & { partnerId: string; usedAt: Date[] }>(`
   SELECT id, "partnerId", title, terms, "startsOn", "endsOn", "limitPer", "limitCount",
-    array(SELECT "redeemedAt" FROM redemptions WHERE "userId" = $2 AND "offerId" = offers.id
+    array(SELECT "redeemedAt" FROM redemptions
+          WHERE "membershipId" = (SELECT "membershipId" FROM users WHERE id = $2)
+            AND "offerId" = offers.id
           ORDER BY "redeemedAt" DESC LIMIT offers."limitCount") AS "usedAt"
   FROM offers WHERE "partnerId" = ANY($1) AND NOT removed ORDER BY position`);
 
-/** These partners' offers, by partner, each with this member's latest uses of it. */
+/** These partners' offers, by partner, each with the latest uses on this member's membership. */
 export async function readOffers(
   tx: EntityManager,
   partnerIds: string[],

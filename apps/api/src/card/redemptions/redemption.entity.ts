@@ -3,7 +3,8 @@ import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { Offer } from '../partners/offer.entity.js';
 
 @Entity('redemptions')
-@Index(['userId', 'offerId', 'redeemedAt'])
+@Index(['userId', 'redeemedAt'])
+@Index(['membershipId', 'offerId', 'redeemedAt'])
 export class Redemption {
   /** Chosen by the till's page, so that a form sent twice redeems once. */
   @PrimaryColumn('uuid')
@@ -13,10 +14,15 @@ export class Redemption {
   @ForeignKey(() => Offer)
   offerId!: string;
 
-  /** Null once she has deleted her account: the use then only counts in the report. */
+  /** Null once she has deleted her account. */
   @Column('uuid', { nullable: true })
   @ForeignKey('users', { onDelete: 'SET NULL' })
   userId!: string | null;
+
+  /** What limits are counted by, so that a new account does not start them afresh. */
+  @Column('uuid', { nullable: true })
+  @ForeignKey('memberships', { onDelete: 'SET NULL' })
+  membershipId!: string | null;
 
   @Column('text')
   offerTitle!: string;

@@ -4,6 +4,7 @@ import type { Redemption } from '@spotset/core/card';
 import { DataSource, type EntityManager } from 'typeorm';
 import { z } from 'zod';
 import { PersonalData } from '../../accounts/personal-data.service.js';
+import { Clock } from '../../platform/clock.js';
 import { readCursor, toPage } from '../../platform/database/paging.js';
 import { statement } from '../../platform/database/statement.js';
 
@@ -14,6 +15,13 @@ const readRows = statement<Omit<Redemption, 'redeemedAt'> & { redeemedAt: Date }
   FROM redemptions r JOIN offers o ON o.id = r."offerId" JOIN partners p ON p.id = o."partnerId"
   WHERE r."userId" = $1 AND ($3::timestamptz IS NULL OR (r."redeemedAt", r.id) < ($3, $4::uuid))
   ORDER BY r."redeemedAt" DESC, r.id DESC LIMIT $2`);
+
+/** Of a deleted account's uses, the membership keeps only those that a limit can still count. */
+const detachUncounted = statement(`
+  UPDATE redemptions r SET "membershipId" = NULL FROM offers o
+  WHERE r."userId" = $1 AND o.id = r."offerId"
+    AND (o.removed OR o."endsOn" < $2::date OR o."limitPer" IS NULL
+      OR (o."limitPer" <> 'ever' AND r.date < $2::date - 31))`);
 
 async function readRedemptions(
   tx: EntityManager,
@@ -30,9 +38,13 @@ async function readRedemptions(
 export class RedemptionsService {
   constructor(
     private readonly database: DataSource,
+    clock: Clock,
     personalData: PersonalData,
   ) {
-    personalData.register('redemptions', { export: readRedemptions });
+    personalData.register('redemptions', {
+      export: readRedemptions,
+      erase: async (tx, userId) => void (await detachUncounted(tx, userId, clock.today())),
+    });
   }
 
   async list(userId: string, { cursor, limit }: PageQuery): Promise<Page<Redemption>> {

@@ -52,6 +52,13 @@ function offerAction(visit: TillVisit, { id, limitCount, availability }: TillOff
   return html`<p class="wait">${againOn ? texts.againOn(day(againOn)) : texts.usedUp}</p>`;
 }
 
+function offerPanel({ title, terms }: TillOffer, action: Html): Html {
+  return html`<section>
+    <h2>${title}</h2>
+    ${terms && html`<p class="terms">${terms}</p>`} ${action}
+  </section>`;
+}
+
 function offerPanels(visit: TillVisit, check: CardCheck): Html | Html[] {
   const { texts, partner } = visit;
   if (check.verdict !== 'valid') return [];
@@ -61,19 +68,16 @@ function offerPanels(visit: TillVisit, check: CardCheck): Html | Html[] {
     return html`<p class="wait">${partner.active ? texts.noOffers : texts.paused}</p>`;
   }
 
-  const isRedeemed = ({ id }: TillOffer): boolean => id === redeemed?.offerId;
-  const time = redeemed && written(visit, redeemed.redeemedAt, { timeStyle: 'short' });
-  const confirmation = time && html`<p class="good" role="status">✓ ${texts.redeemed(time)}</p>`;
-  return offers
-    .toSorted((a, b) => Number(isRedeemed(b)) - Number(isRedeemed(a)))
-    .map(
-      (offer) =>
-        html`<section>
-          <h2>${offer.title}</h2>
-          ${offer.terms && html`<p class="terms">${offer.terms}</p>`}
-          ${isRedeemed(offer) ? confirmation : offerAction(visit, offer)}
-        </section>`,
-    );
+  const confirmed = offers.find(({ id }) => id === redeemed?.offerId);
+  if (!redeemed || !confirmed) {
+    return offers.map((offer) => offerPanel(offer, offerAction(visit, offer)));
+  }
+  // A confirmation has no button, or the second half of a double tap would redeem another offer.
+  const time = written(visit, redeemed.redeemedAt, { timeStyle: 'short' });
+  return [
+    offerPanel(confirmed, html`<p class="good" role="status">✓ ${texts.redeemed(time)}</p>`),
+    html`<a href="?">${texts.backToOffers}</a>`,
+  ];
 }
 
 export function cardPage(visit: TillVisit, check: CardCheck, { refused = false } = {}): string {

@@ -77,7 +77,7 @@ export class TillService {
     return this.database.transaction(async (tx) => {
       const holder = await this.holders.showing(tx, cardToken);
       if (!holder) return false;
-      const { userId } = holder;
+      const { userId, membershipId } = holder;
       await lockHerRedemptions(tx, userId);
 
       const now = this.clock.now();
@@ -93,6 +93,7 @@ export class TillService {
       await tx.insert(Redemption, {
         ...use,
         userId,
+        membershipId,
         redeemedAt: now,
         date: dateInZone(now, this.clock.timeZone),
       });
