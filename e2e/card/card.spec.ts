@@ -126,6 +126,8 @@ test("the card expires at the club's midnight, offline and abroad, and a renewal
   await admin.patch(`/memberships/${ana.membershipId}`, { validUntil: '2027-01-24' }).expect(200);
   await expect(codeOn(page)).toBeVisible();
   await expect(shown(page, 'Your membership ends in 10 days')).toBeVisible();
+  await button(page, 'Contact the club').click();
+  await expect(page.getByRole('radio', { name: 'Membership' })).toBeChecked();
 });
 
 test('the desk finds members by camera, scanner and name, marks attendance and resets a card', async ({
@@ -149,8 +151,11 @@ test('the desk finds members by camera, scanner and name, marks attendance and r
   await button(page, 'Scan a card').click();
   await expect(page.getByRole('heading', { name: 'Ana Duarte' })).toBeVisible();
   await look(page, 'card/desk', { staff: true });
+  const mark = await button(page, 'Mark attended').boundingBox();
   await button(page, 'Mark attended').click();
-  await expect(button(page, 'Undo')).toBeVisible();
+  const undo = await button(page, 'Undo').boundingBox();
+  expect(undo.y + undo.height, 'a double tap cannot reach Undo').toBeLessThanOrEqual(mark.y);
+  await look(page, 'card/desk-attended');
   expect((await ana.get('/bookings')).body.items).toMatchObject([{ status: 'attended' }]);
 
   await page.keyboard.type(`${club.url}/c/${'b'.repeat(32)}\n`);

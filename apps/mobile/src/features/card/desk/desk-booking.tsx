@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { refresh, useNow, useUser } from '../../../data';
 import { haptics } from '../../../device/haptics';
 import { useFormat } from '../../../i18n';
-import { Badge, Button, Card, Inline, Stack, Text, useAction } from '../../../ui';
+import { Badge, Banner, Button, Card, Inline, Stack, Text, useAction } from '../../../ui';
 import { rosterCalls } from '../../classes/calls';
 import { bookingBadge } from '../../classes/parts/session-words';
 import { useT } from '../locales';
@@ -16,6 +16,8 @@ export function DeskBooking({ booking }: { booking: Booking }): ReactElement {
   const attended = booking.status === 'attended';
   const mark = attended ? 'booked' : 'attended';
   const markable = !markRefusal(booking, mark, { now: useNow(), timeZone: user.clubTimeZone });
+  const manages = managesRoster(user, session);
+  const badge = bookingBadge(booking);
   const marking = useAction(async () => {
     await rosterCalls.mark(booking.id, mark).finally(() => refresh(holdersKey));
     haptics.success();
@@ -23,22 +25,33 @@ export function DeskBooking({ booking }: { booking: Booking }): ReactElement {
 
   return (
     <Card spokenLabel={session.className} padding="lg">
-      <Inline justify="between" align="start" wrap>
-        <Stack gap="xxs">
+      <Inline justify="between" align="start" wrap={!attended}>
+        <Stack gap="xxs" grow={attended}>
           <Text variant="row">{session.className}</Text>
           <Text color="muted">
             {[useFormat().clubTime(session.startAt), session.room].filter(Boolean).join(' · ')}
           </Text>
         </Stack>
-        <Badge {...bookingBadge(booking)} />
-      </Inline>
-      {markable &&
-        (managesRoster(user, session) ? (
+        {!attended && <Badge {...badge} />}
+        {/* Away from "Mark attended", so that a double tap does not undo it. */}
+        {attended && markable && manages && (
           <Button
             small
-            kind={attended ? 'quiet' : 'primary'}
-            icon={attended ? 'arrow-undo-outline' : 'checkmark'}
-            label={attended ? t('desk.undo') : t('desk.mark')}
+            kind="quiet"
+            label={t('desk.undo')}
+            busy={marking.busy}
+            onPress={marking.run}
+          />
+        )}
+      </Inline>
+      {attended && <Banner tone="good" title={badge.label} />}
+      {!attended &&
+        markable &&
+        (manages ? (
+          <Button
+            small
+            icon="checkmark"
+            label={t('desk.mark')}
             busy={marking.busy}
             onPress={marking.run}
           />
