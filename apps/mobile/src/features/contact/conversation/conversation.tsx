@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'r
 import { FlatList, StyleSheet } from 'react-native';
 import { useUser } from '../../../data';
 import { navigate } from '../../../shell';
-import { Button, space, Stack, Text, useColumn } from '../../../ui';
+import { Button, colors, sizes, space, Stack, Text, useColumn } from '../../../ui';
 import { ContextCard } from '../context-card';
 import { useT } from '../locales';
 import { useThread } from '../thread-calls';
@@ -103,12 +103,15 @@ export function Conversation({
       onEndReached={() => pages.hasNextPage && !pages.isFetchNextPageError && readEarlier()}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
+      style={styles.list}
       contentContainerStyle={[useColumn(), styles.content]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // Upside down, as the list is: this line runs under the top bar.
+  list: { marginTop: space.xs, borderBottomWidth: sizes.line, borderColor: colors.hairline },
   content: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: space.sm },
   end: { paddingBottom: space.md },
 });

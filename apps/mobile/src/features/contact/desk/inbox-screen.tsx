@@ -1,15 +1,7 @@
-import {
-  MAX_SEARCH_LENGTH,
-  threadStatuses,
-  threadTopics,
-  type ThreadStatus,
-  type ThreadTopic,
-} from '@spotset/core/contact';
+import { MAX_SEARCH_LENGTH, threadStatuses, type ThreadStatus } from '@spotset/core/contact';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { navigate, useTabParams } from '../../../shell';
 import {
-  Chip,
-  ChipRow,
   IconButton,
   ListScreen,
   SearchField,
@@ -23,9 +15,9 @@ import { useStaleNotice } from '../../classes/parts/use-stale-notice';
 import { useT } from '../locales';
 import { RecipientPicker } from '../new-thread/recipient-picker';
 import { useThreads } from '../thread-calls';
-import { topicIcons } from '../thread-looks';
 import { ThreadView } from '../thread-screen';
 import { InboxFigures } from './inbox-figures';
+import { InboxFilters, type InboxFilter } from './inbox-filters';
 import { InboxRow } from './inbox-row';
 
 /** The thread beside the list stands in the tab's link, where a reload and the notices find it. */
@@ -62,7 +54,7 @@ export function InboxScreen(): ReactElement {
   const t = useT();
   const split = useThreadPane();
   const [status, setStatus] = useState<ThreadStatus>('open');
-  const [filter, setFilter] = useState<{ topic?: ThreadTopic; mine?: true }>({});
+  const [filter, setFilter] = useState<InboxFilter>({});
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim().slice(0, MAX_SEARCH_LENGTH));
   const params = { ...filter, ...(q ? { q } : { status }) };
@@ -104,25 +96,7 @@ export function InboxScreen(): ReactElement {
           <>
             {staleNotice}
             {!q && <InboxFigures />}
-            <ChipRow label={t('desk.filters')} wrap={split.wide}>
-              <Chip
-                icon="person-outline"
-                label={t('desk.mine')}
-                selected={!!filter.mine}
-                onPress={() => setFilter({ ...filter, mine: filter.mine ? undefined : true })}
-              />
-              {threadTopics.map((topic) => (
-                <Chip
-                  key={topic}
-                  icon={topicIcons[topic]}
-                  label={t(`topic.${topic}`)}
-                  selected={filter.topic === topic}
-                  onPress={() =>
-                    setFilter({ ...filter, topic: filter.topic === topic ? undefined : topic })
-                  }
-                />
-              ))}
-            </ChipRow>
+            <InboxFilters filter={filter} onChange={setFilter} />
           </>
         }
         showing={JSON.stringify(params)}

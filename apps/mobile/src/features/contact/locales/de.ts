@@ -101,8 +101,8 @@ export const de: typeof en = {
     deleteQuestion: 'Diese Vorlage löschen?',
   },
   desk: {
-    title: 'Nachrichten',
-    search: 'Nachrichten durchsuchen',
+    title: 'Anfragen',
+    search: 'Anfragen durchsuchen',
     filters: 'Filter',
     mine: 'Meine',
     waiting: 'Wartet {{time}}',
@@ -140,7 +140,7 @@ export const de: typeof en = {
     open: 'Gerade offen',
     longestWait: 'Längstes Warten',
     firstReply: 'Antwort (Median)',
-    helped: 'Fanden es gut',
+    helped: 'Hat geholfen',
   },
   wait: {
     minutes: '{{amount}} Min.',

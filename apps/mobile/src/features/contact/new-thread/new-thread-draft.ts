@@ -55,9 +55,16 @@ export async function sendNewThread(occasion: Occasion, values: ThreadForm): Pro
     userId,
   });
 
-  // An earlier try may have arrived after all. What she has changed since then stays hers to send.
+  // An earlier try may have arrived after all. If she has rewritten all of it since, this is a new
+  // question. A smaller change waits in the thread's own draft.
   const [first] = thread.messages;
-  if (first?.body !== values.body) editDraft(thread, { body: values.body });
+  if (first?.body !== values.body) {
+    if (thread.subject !== values.subject) {
+      draft.set({ ...draft.get(), id: undefined });
+      return sendNewThread(occasion, values);
+    }
+    editDraft(thread, { body: values.body });
+  }
   if (photo && first?.photo?.id !== photo.id) editDraft(thread, { photo });
   draft.clear();
   return thread;

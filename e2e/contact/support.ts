@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+export const messageBox = (page: Page) => page.getByRole('textbox', { name: 'Message' });
+export const bubble = (page: Page, hasText: string) =>
+  page.getByRole('article').filter({ hasText });
+
+export async function send(page: Page, text: string) {
+  await messageBox(page).fill(text);
+  await button(page, 'Send').click();
+}
+
+export async function addPhoto(page: Page, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add a photo').click();
+  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+/** The server stores the next such request, but its answer never arrives. */
+export function loseNextAnswer(page: Page, url: string) {
+  let lost = false;
+  return page.route(url, async (route) => {
+    if (lost || route.request().method() !== 'POST') return route.fallback();
+    lost = true;
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
+}
+
+/** Whether the text has reached the files of the app's own database. */
+export function isOnDisk(page: Page, text: string) {
+  return page.evaluate(async (wanted) => {
+    const handles = [await navigator.storage.getDirectory()];
+    for (const handle of handles) {
+      if (handle.kind === 'directory') handles.push(...(await Array.fromAsync(handle.values())));
+      else if ((await (await handle.getFile()).text().catch(() => '')).includes(wanted))
+        return true;
+    }
+    return false;
+  }, text);
+}
