@@ -138,7 +138,7 @@ export const de: typeof en = {
       'Profil, Workouts, Messwerte und Nachrichten werden gelöscht. Exportiere sie vorher, wenn du sie behalten willst.',
     released: 'Deine Buchungen und Wartelistenplätze gehen an andere Mitglieder.',
     membership:
-      'Deine Mitgliedschaft wird nicht gekündigt. Du kannst dich mit derselben Nummer neu registrieren.',
+      'Deine Mitgliedschaft wird nicht gekündigt. Du kannst dich mit derselben Nummer neu registrieren. Begrenzte Partnerangebote, die du genutzt hast, bleiben dort vermerkt.',
     staff:
       'Dein Konto und deine persönlichen Daten werden gelöscht. Für eine Rückkehr brauchst du eine neue Einladung.',
     question: 'Konto wirklich löschen?',

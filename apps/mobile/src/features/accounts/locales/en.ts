@@ -134,7 +134,7 @@ export const en = {
       'Your profile, workouts, measurements and messages are erased. Export them first if you want to keep them.',
     released: 'Your bookings and waitlist places go to other members.',
     membership:
-      'Your club membership is not cancelled. You can sign up again with the same number.',
+      'Your club membership is not cancelled. You can sign up again with the same number. Limited partner offers that you have used stay noted on it.',
     staff: 'Your account and personal data are erased. To come back, you need a new invitation.',
     question: 'Delete your account?',
     confirm: 'Delete for good',

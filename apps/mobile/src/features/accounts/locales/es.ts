@@ -135,7 +135,8 @@ export const es: typeof en = {
     erased:
       'Se borran tu perfil, entrenamientos, medidas y mensajes. Expórtalos antes si quieres conservarlos.',
     released: 'Tus reservas y puestos en lista de espera pasan a otros socios.',
-    membership: 'Esto no te da de baja del club. Puedes registrarte de nuevo con el mismo número.',
+    membership:
+      'Esto no te da de baja del club. Puedes registrarte de nuevo con el mismo número. Las ofertas limitadas que hayas usado siguen anotadas en él.',
     staff: 'Se borran tu cuenta y tus datos personales. Para volver necesitarás otra invitación.',
     question: '¿Eliminar tu cuenta?',
     confirm: 'Eliminar definitivamente',

@@ -140,7 +140,7 @@ export const fr: typeof en = {
       'Votre profil, vos séances, vos mesures et vos messages sont effacés. Exportez-les d’abord pour les garder.',
     released: 'Vos réservations et places en liste d’attente reviennent à d’autres membres.',
     membership:
-      'Votre abonnement au club n’est pas résilié. Vous pourrez vous réinscrire avec le même numéro.',
+      'Votre abonnement au club n’est pas résilié. Vous pourrez vous réinscrire avec le même numéro. Les offres partenaires limitées déjà utilisées y restent notées.',
     staff:
       'Votre compte et vos données personnelles sont effacés. Pour revenir, il faudra une nouvelle invitation.',
     question: 'Supprimer votre compte ?',
