@@ -1,4 +1,4 @@
-import { takeTurns } from './in-turn';
+import { takeTurns, type TurnOptions } from './in-turn';
 
 export type SqlValue = string | number | null;
 
@@ -16,10 +16,15 @@ export interface Sql {
   run(sql: string, params?: SqlValue[]): Promise<void>;
 }
 
-/** Statements and transactions run one after another, in the order in which they were asked. */
+/**
+ * Statements and transactions run one after another, in the order in which they were asked. A write
+ * of what the user made is `urgent`, since nothing can fetch that again if the app is closed.
+ */
 export interface Database extends Sql {
   /** Inside, use only `tx`: anything else waits for the transaction to end. */
-  transaction<Result>(work: (tx: Sql) => Promise<Result>): Promise<Result>;
+  transaction<Result>(work: (tx: Sql) => Promise<Result>, options?: TurnOptions): Promise<Result>;
+  /** The same with no transaction, for a statement that is put together when its turn comes. */
+  inTurn<Result>(work: (sql: Sql) => Promise<Result>, options?: TurnOptions): Promise<Result>;
 }
 
 export type Migration = string | ((tx: Sql) => Promise<void>);
@@ -61,7 +66,8 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
   const direct = sqlOver((sql, params) => driver.all(sql, params));
   const opened: Database = {
     ...sqlOver((sql, params) => inTurn(() => driver.all(sql, params))),
-    transaction: (work) =>
+    inTurn: (work, options) => inTurn(() => work(direct), options),
+    transaction: (work, options) =>
       inTurn(async () => {
         await driver.exec('BEGIN');
         try {
@@ -73,7 +79,7 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
           await driver.exec('ROLLBACK').catch(() => undefined);
           throw error;
         }
-      }),
+      }, options),
   };
   await opened.transaction((tx) => migrate(driver, tx));
   return opened;
@@ -93,7 +99,8 @@ function required(): Database {
 /** The app's one database. It is open before any screen is drawn. */
 export const database: Database = {
   ...sqlOver((sql, params) => required().all(sql, params)),
-  transaction: (work) => required().transaction(work),
+  transaction: (work, options) => required().transaction(work, options),
+  inTurn: (work, options) => required().inTurn(work, options),
 };
 
 export function eraseAccountRows(accountId: string): Promise<void> {

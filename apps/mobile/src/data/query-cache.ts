@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@spotset/core';
 import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { isApiError } from './api-error';
-import { database, defineTables } from './database';
+import { database, defineTables, type Sql, type SqlValue } from './database';
 import { report } from './report';
 
 const MAX_KEPT_QUERIES = 400;
@@ -50,6 +50,27 @@ async function restore(accountId: string): Promise<void> {
     .catch(report);
 }
 
+/** All answers go in one statement, so that an urgent write never waits long behind them. */
+async function writeQueries(sql: Sql, accountId: string, keys: string[]): Promise<void> {
+  const rows: SqlValue[][] = [];
+  const gone: string[] = [];
+  for (const key of keys) {
+    const state = queryClient.getQueryCache().get(key)?.state;
+    if (state?.data === undefined) gone.push(key);
+    else rows.push([accountId, key, state.dataUpdatedAt, JSON.stringify(state.data)]);
+  }
+  if (rows.length > 0) {
+    const places = rows.map(() => '(?, ?, ?, ?)').join();
+    await sql.run(`INSERT OR REPLACE INTO queries VALUES ${places}`, rows.flat());
+  }
+  if (gone.length > 0) {
+    await sql.run(
+      'DELETE FROM queries WHERE accountId = ? AND key IN (SELECT value FROM json_each(?))',
+      [accountId, JSON.stringify(gone)],
+    );
+  }
+}
+
 /** Fills the cache with what the account last saw, and keeps each change until it is closed. */
 export async function openQueryCache(accountId: string): Promise<() => Promise<void>> {
   queryClient.clear();
@@ -59,18 +80,10 @@ export async function openQueryCache(accountId: string): Promise<() => Promise<v
   const changed = new Set<string>();
 
   const save = (): Promise<void> =>
-    database.transaction(async (tx) => {
+    database.inTurn((sql) => {
       const keys = [...changed];
       changed.clear();
-      for (const key of keys) {
-        const state = cache.get(key)?.state;
-        if (state?.data === undefined) {
-          await tx.run('DELETE FROM queries WHERE accountId = ? AND key = ?', [accountId, key]);
-        } else {
-          const row = [accountId, key, state.dataUpdatedAt, JSON.stringify(state.data)];
-          await tx.run('INSERT OR REPLACE INTO queries VALUES (?, ?, ?, ?)', row);
-        }
-      }
+      return writeQueries(sql, accountId, keys);
     });
 
   const stopSaving = cache.subscribe((event) => {

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { create } from 'zustand';
-import { database, defineTables } from './database';
+import { database, defineTables, type Sql } from './database';
 import { report } from './report';
 
 defineTables('stored', [
@@ -36,15 +36,29 @@ export async function openStoredValues(accountId: string): Promise<() => void> {
   return () => useTexts.setState({ accountId: null, texts: {} });
 }
 
+const unsaved = new Map<string, string | undefined>();
+
+/** Changes that come faster than SQLite takes them, as in typing, are written as their last. */
+async function save(accountId: string, key: string, text: string | undefined): Promise<void> {
+  const id = `${accountId} ${key}`;
+  const hasTurn = unsaved.has(id);
+  unsaved.set(id, text);
+  if (hasTurn) return;
+  const writeLatest = (sql: Sql): Promise<void> => {
+    const latest = unsaved.get(id);
+    unsaved.delete(id);
+    return latest === undefined
+      ? sql.run('DELETE FROM stored WHERE accountId = ? AND key = ?', [accountId, key])
+      : sql.run('INSERT OR REPLACE INTO stored VALUES (?, ?, ?)', [accountId, key, latest]);
+  };
+  await database.inTurn(writeLatest, { urgent: true });
+}
+
 function write(key: string, text: string | undefined): void {
   const { accountId, texts } = useTexts.getState();
   if (accountId === null || texts[key] === text) return;
   useTexts.setState({ texts: { ...texts, [key]: text } });
-  const saved =
-    text === undefined
-      ? database.run('DELETE FROM stored WHERE accountId = ? AND key = ?', [accountId, key])
-      : database.run('INSERT OR REPLACE INTO stored VALUES (?, ?, ?)', [accountId, key, text]);
-  saved.catch(report);
+  save(accountId, key, text).catch(report);
 }
 
 /** The schema also reads what earlier releases wrote. What it refuses gives the fallback. */

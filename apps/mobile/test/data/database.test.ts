@@ -27,12 +27,15 @@ it('keeps exactly the transactions that succeed, however many run at once', asyn
     fc.asyncProperty(fc.array(fc.boolean()), async (outcomes) => {
       const database = await openDatabase(await memorySqlite());
       await Promise.allSettled(
-        outcomes.map((succeeds) =>
-          database.transaction(async (tx) => {
-            const row = await tx.first<{ n: number }>('SELECT n FROM counts');
-            await tx.run('UPDATE counts SET n = ?', [row!.n + 1]);
-            if (!succeeds) throw new Error('fails');
-          }),
+        outcomes.map((succeeds, index) =>
+          database.transaction(
+            async (tx) => {
+              const row = await tx.first<{ n: number }>('SELECT n FROM counts');
+              await tx.run('UPDATE counts SET n = ?', [row!.n + 1]);
+              if (!succeeds) throw new Error('fails');
+            },
+            { urgent: index % 3 === 0 },
+          ),
         ),
       );
       expect(await database.first('SELECT n FROM counts')).toEqual({

@@ -26,6 +26,7 @@ async function newPhone(secret: string | null = null) {
     await app.resumeSignIn();
     return {
       ...app,
+      driver,
       draft: app.defineStored('draft', z.string(), ''),
       written: () => app.database.run('SELECT 1'),
     };
@@ -87,6 +88,20 @@ describe('after a restart with no network', () => {
       expect(app.currentUser()).toBeNull();
     },
   );
+});
+
+it('writes her last keystroke first, then all waiting answers in one statement', async () => {
+  const { app } = await anasPhone();
+  const statements = vi.spyOn(app.driver, 'all');
+  for (const week of [1, 2, 3]) app.queryClient.setQueryData(['week', week], ['Yoga']);
+  for (const typed of ['H', 'He', 'Hey']) app.draft.set(typed);
+  await app.written();
+
+  expect(statements.mock.calls).toEqual([
+    [expect.stringContaining('INTO stored'), [ana.user.id, 'draft', '"Hey"']],
+    [expect.stringContaining('INTO queries'), expect.arrayContaining(['["week",1]', '["week",3]'])],
+    ['SELECT 1', []],
+  ]);
 });
 
 describe('the next person on the phone', () => {

@@ -1,4 +1,5 @@
 import { stampAfter } from '@spotset/core/sync';
+import type { Sql } from '../database';
 import {
   adoptCopies,
   findRow,
@@ -23,7 +24,7 @@ export function writeRecord<Fields>(
   { id, record }: RecordUpdate<Fields>,
   now: Date,
 ): Promise<void> {
-  return database.transaction(async (tx) => {
+  const write = async (tx: Sql): Promise<void> => {
     const row = await findRow(tx, accountId, type.name, id);
     const isDeleted = row?.record === null;
     if (isDeleted) return;
@@ -42,7 +43,8 @@ export function writeRecord<Fields>(
       ],
     );
     await type.project?.(tx, accountId, [{ id, record }]);
-  });
+  };
+  return database.transaction(write, { urgent: true });
 }
 
 /** Gives up a refused change: the record is the server's again, or goes if the server has none. */
