@@ -78,6 +78,24 @@ describe('the built-in exercises', () => {
     ).toEqual([]);
   });
 
+  it.each([
+    ['RDL', 'Romanian deadlift'],
+    ['db row', 'Single-arm dumbbell row'],
+    ['dumbell flyes', 'Dumbbell fly'],
+    ['press-ups', 'Push-up'],
+    ['ohp', 'Barbell overhead press'],
+  ])('are found as a lifter types them: %s', (typed, name) => {
+    expect(createNameSearch(builtInExercises)(typed).map((found) => found.name)).toContain(name);
+  });
+
+  it('say when to change sides, where they work one side at a time', () => {
+    const oneSided = /single-|side-lying|side plank|split squat|half-kneeling|kickback/i;
+    const changing = /other|chang|swap|switch|stronger|each side|turn over/i;
+    expect(
+      namesWhere(({ name, steps }) => oneSided.test(name) && !changing.test(steps.at(-1))),
+    ).toEqual([]);
+  });
+
   it('keep their ids from release to release', () => {
     expect(exerciseIdOf('bench-press')).toBe('e59c42e2-3b56-893c-8b71-667d0ee0acb3');
   });

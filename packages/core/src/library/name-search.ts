@@ -20,6 +20,24 @@ function singularOf(word: string): string {
   return word === 'abs' ? word : word.replace(/(ch|sh|ss|x)es$|(.[^s])s$/, '$1$2');
 }
 
+/** Gym shorthand and common spellings, with what the library's names call them. */
+const OTHER_NAMES = new Map([
+  ['bb', 'barbell'],
+  ['db', 'dumbbell'],
+  ['dumbell', 'dumbbell'],
+  ['flie', 'fly'],
+  ['flye', 'fly'],
+  ['kb', 'kettlebell'],
+  ['ohp', 'overheadpress'],
+  ['pressup', 'pushup'],
+  ['rdl', 'romaniandeadlift'],
+]);
+
+function spelledOut(words: string[]): string[] {
+  const whole = OTHER_NAMES.get(singularOf(words.join('')));
+  return whole ? [whole] : words.map((word) => OTHER_NAMES.get(singularOf(word)) ?? word);
+}
+
 /** The same for any two spellings of one name. */
 function identityOf(words: string[]): string {
   return words.map(singularOf).sort().join('');
@@ -29,7 +47,7 @@ function identityOf(words: string[]): string {
  * Prepares a search that ignores case, accents, hyphens and word order. It answers the exact name
  * first, then names whose words start as typed, then items found with the help of their
  * `keywords`, then names that hold a typed word inside one of theirs ("down" in "pulldown").
- * Within each of these the items keep their order.
+ * Within each of these the items keep their order. Words that find nothing are tried as shorthand.
  */
 export function createNameSearch<Item extends { name: string }>(
   items: readonly Item[],
@@ -50,9 +68,7 @@ export function createNameSearch<Item extends { name: string }>(
     }),
   );
 
-  return (typed, among = items) => {
-    const words = wordsOf(typed);
-    if (words.length === 0) return among;
+  const find = (words: string[], among: readonly Item[]): Item[] => {
     const identity = identityOf(words);
     const terms = words.map(singularOf).map((inner) => ({ inner, start: ` ${inner}` }));
     const ranks: [Item[], Item[], Item[], Item[]] = [[], [], [], []];
@@ -68,5 +84,12 @@ export function createNameSearch<Item extends { name: string }>(
       else ranks[terms.every(({ start }) => all.includes(start)) ? 2 : 3].push(item);
     }
     return ranks.flat();
+  };
+
+  return (typed, among = items) => {
+    const words = wordsOf(typed);
+    if (words.length === 0) return among;
+    const found = find(words, among);
+    return found.length > 0 ? found : find(spelledOut(words), among);
   };
 }

@@ -141,6 +141,7 @@ export const biceps = {
       'Face away from a low pulley with the handle in one hand.',
       'Step forwards until your arm is drawn behind your hip.',
       'Curl without bringing the elbow forwards, then lengthen it slowly.',
+      'Take the handle in your other hand and repeat.',
     ],
     mistake: 'Letting the torso twist towards the stack.',
   },

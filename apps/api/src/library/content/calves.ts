@@ -63,6 +63,7 @@ export const calves = {
       'Stand on a step on one foot, with a dumbbell on that side and a hand on the wall.',
       'Lift your heel, pressing through your big toe.',
       'Take three seconds to lower it.',
+      'Change foot and hand, and repeat the reps.',
     ],
     mistake: 'Rolling out onto the little toe.',
   },

@@ -116,6 +116,7 @@ export const forearms = {
       'Hold a light dumbbell by one end, with your forearm supported on a bench.',
       'Tip it slowly until your palm faces up.',
       'Turn it through the top until your palm faces down.',
+      'Repeat with the other forearm on the bench.',
     ],
     mistake: 'Letting the weight fall at the end of each turn.',
   },

@@ -38,6 +38,7 @@ export const hamstrings = {
       'Stand on one soft knee with a dumbbell in the opposite hand.',
       'Tip forwards as your free leg reaches back in line with your torso.',
       'Return upright, holding a support if balance limits you.',
+      'Finish the reps on this leg before you stand on the other.',
     ],
     mistake: 'Opening the hip of the lifted leg to the side.',
   },

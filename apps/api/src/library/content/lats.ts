@@ -144,6 +144,7 @@ export const lats = {
       'Kneel on one knee facing a high pulley and reach up for the handle.',
       'Pull your elbow down to your hip pocket.',
       'Let the cable draw your arm and shoulder blade up again.',
+      'Change knee and hand, and pull as many again.',
     ],
     mistake: 'Collapsing sideways instead of moving the arm.',
   },

@@ -104,6 +104,7 @@ export const triceps = {
       'Put one hand and knee on a bench, and raise the other upper arm level with your back.',
       'Straighten that elbow until the dumbbell points behind you.',
       'Hold for a beat and bend back to a right angle.',
+      'Move to the other side of the bench and repeat.',
     ],
     mistake: 'Letting the elbow sink as the set goes on.',
   },

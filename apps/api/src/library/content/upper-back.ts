@@ -51,6 +51,7 @@ export const upperBack = {
       'Stand side-on to the end of the bar in a staggered stance.',
       'Grip the sleeve overhand and rest your other forearm on your front thigh.',
       'Row with your elbow out wide, then let your shoulder blade stretch down.',
+      'Step across the bar to row with the other arm.',
     ],
     mistake: 'Opening the whole torso towards the ceiling.',
   },
