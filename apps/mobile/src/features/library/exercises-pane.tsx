@@ -1,6 +1,7 @@
 import { exercisesForMuscle, muscleGroupIds, type MuscleGroupId } from '@spotset/core/library';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSystemBack } from '../../device/use-system-back';
 import {
   Chip,
   ChipRow,
@@ -16,23 +17,27 @@ import {
 } from '../../ui';
 import { ExerciseRow } from './exercise-row';
 import { muscleName } from './exercise-words';
-import { AnatomyChart } from './figure/anatomy-chart';
+import { AnatomyChart, type ChartProps } from './figure/anatomy-chart';
 import { useT } from './locales';
 import { noExerciseFound } from './no-exercise-found';
 import { useExerciseSearch } from './use-exercise-search';
 import { useExercises } from './use-exercises';
-import { byPosition, useFirstScreenful } from './use-first-screenful';
+import { byPosition, SCREENFUL, useFirstScreenful } from './use-first-screenful';
 
 type Scope = MuscleGroupId | 'all';
 
-function MuscleChooser({ onChoose }: { onChoose: (scope: Scope) => void }): ReactElement {
+interface MuscleChooserProps extends Pick<ChartProps, 'onAim'> {
+  onChoose: (scope: Scope) => void;
+}
+
+const MuscleChooser = memo(function MuscleChooser({ onAim, onChoose }: MuscleChooserProps) {
   const t = useT();
   return (
     <Scroll>
       <Text color="muted" align="center">
         {t('browse.hint')}
       </Text>
-      <AnatomyChart onPick={onChoose} />
+      <AnatomyChart onAim={onAim} onPick={onChoose} />
       <ChipRow label={t('browse.muscleGroups')} wrap>
         <Chip icon="list" label={t('browse.all')} onPress={() => onChoose('all')} />
         {muscleGroupIds.map((group) => (
@@ -41,7 +46,7 @@ function MuscleChooser({ onChoose }: { onChoose: (scope: Scope) => void }): Reac
       </ChipRow>
     </Scroll>
   );
-}
+});
 
 /** The anatomy chart, which gives way to a list once a muscle is tapped or a search is typed. */
 export function ExercisesPane(): ReactElement {
@@ -50,15 +55,19 @@ export function ExercisesPane(): ReactElement {
   const search = useExerciseSearch(offered);
   const [typed, setTyped] = useState('');
   const [scope, setScope] = useState<Scope>();
+  const [aimed, setAimed] = useState<MuscleGroupId>();
 
-  const muscle = scope === 'all' ? undefined : scope;
+  const listing = !!scope || !!typed.trim();
+  const chosen = scope === 'all' ? undefined : scope;
+  const muscle = listing ? chosen : aimed;
   const found = search(typed, muscle ? exercisesForMuscle(offered, muscle) : offered);
   const question = `${scope} ${typed}`;
-  const shown = useFirstScreenful(found, question);
-  const backToChart = (): void => {
+  const shown = useFirstScreenful(listing ? found : found.slice(0, SCREENFUL), question);
+  const backToChart = useCallback(() => {
     setScope(undefined);
     setTyped('');
-  };
+  }, []);
+  useSystemBack(listing ? backToChart : undefined);
 
   return (
     <>
@@ -80,7 +89,8 @@ export function ExercisesPane(): ReactElement {
           </Inline>
         )}
       </Stack>
-      {scope || typed.trim() ? (
+      {/* The list stays mounted and is filled while the finger is down, so lifting it only shows it. */}
+      <View style={listing ? styles.shown : styles.hidden}>
         <List
           showing={question}
           items={query.data && shown}
@@ -89,13 +99,16 @@ export function ExercisesPane(): ReactElement {
           renderItem={(exercise) => <ExerciseRow exercise={exercise} />}
           empty={noExerciseFound(!!muscle, () => setScope('all'), backToChart)}
         />
-      ) : (
-        <MuscleChooser onChoose={setScope} />
-      )}
+      </View>
+      <View style={listing ? styles.hidden : styles.shown}>
+        <MuscleChooser onAim={setAimed} onChoose={setScope} />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { paddingTop: space.sm, paddingBottom: space.xs },
+  shown: { flex: 1 },
+  hidden: { display: 'none' },
 });

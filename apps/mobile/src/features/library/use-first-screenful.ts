@@ -1,6 +1,6 @@
 import { useDebounced } from '../../ui';
 
-const SCREENFUL = 8;
+export const SCREENFUL = 8;
 
 /** Holds back the rows below the screen while the question keeps changing, so typing never waits for them. */
 export function useFirstScreenful<Item>(found: readonly Item[], question: string): readonly Item[] {

@@ -7,11 +7,13 @@ import { BodyFigure } from './body-figure';
 import { muscleAt } from './body-map';
 import { BODY_FRAME } from './body-shapes';
 
-interface ChartProps {
+export interface ChartProps {
+  /** A finger has come down on this group, and will probably pick it. */
+  onAim: (group: MuscleGroupId | undefined) => void;
   onPick: (group: MuscleGroupId) => void;
 }
 
-function TappableFigure({ side, onPick }: ChartProps & { side: BodySide }): ReactElement {
+function TappableFigure({ side, onAim, onPick }: ChartProps & { side: BodySide }): ReactElement {
   const width = useRef(BODY_FRAME.width);
   const [pressed, setPressed] = useState<MuscleGroupId>();
 
@@ -21,6 +23,11 @@ function TappableFigure({ side, onPick }: ChartProps & { side: BodySide }): Reac
       x: BODY_FRAME.x + nativeEvent.locationX * scale,
       y: BODY_FRAME.y + nativeEvent.locationY * scale,
     });
+  };
+  const press = (event: GestureResponderEvent): void => {
+    const group = muscleUnder(event);
+    setPressed(group);
+    onAim(group);
   };
   const release = (event: GestureResponderEvent): void => {
     const group = muscleUnder(event);
@@ -33,7 +40,7 @@ function TappableFigure({ side, onPick }: ChartProps & { side: BodySide }): Reac
       testID={`body-${side}`}
       onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={(event) => setPressed(muscleUnder(event))}
+      onResponderGrant={press}
       onResponderRelease={release}
       onResponderTerminate={() => setPressed(undefined)}
       style={styles.figure}
@@ -46,13 +53,13 @@ function TappableFigure({ side, onPick }: ChartProps & { side: BodySide }): Reac
 }
 
 /** Screen readers skip it: put the same groups beside it as buttons. */
-export function AnatomyChart({ onPick }: ChartProps): ReactElement {
+export function AnatomyChart(props: ChartProps): ReactElement {
   const t = useT();
   return (
     <Inline aria-hidden>
       {bodySides.map((side) => (
         <Stack key={side} gap="xs" grow>
-          <TappableFigure side={side} onPick={onPick} />
+          <TappableFigure side={side} {...props} />
           <Text variant="label" color="muted" align="center">
             {t(`side.${side}`)}
           </Text>

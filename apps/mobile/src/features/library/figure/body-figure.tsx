@@ -1,12 +1,12 @@
 import { muscleGroupIds, type BodySide, type MuscleGroupId } from '@spotset/core/library';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { colors } from '../../../ui';
 import { musclesPath, silhouettePath } from './body-map';
 import { BODY_FRAME } from './body-shapes';
 
 /** How strongly a muscle is inked when it only helps, or does not work at all. */
-export const muscleOpacity = { secondary: 0.5, resting: 0.45 } as const;
+export const muscleOpacity = { resting: 0.45, secondary: 0.5, secondaryOverResting: 0.35 } as const;
 
 interface BodyFigureProps {
   side: BodySide;
@@ -18,13 +18,28 @@ interface BodyFigureProps {
   inviting?: boolean;
 }
 
+/** Its long paths stay as they are while a list's row goes from one exercise to the next. */
+const RestingBody = memo(function RestingBody({
+  side,
+  inviting,
+}: Pick<BodyFigureProps, 'side' | 'inviting'>) {
+  return (
+    <>
+      <Path d={silhouettePath} fill={colors.surface3} />
+      <Path
+        d={musclesPath(side, muscleGroupIds)}
+        fill={colors.border}
+        fillOpacity={inviting ? 1 : muscleOpacity.resting}
+      />
+    </>
+  );
+});
+
 /** Fills its parent. */
 export function BodyFigure(props: BodyFigureProps): ReactElement {
   const { side, primary = [], secondary = [], frame = BODY_FRAME, inviting } = props;
-  const resting = muscleGroupIds.filter((id) => !primary.includes(id) && !secondary.includes(id));
   const layers = [
-    { groups: resting, fill: colors.border, opacity: inviting ? 1 : muscleOpacity.resting },
-    { groups: secondary, fill: colors.accent, opacity: muscleOpacity.secondary },
+    { groups: secondary, fill: colors.accent, opacity: muscleOpacity.secondaryOverResting },
     { groups: primary, fill: colors.accent, opacity: 1 },
   ];
   return (
@@ -33,7 +48,7 @@ export function BodyFigure(props: BodyFigureProps): ReactElement {
       height="100%"
       viewBox={`${frame.x} ${frame.y} ${frame.width} ${frame.height}`}
     >
-      <Path d={silhouettePath} fill={colors.surface3} />
+      <RestingBody side={side} inviting={inviting} />
       {layers.map(({ groups, fill, opacity }, index) => {
         const path = musclesPath(side, groups);
         return path ? <Path key={index} d={path} fill={fill} fillOpacity={opacity} /> : null;
