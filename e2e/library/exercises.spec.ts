@@ -1,3 +1,4 @@
+import { exerciseIdOf } from '../../apps/api/src/library/content/index.js';
 import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
 import { musclePoints, tapMuscle } from './chart.js';
@@ -75,6 +76,16 @@ test('in German, a failed first load offers a retry, and muscles are searched in
   await rows(page).filter({ hasText: 'Barbell hip thrust' }).click();
   await expect(page.getByText('Häufiger Fehler')).toBeVisible();
   await look(page, 'library/exercise-de');
+});
+
+test('a picture that does not load gives way to the body figure', async ({ open }) => {
+  const id = exerciseIdOf('plank');
+  const admin = await club.admin();
+  await admin.patch(`/exercises/${id}`, { mediaUrl: `/media/${id}.jpg` }).expect(200);
+  const page = await open(club, await club.member(), `/exercises/${id}`);
+  await expect(title(page, 'Plank')).toBeVisible();
+  await expect(title(page, 'Muscles worked')).toBeHidden();
+  await expect(page.getByRole('group', { name: 'Muscles worked' })).toBeInViewport({ ratio: 1 });
 });
 
 test("an admin's new exercise reaches an open app, and leaves it when removed", async ({

@@ -63,11 +63,21 @@ test('acceptance 8: a printed label opens its machine, after a rename and offlin
   await desk.getByRole('checkbox', { name: /^Leg press Quadriceps/ }).click();
   await look(desk, 'library/picker', { staff: true });
   await button(desk, 'Add 1 exercise').click();
-  const choosing = desk.waitForEvent('filechooser');
-  await button(desk, 'Upload a video').click();
-  await (await choosing).setFiles('apps/api/dev/demo/media/squat.mp4');
+  const upload = async (file) => {
+    const choosing = desk.waitForEvent('filechooser');
+    await button(desk, 'Upload a video').click();
+    await (await choosing).setFiles(file);
+  };
+  await upload({ name: 'sled.png', mimeType: 'image/png', buffer: await desk.screenshot() });
+  await expect(desk.getByText('Choose an MP4 or MOV video.')).toBeVisible();
+  await upload('apps/api/dev/demo/media/squat.mp4');
   await expect(button(desk, /^Play video/)).toBeVisible();
+  const loseAnswer = (route) => route.fetch().then(() => route.abort());
+  await desk.route(`${club.url}/machines`, loseAnswer, { times: 1 });
   await button(desk, 'Save').click();
+  await expect(desk.getByRole('alert')).toContainText("You're offline");
+  await button(desk, 'Save').click();
+  await expect(desk.getByLabel('Why use it')).toBeHidden();
 
   await button(desk, /^Sled/).click();
   await button(desk, 'Print label').click();
@@ -79,7 +89,7 @@ test('acceptance 8: a printed label opens its machine, after a rename and offlin
   await expect(button(desk, /^Plate-loaded/)).toBeVisible();
   await button(desk, 'Print all labels').click();
   const { items } = (await admin.get('/machines')).body;
-  expect(items).toMatchObject(await printedLabels(desk, items.length));
+  expect(items).toMatchObject(await printedLabels(desk, 2));
 
   await camera.show(label.qrCode);
   const page = await open(club, await club.member(), '/machines', withCamera);
@@ -108,6 +118,22 @@ test('acceptance 9: any other code shows "Machine not found"', async ({ open }) 
   const page = await open(club, await club.member(), '/scan', withCamera);
   await expect(page.getByRole('alert')).toContainText('Machine not found');
   await look(page, 'library/scan-unknown');
+});
+
+test('"Report a problem" writes to the desk about that machine', async ({ open }) => {
+  const { id } = await addMachine('Rower');
+  const page = await open(club, await club.member(), `/machines/${id}`);
+  await button(page, 'Report a problem').click();
+  await expect(page.getByRole('radio', { name: 'Equipment problem' })).toBeChecked();
+  await page.getByLabel('Subject').fill('Frayed strap');
+  await page.getByLabel('Message').fill('The left foot strap is about to tear.');
+  await button(page, 'Send').click();
+  await expect(title(page, 'Frayed strap')).toBeVisible();
+
+  const desk = await open(club, await club.admin(), '/messages');
+  await button(desk, /Frayed strap/).click();
+  await button(desk, /^Rower/).click();
+  await expect(title(desk, 'Rower')).toBeVisible();
 });
 
 test('with the camera denied she finds the machine by name, and adds it to her workout', async ({

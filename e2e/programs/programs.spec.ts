@@ -1,5 +1,7 @@
 import { exerciseIdOf } from '../../apps/api/src/library/content/index.js';
+import { programIdOf } from '../../apps/api/src/programs/content/programs.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
+import { signIn } from '../support/sign-in.js';
 
 const club = clubForFile();
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -48,6 +50,28 @@ test('she starts a program, and a session finished offline advances it once', as
     .toMatchObject([{ currentIndex: 1 }]);
   await page.reload();
   await expect(card(page)).toContainText('1 of 12 sessions done');
+
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await button(page, /^Bands and mat: lower/).click();
+  await button(page, 'Delete entry').click();
+  await button(page.getByRole('dialog'), 'Delete entry').click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(card(page)).toContainText('0 of 12 sessions done');
+});
+
+test('Start asks before it ends a program that this phone has not heard of', async ({ open }) => {
+  const ana = await club.member();
+  await ana.post('/enrolments', { programId: programIdOf('first-steps') }).expect(201);
+  const page = await open(club, null);
+  await page.route('**/enrolments?*', (route) =>
+    route.fulfill({ json: { items: [], next: null } }),
+  );
+  await signIn(page, club.url, ana);
+  await page.goto(`${club.url}/app/programs/${programIdOf('total-tone')}`);
+  await expect(button(page, /^Total tone B/)).toBeVisible();
+  await page.unroute('**/enrolments?*');
+  await button(page, 'Start program').click();
+  await expect(page.getByRole('dialog')).toContainText('This ends “First steps”');
 });
 
 test('an admin builds a program and assigns it, and the member completes it', async ({ open }) => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { machineForCode } from '@spotset/core/library';
 import { describe, expect, it } from 'vitest';
 import { builtInExercises, exerciseIdOf } from '../../src/library/content/index.js';
+import { builtInSessions } from '../../src/programs/content/sessions.js';
 import { openClub } from '../support/club.js';
 
 const club = await openClub();
@@ -123,6 +124,22 @@ describe('machines', () => {
     expect(body.fields).toHaveProperty('exerciseIds');
     expect(await stored('/machines', machine.id)).toEqual(machine);
   });
+});
+
+it.each([
+  ['/exercises', { ...tyreFlip, kind: undefined }, { kind: 'weighted' }],
+  ['/machines', sheet, { videoUrls: [] }],
+  [
+    '/programs',
+    { name: 'Short', sex: 'any', goal: 'tone', weeks: 2, sessionIds: [builtInSessions[0].id] },
+    { sessionsPerWeek: 3 },
+  ],
+])('%s adds from the least fields, and once for one id', async (path, fields, defaults) => {
+  const [id, before] = [randomUUID(), await listed(path)];
+  await admin.post(path, { ...fields, id }).expect(201);
+  await admin.post(path, { ...fields, id, name: 'Second try' }).expect(201);
+  expect(await listed(path)).toHaveLength(before.length + 1);
+  expect(await stored(path, id)).toMatchObject({ ...defaults, name: 'Second try' });
 });
 
 it.each(['/exercises', '/machines', '/programs'])(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, textSchema } from '../index.ts';
 import { mediaAddressSchema } from '../media/index.ts';
+import { chosenIdSchema } from './catalogue.ts';
 import { muscleGroupIdSchema } from './muscle-groups.ts';
 
 export const equipmentKinds = [
@@ -53,7 +54,9 @@ export const exerciseSchema = z.object({
 export type Exercise = z.infer<typeof exerciseSchema>;
 
 export const newExerciseSchema = z.object({
+  id: chosenIdSchema,
   ...fields,
+  kind: fields.kind.default('weighted'),
   secondaryMuscleGroupIds: fields.secondaryMuscleGroupIds.default([]),
   mistake: fields.mistake.default(''),
   mediaUrl: fields.mediaUrl.default(null),

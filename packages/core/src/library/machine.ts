@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, textSchema } from '../index.ts';
 import { mediaAddressSchema } from '../media/index.ts';
+import { chosenIdSchema } from './catalogue.ts';
 
 export const MAX_MACHINE_VIDEOS = 6;
 
@@ -23,6 +24,7 @@ export const machineSchema = z.object({
 export type Machine = z.infer<typeof machineSchema>;
 
 export const newMachineSchema = z.object({
+  id: chosenIdSchema,
   ...fields,
   videoUrls: fields.videoUrls.default([]),
   exerciseIds: fields.exerciseIds.default([]),
@@ -38,7 +40,11 @@ export function machineCodeOf(publicUrl: string, machineId: string): string {
 }
 
 /** The host is not compared, so printed labels outlive a move of the club's server. */
+export function machineIdIn(scanned: string): string | undefined {
+  return /\/app\/machines\/([\da-f-]{36})$/.exec(scanned.trim().toLowerCase())?.[1];
+}
+
 export function machineForCode(machines: readonly Machine[], scanned: string): Machine | undefined {
-  const id = /\/app\/machines\/([\da-f-]{36})$/.exec(scanned.trim().toLowerCase())?.[1];
+  const id = machineIdIn(scanned);
   return machines.find((machine) => machine.id === id && !machine.archived);
 }

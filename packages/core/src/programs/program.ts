@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { goalSchema } from '../accounts/index.ts';
 import { idSchema, textSchema, wholeNumberSchema } from '../index.ts';
+import { chosenIdSchema } from '../library/index.ts';
 
 export const programSexes = ['any', 'female', 'male'] as const;
 export const programSexSchema = z.enum(programSexes);
 export type ProgramSex = z.infer<typeof programSexSchema>;
 
 export const MAX_PROGRAM_SESSIONS = 60;
+export const DEFAULT_SESSIONS_PER_WEEK = 3;
 
 const fields = {
   name: textSchema(80),
@@ -30,7 +32,9 @@ export const programSchema = z.object({
 export type Program = z.infer<typeof programSchema>;
 
 export const newProgramSchema = z.object({
+  id: chosenIdSchema,
   ...fields,
+  sessionsPerWeek: fields.sessionsPerWeek.default(DEFAULT_SESSIONS_PER_WEEK),
   description: fields.description.default(''),
 });
 export type NewProgram = z.infer<typeof newProgramSchema>;

@@ -2,7 +2,7 @@ import type { NewProgram, Program } from '@spotset/core/programs';
 import { builtInId } from '../../library/built-in-id.js';
 import type { SessionKey } from './sessions.js';
 
-type BuiltInProgram = Omit<NewProgram, 'sessionIds'> & { sessions: SessionKey[] };
+type BuiltInProgram = Omit<NewProgram, 'id' | 'sessionIds'> & { sessions: SessionKey[] };
 
 /** They are model-written. A program's id is made from its key, so a key never changes. */
 const byKey = {
@@ -19,7 +19,7 @@ const byKey = {
   'barbell-foundations': {
     name: 'Barbell foundations',
     description:
-      'Alternate two sessions built on the big barbell lifts, with a day off between them. Start light, and add the smallest plates whenever you complete every rep.',
+      'Alternate two sessions built on the big barbell lifts, with a day off between them. Ask a coach to show you each one, warm up with the empty bar, and add the smallest plates whenever you complete every rep.',
     sex: 'any',
     goal: 'general_fitness',
     weeks: 8,
@@ -209,7 +209,7 @@ const byKey = {
   'gentle-start': {
     name: 'Gentle start',
     description:
-      'Easy cardio on both sides of a few simple lifts. Stay at a pace at which you can talk: turning up three times a week is the goal.',
+      'Easy cardio before and after a few simple lifts. Stay at a pace at which you can talk: turning up three times a week is the goal.',
     sex: 'any',
     goal: 'lose_weight',
     weeks: 4,
@@ -254,7 +254,7 @@ const byKey = {
   'strength-and-sweat': {
     name: 'Strength and sweat',
     description:
-      'Heavy basics first, hard intervals after, and an easy day in between. Holding your lifts steady while your weight falls is success.',
+      'For people who already squat and deadlift: heavy basics first, hard intervals after, and an easy day in between. Holding your lifts steady while your weight falls is success.',
     sex: 'male',
     goal: 'lose_weight',
     weeks: 8,

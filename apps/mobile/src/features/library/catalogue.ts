@@ -24,8 +24,8 @@ export interface Catalogue<Item> {
   useView: () => CatalogueView<Item>;
   /** Asks the server, whatever the phone holds. */
   reread: () => Promise<Item[]>;
-  /** Without an id, it adds the item. */
-  save: (id: string | undefined, fields: Partial<Item> | { archived: false }) => Promise<void>;
+  add: (id: string, fields: Partial<Item>) => Promise<void>;
+  change: (id: string, fields: Partial<Item> | { archived: false }) => Promise<void>;
   archive: (id: string) => Promise<void>;
 }
 
@@ -60,8 +60,12 @@ export function defineCatalogue<Item extends CatalogueItem>(
   return {
     useView,
     reread: () => queryClient.fetchQuery({ ...options, staleTime: 0 }),
-    async save(id, fields) {
-      await (id ? api.patch(`${path}/${id}`, fields) : api.post(path, fields));
+    async add(id, fields) {
+      await api.post(path, { ...fields, id });
+      await refresh([subject]);
+    },
+    async change(id, fields) {
+      await api.patch(`${path}/${id}`, fields);
       await refresh([subject]);
     },
     async archive(id) {

@@ -1,5 +1,5 @@
 import type { Exercise } from '@spotset/core/library';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useOnline } from '../../data';
 import { navigate, Slot, type ScreenProps } from '../../shell';
 import { Banner, Row, Screen, Section } from '../../ui';
@@ -15,8 +15,9 @@ import { useMachines } from './use-machines';
 function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactElement {
   const t = useT();
   const { name, steps, mistake, machineId } = exercise;
+  const [broken, setBroken] = useState<string>();
   // Videos and pictures are streamed, so without the server the figure takes their place.
-  const mediaUrl = useOnline() ? exercise.mediaUrl : null;
+  const mediaUrl = useOnline() && exercise.mediaUrl !== broken ? exercise.mediaUrl : null;
   const machine = useMachines().offered.find(({ id }) => id === machineId);
   const muscles = (
     <MusclesCard primary={exercise.muscleGroupIds} secondary={exercise.secondaryMuscleGroupIds} />
@@ -26,11 +27,15 @@ function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactElement {
     <Screen
       compact
       title={name}
-      eyebrow={equipmentName(exercise.equipment)}
+      eyebrow={`${t('exercise.title')} · ${equipmentName(exercise.equipment)}`}
       footer={<Slot name="exerciseActions" props={{ exercise }} />}
     >
       {exercise.archived && <Banner message={t('exercise.archived')} />}
-      {mediaUrl ? <MediaPreview address={mediaUrl} title={name} /> : muscles}
+      {mediaUrl ? (
+        <MediaPreview address={mediaUrl} title={name} onPictureError={() => setBroken(mediaUrl)} />
+      ) : (
+        muscles
+      )}
       <Section title={t('exercise.steps')} gap="card">
         <NumberedSteps steps={steps} />
         {!!mistake && (

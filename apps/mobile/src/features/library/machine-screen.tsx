@@ -1,8 +1,8 @@
 import type { Machine } from '@spotset/core/library';
 import type { ReactElement } from 'react';
 import { useUser } from '../../data';
-import { openLink, replace, Slot, type ScreenProps } from '../../shell';
-import { Banner, Button, Screen, Section, Stack, Text, VideoPlayer } from '../../ui';
+import { navigate, replace, Slot, type ScreenProps } from '../../shell';
+import { Banner, Button, QueryState, Screen, Section, Stack, Text, VideoPlayer } from '../../ui';
 import { mediaUrl } from '../media/media-url';
 import { CatalogueScreen } from './catalogue-screen';
 import { ExerciseRow } from './exercise-row';
@@ -15,7 +15,8 @@ function MachineSheet({ machine }: { machine: Machine }): ReactElement {
   const t = useT();
   const { role } = useUser();
   const { id, name } = machine;
-  const exercises = useExercises().offered.filter(({ machineId }) => machineId === id);
+  const { offered, query } = useExercises();
+  const exercises = offered.filter(({ machineId }) => machineId === id);
   const [firstVideo, ...moreVideos] = machine.videoUrls.map((address, index) => (
     <VideoPlayer
       key={`${index} ${address}`}
@@ -34,14 +35,18 @@ function MachineSheet({ machine }: { machine: Machine }): ReactElement {
       <Section title={t('machine.why')}>
         <Text color="secondary">{machine.why}</Text>
       </Section>
-      {exercises.length > 0 && (
+      {machine.exerciseIds.length > 0 && (
         <Section title={t('exercises')} gap="none">
-          {exercises.map((exercise) => (
-            <Stack key={exercise.id} gap="sm">
-              <ExerciseRow exercise={exercise} />
-              <Slot name="machineExerciseAction" props={{ exercise }} />
-            </Stack>
-          ))}
+          <QueryState query={query} skeleton="rows">
+            {() =>
+              exercises.map((exercise) => (
+                <Stack key={exercise.id} gap="sm">
+                  <ExerciseRow exercise={exercise} />
+                  <Slot name="machineExerciseAction" props={{ exercise }} />
+                </Stack>
+              ))
+            }
+          </QueryState>
         </Section>
       )}
       {moreVideos.length > 0 && <Section title={t('machine.moreVideos')}>{moreVideos}</Section>}
@@ -50,7 +55,7 @@ function MachineSheet({ machine }: { machine: Machine }): ReactElement {
           kind="secondary"
           icon="construct-outline"
           label={t('machine.report')}
-          onPress={() => openLink(`/contact/new?topic=equipment&machineId=${id}`)}
+          onPress={() => navigate('NewThread', { topic: 'equipment', machineId: id })}
         />
       )}
     </Screen>

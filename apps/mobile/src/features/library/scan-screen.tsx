@@ -1,4 +1,4 @@
-import { machineForCode } from '@spotset/core/library';
+import { machineForCode, machineIdIn } from '@spotset/core/library';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { replace } from '../../shell';
@@ -9,10 +9,13 @@ import { machineCatalogue, useMachines } from './use-machines';
 export function ScanScreen(): ReactElement {
   const t = useT();
   const { offered } = useMachines();
-  // A code that the phone does not know may be on a machine that was added a moment ago.
   const lookUp = useMutation({
-    mutationFn: async (code: string) =>
-      machineForCode(offered, code) ?? machineForCode(await machineCatalogue.reread(), code),
+    async mutationFn(code: string) {
+      const known = machineForCode(offered, code);
+      if (known || !machineIdIn(code)) return known;
+      // A label that the phone does not know may be on a machine that was added a moment ago.
+      return machineForCode(await machineCatalogue.reread(), code);
+    },
   });
   const open = (code: string): void =>
     lookUp.mutate(code, {

@@ -46,7 +46,7 @@ function UploadProgress({ share, onStop }: { share: number; onStop: () => void }
 export function MediaListField(props: MediaFieldProps<string[]> & { max: number }): ReactElement {
   const { kind, value, onChange, max, ...field } = props;
   const t = useT();
-  const upload = useUpload();
+  const upload = useUpload(kind);
   const stored = (value ?? []).filter((address) => address !== UPLOAD_RUNNING);
   const uploading = value?.includes(UPLOAD_RUNNING);
 

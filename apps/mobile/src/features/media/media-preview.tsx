@@ -5,13 +5,26 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, VideoPlayer } from '../../ui';
 import { mediaUrl } from './media-url';
 
+interface MediaPreviewProps {
+  address: string;
+  title: string;
+  /** A video that fails offers its own retry. */
+  onPictureError?: () => void;
+}
+
 /** A stored video or picture, whichever the address names. */
-export function MediaPreview({ address, title }: { address: string; title: string }): ReactElement {
+export function MediaPreview({ address, title, onPictureError }: MediaPreviewProps): ReactElement {
   const source = mediaUrl(address);
   return mediaKindOf(address) === 'video' ? (
     <VideoPlayer source={source} title={title} />
   ) : (
-    <Image source={source} accessibilityLabel={title} contentFit="contain" style={styles.picture} />
+    <Image
+      source={source}
+      accessibilityLabel={title}
+      contentFit="contain"
+      onError={onPictureError}
+      style={styles.picture}
+    />
   );
 }
 

@@ -6,7 +6,7 @@ import { enrol } from './enrolment-calls';
 import { useT } from './locales';
 import { byGoal, goalName, programSummary } from './program-words';
 import { usePrograms } from './use-programs';
-import { useProgressOf } from './use-progress';
+import { readProgramUnderWay, useProgressOf } from './use-progress';
 
 export interface Assignee {
   userId: string;
@@ -34,7 +34,7 @@ export function AssignProgramSheet({
     }));
 
   const assign = useAction(async ({ value: programId, label }: Option<string>) => {
-    const ended = followed?.next && followed.program;
+    const ended = await readProgramUnderWay(userId);
     if (ended?.id === programId) return onClose();
     const ending = ended ? ` ${t('detail.switchMessage', { name: ended.name })}` : '';
     const agreed = await confirm({

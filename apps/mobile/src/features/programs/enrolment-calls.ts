@@ -6,14 +6,19 @@ import { api, queryClient } from '../../data';
 export const ENROLMENT_KEY = 'enrolment';
 
 /** The one that she follows now, or null. */
+export async function readEnrolment(
+  userId: string,
+  signal?: AbortSignal,
+): Promise<Enrolment | null> {
+  const params = { userId, limit: 1 };
+  const { items } = await api.get<Page<Enrolment>>('/enrolments', { params, signal });
+  return items.find(({ active }) => active) ?? null;
+}
+
 export function useEnrolment(userId: string): UseQueryResult<Enrolment | null> {
   return useQuery({
     queryKey: [ENROLMENT_KEY, userId],
-    queryFn: async ({ signal }) => {
-      const params = { userId, limit: 1 };
-      const { items } = await api.get<Page<Enrolment>>('/enrolments', { params, signal });
-      return items.find(({ active }) => active) ?? null;
-    },
+    queryFn: ({ signal }) => readEnrolment(userId, signal),
   });
 }
 

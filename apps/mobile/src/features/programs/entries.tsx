@@ -1,8 +1,12 @@
+import { syncTopics } from '@spotset/core/sync';
 import type { ReactElement } from 'react';
+import { useLive, useUser } from '../../data';
 import { navigate } from '../../shell';
 import { Row } from '../../ui';
+import { useHistoryOfRef } from '../training/use-history';
+import { useEnrolment } from './enrolment-calls';
 import { useT } from './locales';
-import { useOwnProgress } from './use-progress';
+import { usePrograms } from './use-programs';
 
 export function ManageProgramsRow(): ReactElement {
   const t = useT();
@@ -13,6 +17,10 @@ export function ManageProgramsRow(): ReactElement {
 
 /** Brings the programs and her place in hers onto the phone at sign-in. */
 export function KeepPrograms(): null {
-  useOwnProgress();
+  usePrograms();
+  const { data: enrolment, refetch } = useEnrolment(useUser().id);
+  const entries = useHistoryOfRef(enrolment?.id ?? '');
+  // With no entry on the phone the server's place counts, and deleting her only one moves that back.
+  useLive(syncTopics.changed, () => enrolment && entries?.length === 0 && refetch());
   return null;
 }

@@ -1,5 +1,6 @@
 import { programLength, type Program } from '@spotset/core/programs';
 import type { ReactElement } from 'react';
+import { useUser } from '../../data';
 import type { ScreenProps } from '../../shell';
 import { Banner, Button, Card, confirm, Figures, Screen, Text, toast, useAction } from '../../ui';
 import { CatalogueScreen } from '../library/catalogue-screen';
@@ -9,20 +10,23 @@ import { ProgramWeeks } from './program-weeks';
 import { goalName } from './program-words';
 import { ProgressLine, StartNextButton } from './progress-parts';
 import { usePrograms } from './use-programs';
-import { useOwnProgress } from './use-progress';
+import { readProgramUnderWay, useOwnProgress } from './use-progress';
 
 function ProgramDetail({ program }: { program: Program }): ReactElement {
   const t = useT();
   const { id, name, description, archived } = program;
+  const user = useUser();
   const followed = useOwnProgress();
   const progress = followed?.program.id === id ? followed : undefined;
 
   const start = useAction(async () => {
+    const ended = await readProgramUnderWay(user.id);
     const agreed =
-      !followed?.next ||
+      !ended ||
+      ended.id === id ||
       (await confirm({
         title: t('detail.switchTitle', { name }),
-        message: t('detail.switchMessage', { name: followed.program.name }),
+        message: t('detail.switchMessage', { name: ended.name }),
         confirmLabel: t('detail.switch'),
       }));
     if (!agreed) return;

@@ -7,8 +7,8 @@ import {
 } from '@spotset/core/programs';
 import { useUser } from '../../data';
 import { useHistoryOfRef } from '../training/use-history';
-import { useEnrolment } from './enrolment-calls';
-import { usePrograms } from './use-programs';
+import { readEnrolment, useEnrolment } from './enrolment-calls';
+import { programCatalogue, usePrograms } from './use-programs';
 
 export interface Progress {
   enrolment: Enrolment;
@@ -23,6 +23,21 @@ export function useProgressOf(userId: string): Progress | undefined {
   const program = usePrograms().byId.get(enrolment?.programId ?? '');
   if (!enrolment || !program) return undefined;
   return { enrolment, program, next: plannedSession(program, enrolment.currentIndex) };
+}
+
+/**
+ * The unfinished program that starting another would end. It asks the server, since this phone may
+ * not have heard of it yet, and ending it cannot be undone.
+ */
+export async function readProgramUnderWay(userId: string): Promise<Program | undefined> {
+  const [enrolment, programs] = await Promise.all([
+    readEnrolment(userId),
+    programCatalogue.reread(),
+  ]);
+  return programs.find(
+    (program) =>
+      program.id === enrolment?.programId && plannedSession(program, enrolment.currentIndex),
+  );
 }
 
 /** Her own place. The history on this phone decides it, since that holds the unsent sessions too. */

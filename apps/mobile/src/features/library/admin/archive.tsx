@@ -36,7 +36,7 @@ export function ArchivedBanner<Item>({
 }): ReactElement {
   const t = useT();
   const restore = useAction(async () => {
-    await catalogue.save(id, { archived: false });
+    await catalogue.change(id, { archived: false });
     toast(t('admin.restored'));
   });
   return (
@@ -49,7 +49,7 @@ export function ArchivedBanner<Item>({
   );
 }
 
-/** A form's "Remove" button, which says afterwards whether the item was archived or deleted. */
+/** A form's button that archives the item. */
 export function removalOf<Item extends CatalogueItem>(
   catalogue: Catalogue<Item>,
   item: Item | undefined,

@@ -16,9 +16,11 @@ import { exerciseCatalogue, useExercises } from '../use-exercises';
 import { useMachines } from '../use-machines';
 import { ArchivedBanner, removalOf } from './archive';
 import { StepsField } from './steps-field';
+import { useSave } from './use-save';
 
 export function ExerciseForm({ exercise }: { exercise?: Exercise }): ReactElement {
   const t = useT();
+  const save = useSave(exerciseCatalogue, exercise);
   const machines = (useMachines().query.data ?? [])
     .filter(({ id, archived }) => !archived || id === exercise?.machineId)
     .map(({ id, name }) => ({ value: id, label: name }));
@@ -29,7 +31,7 @@ export function ExerciseForm({ exercise }: { exercise?: Exercise }): ReactElemen
       title={exercise ? t('exerciseForm.edit') : t('exerciseForm.add')}
       schema={newExerciseSchema}
       defaults={exercise ?? { kind: 'weighted', steps: [''] }}
-      onSubmit={(fields) => exerciseCatalogue.save(exercise?.id, fields)}
+      onSubmit={save}
       remove={removalOf(exerciseCatalogue, exercise, t('exerciseForm.removeMessage'))}
       fields={[
         !!exercise?.archived && {

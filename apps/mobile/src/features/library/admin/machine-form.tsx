@@ -9,6 +9,7 @@ import { machineCatalogue, useMachines } from '../use-machines';
 import { ArchivedBanner, removalOf } from './archive';
 import { MachineExercisesField } from './machine-exercises-field';
 import { PrintLabelsButton } from './print-labels-button';
+import { useSave } from './use-save';
 
 function LabelCard({ machine }: { machine: Machine }): ReactElement {
   const t = useT();
@@ -33,12 +34,13 @@ function LabelCard({ machine }: { machine: Machine }): ReactElement {
 
 export function MachineForm({ machine }: { machine?: Machine }): ReactElement {
   const t = useT();
+  const save = useSave(machineCatalogue, machine);
   return (
     <FormFrame
       title={machine ? t('machineForm.edit') : t('machineForm.add')}
       schema={newMachineSchema}
       defaults={machine ?? {}}
-      onSubmit={(fields) => machineCatalogue.save(machine?.id, fields)}
+      onSubmit={save}
       remove={removalOf(machineCatalogue, machine, t('machineForm.removeMessage'))}
       fields={[
         !!machine?.archived && {

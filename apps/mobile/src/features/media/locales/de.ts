@@ -11,6 +11,7 @@ export const de: typeof en = {
     image: 'JPEG, PNG oder WebP, bis {{pictureMb}} MB.',
     any: 'Ein Video bis {{videoMb}} MB oder ein Bild bis {{pictureMb}} MB.',
   },
+  notAVideo: 'Wähle ein MP4- oder MOV-Video.',
   uploading: 'Wird hochgeladen … {{share}}',
   stop: 'Hochladen abbrechen',
   remove: 'Entfernen',

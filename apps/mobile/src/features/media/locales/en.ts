@@ -9,6 +9,7 @@ export const en = {
     image: 'JPEG, PNG or WebP, up to {{pictureMb}} MB.',
     any: 'A video up to {{videoMb}} MB, or a picture up to {{pictureMb}} MB.',
   },
+  notAVideo: 'Choose an MP4 or MOV video.',
   uploading: 'Uploading… {{share}}',
   stop: 'Stop the upload',
   remove: 'Remove',

@@ -11,6 +11,7 @@ export const es: typeof en = {
     image: 'JPEG, PNG o WebP, hasta {{pictureMb}} MB.',
     any: 'Un vídeo de hasta {{videoMb}} MB o una imagen de hasta {{pictureMb}} MB.',
   },
+  notAVideo: 'Elige un vídeo MP4 o MOV.',
   uploading: 'Subiendo… {{share}}',
   stop: 'Detener la subida',
   remove: 'Quitar',

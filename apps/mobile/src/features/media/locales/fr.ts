@@ -11,6 +11,7 @@ export const fr: typeof en = {
     image: 'JPEG, PNG ou WebP, jusqu’à {{pictureMb}} Mo.',
     any: 'Une vidéo jusqu’à {{videoMb}} Mo ou une image jusqu’à {{pictureMb}} Mo.',
   },
+  notAVideo: 'Choisissez une vidéo MP4 ou MOV.',
   uploading: 'Envoi… {{share}}',
   stop: 'Arrêter l’envoi',
   remove: 'Retirer',

@@ -1,9 +1,15 @@
 import { goals } from '@spotset/core/accounts';
-import { newProgramSchema, programSexes, type Program } from '@spotset/core/programs';
+import {
+  DEFAULT_SESSIONS_PER_WEEK,
+  newProgramSchema,
+  programSexes,
+  type Program,
+} from '@spotset/core/programs';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../shell';
 import { FormFrame } from '../../../ui';
 import { ArchivedBanner, removalOf } from '../../library/admin/archive';
+import { useSave } from '../../library/admin/use-save';
 import { CatalogueScreen } from '../../library/catalogue-screen';
 import { useT } from '../locales';
 import { goalName } from '../program-words';
@@ -12,12 +18,20 @@ import { SessionOrderField } from './session-order-field';
 
 export function ProgramForm({ program }: { program?: Program }): ReactElement {
   const t = useT();
+  const save = useSave(programCatalogue, program);
   return (
     <FormFrame
       title={program ? t('form.edit') : t('form.add')}
       schema={newProgramSchema}
-      defaults={program ?? { sex: 'any', weeks: 8, sessionsPerWeek: 3, sessionIds: [] }}
-      onSubmit={(fields) => programCatalogue.save(program?.id, fields)}
+      defaults={
+        program ?? {
+          sex: 'any',
+          weeks: 8,
+          sessionsPerWeek: DEFAULT_SESSIONS_PER_WEEK,
+          sessionIds: [],
+        }
+      }
+      onSubmit={save}
       remove={removalOf(programCatalogue, program, t('form.removeMessage'))}
       fields={[
         !!program?.archived && {
