@@ -76,6 +76,8 @@ export const savedForms = {
   'plain CSV': () => csv(table()),
   'French Excel, under a title': () =>
     iconv.encode(csv([['Adhérents, saison 2031'], [], ...french], ';', '\r\n'), 'windows-1252'),
+  'Excel’s CSV for MS-DOS': () => iconv.encode(csv(german, ';', '\r\n'), 'cp850'),
+  'Excel’s CSV for the Macintosh': () => iconv.encode(csv(french, ';', '\r'), 'macintosh'),
   'German Unicode text': () => iconv.encode(csv(german, '\t', '\r\n'), 'utf-16'),
   'Spanish, with months by name': () => `sep=;\n${csv(spanish, ';')}`,
   'American, typed by hand': () =>

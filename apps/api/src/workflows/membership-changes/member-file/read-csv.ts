@@ -13,11 +13,22 @@ import { MAX_CELLS, PIECE_LENGTH, type TakeRow } from './sheet-row.js';
 /** No spreadsheet saves more, even of empty ones. */
 const MAX_LINES = 2 ** 20;
 
-/** What is not Unicode is in the code page in which Windows saves all four of our languages. */
+/**
+ * Excel also saves CSV for MS-DOS and the Macintosh, which the detector does not know. Their é and
+ * ü are bytes that Windows text never has within a word.
+ */
+const oldCodePages = [
+  { name: 'cp850', sign: /[a-z][\x81\x82]|[A-Z][\x81\x82][a-z]/ },
+  { name: 'macintosh', sign: /[a-z][\x8e\x9f]|[A-Z][\x8e\x9f][a-z]/ },
+];
+
 function encodingOf(bytes: Buffer): string {
   if (isUtf8(bytes)) return 'utf8';
-  const detected = chardet.detect(bytes.subarray(0, PIECE_LENGTH));
-  return detected && /^UTF-(16|32)/.test(detected) ? detected : 'windows-1252';
+  const sample = bytes.subarray(0, PIECE_LENGTH);
+  const detected = chardet.detect(sample);
+  if (detected && /^UTF-(16|32)/.test(detected)) return detected;
+  const old = oldCodePages.find(({ sign }) => sign.test(sample.toString('latin1')));
+  return old?.name ?? 'windows-1252';
 }
 
 function evenedOut(lines: string): string {
