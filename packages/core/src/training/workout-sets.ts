@@ -30,6 +30,10 @@ export function allowExtraSet(workout: Workout): Workout {
   return { ...workout, extraSet: true };
 }
 
+export function cancelExtraSet(workout: Workout): Workout {
+  return { ...workout, extraSet: false };
+}
+
 /** In a superset the next exercise follows at once, and the rest comes after the round. */
 function afterWorkingSet(workout: Workout): Workout {
   const exercise = currentExercise(workout);

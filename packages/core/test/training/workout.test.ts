@@ -136,6 +136,7 @@ it('loses no set and stays storable, whatever she does', () => {
     log: (w, _key, now) => rules.logSet(w, forty, now),
     warmUp: (w, _key, now) => rules.logSet(w, warmUp(20, 5), now),
     extra: rules.allowExtraSet,
+    noExtra: rules.cancelExtraSet,
     undo: rules.undoSet,
     jump: rules.goTo,
     skip: rules.skipExercise,

@@ -5,15 +5,26 @@ import { Stack } from '../../ui';
 /** Longer than a double tap, and far shorter than any set. */
 export const SECOND_TAP_MS = 500;
 
-/** For buttons that appear under the finger: the second half of a double tap passes them by. */
-export function PastDoubleTap({ children }: { children: ReactNode }): ReactElement {
-  const [isNew, setIsNew] = useState(true);
+interface PastDoubleTapProps {
+  /** Changes whenever the buttons move. */
+  layout?: string | number;
+  gap?: 'sm' | 'md';
+  children: ReactNode;
+}
+
+/** For buttons that appear or move under the finger: a double tap's second half passes them by. */
+export function PastDoubleTap({
+  layout = '',
+  gap = 'sm',
+  children,
+}: PastDoubleTapProps): ReactElement {
+  const [settled, setSettled] = useState<string | number>();
   useEffect(() => {
-    const timer = setTimeout(() => setIsNew(false), SECOND_TAP_MS);
+    const timer = setTimeout(() => setSettled(layout), SECOND_TAP_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [layout]);
   return (
-    <Stack gap="sm" style={isNew && styles.untouchable}>
+    <Stack gap={gap} style={settled !== layout && styles.untouchable}>
       {children}
     </Stack>
   );

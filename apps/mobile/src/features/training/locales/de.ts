@@ -48,6 +48,7 @@ export const de: typeof en = {
     skipped: 'Ausgelassen',
     undo: 'Letzten Satz zurücknehmen',
     extraSet: 'Zusatzsatz',
+    noExtraSet: 'Kein Zusatzsatz',
     next: 'Weiter: {{name}}',
     supersetWith: 'Supersatz mit {{names}}',
     hint: 'Zuletzt hast du alles geschafft.',

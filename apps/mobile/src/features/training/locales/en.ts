@@ -46,6 +46,7 @@ export const en = {
     skipped: 'Skipped',
     undo: 'Undo last set',
     extraSet: 'Extra set',
+    noExtraSet: 'No extra set',
     next: 'Next: {{name}}',
     supersetWith: 'Superset with {{names}}',
     hint: 'You hit every rep last time.',

@@ -48,6 +48,7 @@ export const es: typeof en = {
     skipped: 'Omitido',
     undo: 'Deshacer la última serie',
     extraSet: 'Serie extra',
+    noExtraSet: 'Sin serie extra',
     next: 'Siguiente: {{name}}',
     supersetWith: 'Superserie con {{names}}',
     hint: 'La última vez completaste todo.',

@@ -48,6 +48,7 @@ export const fr: typeof en = {
     skipped: 'Passé',
     undo: 'Annuler la dernière série',
     extraSet: 'Série en plus',
+    noExtraSet: 'Pas de série en plus',
     next: 'Suivant : {{name}}',
     supersetWith: 'Superset avec {{names}}',
     hint: 'Objectif atteint la dernière fois.',

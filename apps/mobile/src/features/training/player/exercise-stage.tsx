@@ -15,6 +15,7 @@ import { Banner, Screen } from '../../../ui';
 import { useExercises } from '../../library/use-exercises';
 import { ExerciseNote } from '../exercise/exercise-note';
 import { useT } from '../locales';
+import { PastDoubleTap } from '../past-double-tap';
 import { useTypedSet } from '../sets/use-typed-set';
 import { usePreferences } from '../use-preferences';
 import { useTrainingWords } from '../use-training-words';
@@ -57,7 +58,9 @@ export function ExerciseStage(props: ExerciseStageProps): ReactElement {
 
   function footer(): ReactElement {
     if (workout.hold) return <HoldBar hold={workout.hold} />;
-    if (isLogging || justLogged) return <LogBar key={key} {...{ facts, fields, justLogged }} />;
+    if (isLogging || justLogged) {
+      return <LogBar key={key} {...{ facts, fields, justLogged }} isExtra={workout.extraSet} />;
+    }
     return <NextBar {...{ workout, onAdd, onFinish }} />;
   }
 
@@ -70,25 +73,27 @@ export function ExerciseStage(props: ExerciseStageProps): ReactElement {
       footer={footer()}
       topKey={setKey}
     >
-      <SetCounter workout={workout} exercise={exercise} />
-      <ExerciseNote exerciseId={exerciseId} />
-      <RecordCheer workout={workout} />
-      {workout.rest && <RestCard rest={workout.rest} />}
-      {isFull(workout) && <Banner tone="wait" message={t('player.full')} />}
-      {suggestedKg !== undefined && (
-        <Banner
-          tone="accent"
-          icon="trending-up"
-          message={t('player.hint')}
-          action={{
-            label: t('player.tryWeight', { weight: words.weight(suggestedKg) }),
-            onPress: () => fields.setWeight(suggestedKg),
-          }}
-        />
-      )}
-      {usesBar && isLogging && <Plates weightKg={fields.effort?.weightKg ?? 0} />}
-      <SetTable exercise={exercise} facts={facts} records={records} />
-      <ExerciseTools exercise={exercise} />
+      <PastDoubleTap gap="md" layout={`${setKey} ${workout.rest !== null}`}>
+        <SetCounter workout={workout} exercise={exercise} />
+        <ExerciseNote exerciseId={exerciseId} />
+        <RecordCheer workout={workout} />
+        {workout.rest && <RestCard rest={workout.rest} />}
+        {isFull(workout) && <Banner tone="wait" message={t('player.full')} />}
+        {suggestedKg !== undefined && (
+          <Banner
+            tone="accent"
+            icon="trending-up"
+            message={t('player.hint')}
+            action={{
+              label: t('player.tryWeight', { weight: words.weight(suggestedKg) }),
+              onPress: () => fields.setWeight(suggestedKg),
+            }}
+          />
+        )}
+        {usesBar && isLogging && <Plates weightKg={fields.effort?.weightKg ?? 0} />}
+        <SetTable exercise={exercise} facts={facts} records={records} />
+        <ExerciseTools exercise={exercise} />
+      </PastDoubleTap>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  cancelExtraSet,
   isSameEffort,
   sameSetLastTime,
   startHold,
@@ -6,7 +7,7 @@ import {
   type SetFacts,
 } from '@spotset/core/training';
 import { useState, type ReactElement } from 'react';
-import { Chip, Inline } from '../../../ui';
+import { Button, Chip, Inline } from '../../../ui';
 import { useT } from '../locales';
 import { PastDoubleTap } from '../past-double-tap';
 import { changeWorkout } from '../running-workout';
@@ -19,10 +20,11 @@ interface LogBarProps {
   facts: SetFacts;
   fields: TypedSetFields;
   justLogged: boolean;
+  isExtra: boolean;
 }
 
 /** The fields of the next set and the button that logs it. Nothing here moves between sets. */
-export function LogBar({ facts, fields, justLogged }: LogBarProps): ReactElement {
+export function LogBar({ facts, fields, justLogged, isExtra }: LogBarProps): ReactElement {
   const t = useT();
   const words = useTrainingWords();
   const [warmUp, setWarmUp] = useState(false);
@@ -44,6 +46,14 @@ export function LogBar({ facts, fields, justLogged }: LogBarProps): ReactElement
   const logLabel = warmUp ? t('player.logWarmUp') : t('player.log');
   return (
     <PastDoubleTap>
+      {isExtra && (
+        <Button
+          small
+          kind="quiet"
+          label={t('player.noExtraSet')}
+          onPress={() => changeWorkout(cancelExtraSet)}
+        />
+      )}
       <Inline>
         {facts.kind === 'timed' ? (
           <Chip icon="play" label={t('hold.start')} onPress={startTimer} />

@@ -49,6 +49,10 @@ export function SetCounter({ workout, exercise }: SetCounterProps): ReactElement
   const partners = groupOf(workout.exercises, exercise)
     .filter((other) => other !== exercise && !other.skipped)
     .map(({ exerciseId }) => words.nameOf(exerciseId));
+  const count = loggedSets(workout).length;
+  // A second tap may come before this is drawn again, and must not take a second set.
+  const undo = (): void =>
+    changeWorkout((latest) => (loggedSets(latest).length < count ? latest : undoSet(latest)));
   return (
     <Stack gap="xs">
       <Inline>
@@ -59,8 +63,8 @@ export function SetCounter({ workout, exercise }: SetCounterProps): ReactElement
         <IconButton
           icon="arrow-undo"
           label={t('player.undo')}
-          disabled={loggedSets(workout).length === 0}
-          onPress={() => changeWorkout(undoSet)}
+          disabled={count === 0}
+          onPress={undo}
         />
       </Inline>
       <Text color="secondary">{words.target(exercise)}</Text>

@@ -9,9 +9,10 @@ import {
 } from '@spotset/core/training';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { Button, Card, IconButton, Inline, Stack, Text, type AppForm } from '../../../ui';
+import { Button, Card, IconButton, Inline, Text, type AppForm } from '../../../ui';
 import { ExercisePicker } from '../../library/exercise-picker';
 import { useT } from '../locales';
+import { PastDoubleTap } from '../past-double-tap';
 import { useTrainingWords } from '../use-training-words';
 import { MoveButtons } from './item-parts';
 import { TargetFields } from './target-fields';
@@ -31,7 +32,7 @@ export function ItemListField({ form }: { form: AppForm<SessionPlan> }): ReactEl
     append(exercises.map(itemFor), { shouldFocus: false });
 
   return (
-    <Stack>
+    <PastDoubleTap gap="md" layout={fields.length}>
       {fields.map(({ id, exerciseId }, index) => (
         <Card key={id} padding="lg" gap="sm" spokenLabel={nameOf(exerciseId)}>
           <Inline gap="none">
@@ -65,6 +66,6 @@ export function ItemListField({ form }: { form: AppForm<SessionPlan> }): ReactEl
       {picking && (
         <ExercisePicker visible multiple onPick={add} onClose={() => setPicking(false)} />
       )}
-    </Stack>
+    </PastDoubleTap>
   );
 }
