@@ -3,6 +3,7 @@ import {
   beads,
   BENCH,
   button,
+  doubleTap,
   field,
   heading,
   historyOf,
@@ -47,7 +48,7 @@ test('she lifts what she lifted last time, one tap a set, and the rest survives 
 
   const began = Date.now();
   await page.clock.setFixedTime(began);
-  await button(page, 'Log set').dblclick();
+  await doubleTap(page, 'Log set');
   await expect(page.getByRole('timer')).toHaveText('1:30');
   await expect(button(page, 'Log set')).toBeEnabled();
   await page.clock.setFixedTime(began + 60_000);
@@ -67,11 +68,13 @@ test('she lifts what she lifted last time, one tap a set, and the rest survives 
   await expect(button(page, 'Log set')).toBeHidden();
   await look(page, 'training/player-done');
 
-  await tap(page, 'Extra set', 'Log set');
+  await tap(page, 'Extra set', 'No extra set', 'Extra set', 'Log set');
   await expect(beads(page, '4 of 3')).toBeVisible();
-  await button(page, 'Next: Lat pulldown').dblclick();
+  await doubleTap(page, 'Next: Lat pulldown');
   await expect(beads(page, '0 of 3')).toBeVisible();
-  await tap(page, 'Undo last set', 'Finish');
+  await doubleTap(page, 'Undo last set');
+  await expect(beads(page, '3 of 3')).toBeVisible();
+  await doubleTap(page, 'Finish');
   await expect(page.getByRole('dialog')).toContainText('Lat pulldown: 3 sets left');
   await tap(page, 'Finish anyway');
   for (const name of ['Sets: 3', /^Volume: 1,?225\skg/, 'Records: 2', /^Duration: \d min/]) {

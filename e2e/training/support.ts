@@ -18,6 +18,11 @@ export async function tap(page, ...names: (string | RegExp)[]) {
   for (const name of names) await button(page, name).click();
 }
 
+/** Two taps on one spot, whatever the first one brings there. */
+export async function doubleTap(page, name: string | RegExp) {
+  await button(page, name).dblclick();
+}
+
 /** Saves a session of hers and answers its link. Each item is an exercise's key with its targets. */
 export async function sessionLink(person, items: Record<string, object>) {
   const session = change('workout_session', {

@@ -126,6 +126,8 @@ export const motion = {
   pressOpacity: 0.8,
   disabledOpacity: 0.45,
   enterMs: 180,
+  /** Longer than a double tap, and shorter than two taps that are both meant. */
+  secondTapMs: 500,
   pulseMs: 800,
   toastMs: 4000,
   longToastMs: 8000,

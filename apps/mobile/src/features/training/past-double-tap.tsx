@@ -1,9 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Stack } from '../../ui';
-
-/** Longer than a double tap, and far shorter than any set. */
-export const SECOND_TAP_MS = 500;
+import { motion, Stack } from '../../ui';
 
 interface PastDoubleTapProps {
   /** Changes whenever the buttons move. */
@@ -20,7 +17,7 @@ export function PastDoubleTap({
 }: PastDoubleTapProps): ReactElement {
   const [settled, setSettled] = useState<string | number>();
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(layout), SECOND_TAP_MS);
+    const timer = setTimeout(() => setSettled(layout), motion.secondTapMs);
     return () => clearTimeout(timer);
   }, [layout]);
   return (

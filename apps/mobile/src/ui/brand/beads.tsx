@@ -4,17 +4,19 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { colors, motion, radius } from '../tokens';
 
 const diameters = { sm: 10, md: 20, lg: 32 } as const;
+/** A bead shows in the tap's own frame at this size, before its spring has begun. */
+const FIRST_SCALE = 0.6;
 
 function Bead({ filled, diameter }: { filled: boolean; diameter: number }): ReactElement {
-  const scale = useSharedValue(filled ? 1 : 0);
+  const scale = useSharedValue(filled ? 1 : FIRST_SCALE);
   useEffect(() => {
-    scale.set(filled ? withSpring(1, motion.spring) : 0);
+    scale.set(filled ? withSpring(1, motion.spring) : FIRST_SCALE);
   }, [filled, scale]);
   const growth = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
     <View style={{ width: diameter, height: diameter }}>
       <View style={[styles.round, styles.ring, { borderWidth: Math.ceil(diameter / 12) }]} />
-      <Animated.View style={[styles.round, styles.fill, growth]} />
+      <Animated.View style={[styles.round, filled && styles.fill, growth]} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,23 @@ interface PanelProps {
   children: ReactNode;
   /** Drawn over the panel, in the same window. */
   overlays?: ReactNode;
+}
+
+/** The second half of the double tap that opened a panel does not close it again. */
+function Scrim({ onPress }: { onPress: () => void }): ReactElement {
+  const isNew = useRef(true);
+  useEffect(() => {
+    const timer = setTimeout(() => (isNew.current = false), motion.secondTapMs);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={() => isNew.current || onPress()}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    />
+  );
 }
 
 /** A modal surface: at the bottom of a phone, under the thumb, and centred on anything wider. */
@@ -35,12 +52,7 @@ export function Panel({ label, onClose, tall, children, overlays }: PanelProps):
       aria-hidden={covered}
       onRequestClose={onClose}
     >
-      <View
-        aria-hidden
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      />
+      <Scrim onPress={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.stage, centred && styles.centre, { marginTop: insets.top }]}

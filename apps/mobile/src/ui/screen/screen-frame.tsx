@@ -17,6 +17,8 @@ export interface FrameProps extends TitleProps {
   actions?: ReactNode;
   /** A small title in the top bar, for screens that need their height. */
   compact?: boolean;
+  /** A smaller title over the content, where the top bar has no room for it. */
+  crowded?: boolean;
   /** Stays under the title while the content scrolls: tabs, a search, a day strip. */
   sticky?: ReactNode;
   /** The action bar, pinned at the bottom and over the keyboard. */
@@ -84,7 +86,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
             {props.children(
               titleInBar ? null : (
                 <View style={styles.overContent}>
-                  <ScreenTitle {...words} />
+                  <ScreenTitle {...words} compact={props.crowded} />
                 </View>
               ),
             )}

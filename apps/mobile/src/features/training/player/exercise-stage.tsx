@@ -11,6 +11,7 @@ import {
   type WorkoutExercise,
 } from '@spotset/core/training';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Banner, Screen } from '../../../ui';
 import { useExercises } from '../../library/use-exercises';
 import { ExerciseNote } from '../exercise/exercise-note';
@@ -39,6 +40,9 @@ interface ExerciseStageProps {
   onFinish: () => unknown;
 }
 
+/** On a shorter phone, a large title would push the rest timer under the fields. */
+const TALL_FROM = 820;
+
 /** The player on one exercise: where she stands above, and her next move under her thumb. */
 export function ExerciseStage(props: ExerciseStageProps): ReactElement {
   const { workout, exercise, past, justLogged, actions, onAdd, onFinish } = props;
@@ -46,6 +50,7 @@ export function ExerciseStage(props: ExerciseStageProps): ReactElement {
   const t = useT();
   const words = useTrainingWords();
   const { unit } = usePreferences();
+  const isShort = useWindowDimensions().height < TALL_FROM;
   const usesBar = useExercises().byId.get(exerciseId)?.equipment === 'barbell';
 
   const kind = words.kindOf(exerciseId);
@@ -67,6 +72,7 @@ export function ExerciseStage(props: ExerciseStageProps): ReactElement {
   const place = { place: workout.exercises.indexOf(exercise) + 1, of: workout.exercises.length };
   return (
     <Screen
+      crowded={isShort}
       eyebrow={t('player.place', place)}
       title={words.nameOf(exerciseId)}
       actions={actions}

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { haptics } from '../../../device/haptics';
-import { Button, type ButtonProps } from '../../../ui';
-import { SECOND_TAP_MS } from '../past-double-tap';
+import { Button, motion, type ButtonProps } from '../../../ui';
 import { changeWorkout } from '../running-workout';
 
 /** A set was logged a moment ago, and no other is taken yet. */
@@ -17,7 +16,7 @@ export function logOnce(set: NewSet): void {
   haptics.tick();
   Keyboard.dismiss();
   // Counted from the next turn, so that slow drawing does not use the time up.
-  setTimeout(() => setTimeout(() => useJustLogged.setState(false), SECOND_TAP_MS));
+  setTimeout(() => setTimeout(() => useJustLogged.setState(false), motion.secondTapMs));
 }
 
 export function LogButton(props: ButtonProps): ReactElement {
