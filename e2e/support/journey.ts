@@ -22,7 +22,7 @@ type Open = (
 
 /** What Chromium itself says of a failed call, and of Playwright's scripts in the print frame. */
 const NOISE =
-  /Failed to load resource|WebSocket connection to|Blocked script execution in 'about:srcdoc'/;
+  /Failed to load resource|WebSocket (connection to|is already in CLOSING)|Blocked script execution in 'about:srcdoc'/;
 
 /** A journey also fails on an uncaught error, a console error or a request to another host. */
 export const test = base.extend<{ open: Open }>({
