@@ -1,9 +1,5 @@
 import { CARD_TOKEN_ALPHABET, CARD_TOKEN_LENGTH } from '@spotset/core/card';
-import { randomInt } from 'node:crypto';
-
-export function randomText(alphabet: string, length: number): string {
-  return Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
-}
+import { randomText } from '../platform/random-text.js';
 
 export function randomToken(): string {
   return randomText(CARD_TOKEN_ALPHABET, CARD_TOKEN_LENGTH);

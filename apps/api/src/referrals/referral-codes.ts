@@ -5,7 +5,7 @@ import {
   referralFieldErrors,
 } from '@spotset/core/referrals';
 import type { EntityManager } from 'typeorm';
-import { randomText } from '../card/random-token.js';
+import { randomText } from '../platform/random-text.js';
 import { statement } from '../platform/database/statement.js';
 import { Refusal } from '../platform/errors/refusal.js';
 import { ReferralCodeEntity } from './referral-code.entity.js';

@@ -1,9 +1,10 @@
+import type { MediaKind } from '@spotset/core/media';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
-import { UNKNOWN_TYPE, type MediaKind, type PickedFile } from './picked-file';
+import { UNKNOWN_TYPE, type PickedFile } from './picked-file';
 
 export type { PickedFile };
 

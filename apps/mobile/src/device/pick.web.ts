@@ -1,5 +1,6 @@
+import type { MediaKind } from '@spotset/core/media';
 import { getDocumentAsync } from 'expo-document-picker';
-import { UNKNOWN_TYPE, type MediaKind, type PickedFile } from './picked-file';
+import { UNKNOWN_TYPE, type PickedFile } from './picked-file';
 
 export type { PickedFile };
 

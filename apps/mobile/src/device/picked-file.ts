@@ -9,6 +9,4 @@ export interface PickedFile {
   part: Blob;
 }
 
-export type MediaKind = 'image' | 'video';
-
 export const UNKNOWN_TYPE = 'application/octet-stream';

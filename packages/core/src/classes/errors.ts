@@ -16,7 +16,6 @@ export const classErrors = defineErrors({
   session_over: [409, 'The class is over.'],
   class_type_in_use: [409, 'This class is still on the timetable. Cancel its sessions first.'],
 });
-export type ClassErrorCode = keyof typeof classErrors;
 
 /** Faults that the server reports beside a field, in a 422. */
 export const classFieldErrors = {

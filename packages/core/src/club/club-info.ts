@@ -15,10 +15,8 @@ export const clubDetailsSchema = z.object({
   phone: phoneSchema,
   email: contactEmailSchema,
 });
-export type ClubDetails = z.infer<typeof clubDetailsSchema>;
 
 export const clubHoursSchema = z.object({ hours: openingHoursSchema });
-export type ClubHours = z.infer<typeof clubHoursSchema>;
 
 export const clubChangeSchema = clubDetailsSchema.extend(clubHoursSchema.shape).partial();
 export type ClubChange = z.infer<typeof clubChangeSchema>;

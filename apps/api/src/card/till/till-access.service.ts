@@ -13,7 +13,8 @@ import { Clock } from '../../platform/clock.js';
 import { statement } from '../../platform/database/statement.js';
 import { found } from '../../platform/errors/refusal.js';
 import { Settings } from '../../platform/settings.js';
-import { randomText, randomToken } from '../random-token.js';
+import { randomText } from '../../platform/random-text.js';
+import { randomToken } from '../random-token.js';
 import { TillBrowser } from './till-browser.entity.js';
 import { Till } from './till.entity.js';
 

@@ -34,7 +34,7 @@ export function Scroll({ onRefresh, gap = 'md', topKey, children }: ScrollProps)
   );
 }
 
-export interface ScreenProps extends FrameProps, ScrollProps {
+interface ScreenProps extends FrameProps, ScrollProps {
   /** A picture or video over the title. */
   hero?: ReactNode;
   /** False gives the children the whole body, edge to edge: a `List`, a `Scroll`, a camera. */
