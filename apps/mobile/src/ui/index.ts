@@ -59,6 +59,7 @@ export { SuccessPanel } from './overlays/success-panel';
 export { toastError, useAction } from './overlays/use-action';
 
 export { useColumn } from './screen/column';
+export { GoneScreen } from './screen/gone-screen';
 export { List, ListScreen } from './screen/list';
 export { QueryScreen } from './screen/query-screen';
 export { Screen, Scroll } from './screen/screen';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { errorText, useFormat } from '../../i18n';
 import { navigate } from '../../shell';
 import { Badge, Banner, Button, Inline, List, Row, Text } from '../../ui';
-import { syncBadge } from '../training/sync-state';
+import { syncBadge } from '../sync/sync-state';
 import { useT } from './locales';
 import { useEntries, type Entry } from './metric-entries';
 import { Trends } from './trends';

@@ -8,7 +8,7 @@ import { CoachedMemberScreen } from './coach/coached-member-screen';
 import { ForgetFormerMembers } from './coach/forget-former-members';
 import { refreshCoachedMembers } from './coach/member-calls';
 import { MyMembersScreen } from './coach/my-members-screen';
-import { EntryFormScreen } from './entry-form-screen';
+import { MetricFormScreen } from './metric-form-screen';
 import { t } from './locales';
 import { METRICS_KEY } from './metric-entries';
 
@@ -22,7 +22,7 @@ declare module '../../shell/routes' {
 export const assessment: Feature = {
   tabs: { MyMembers: { component: MyMembersScreen } },
   screens: {
-    MetricForm: { component: EntryFormScreen, link: 'assessment/entry' },
+    MetricForm: { component: MetricFormScreen, link: 'assessment/entry' },
     CoachedMember: {
       component: CoachedMemberScreen,
       link: 'coaching/:userId',

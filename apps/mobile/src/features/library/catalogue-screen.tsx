@@ -1,8 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { goBack } from '../../shell';
-import { Empty, QueryScreen, Screen, type Action } from '../../ui';
+import { GoneScreen, QueryScreen, type Action } from '../../ui';
 import type { CatalogueView } from './catalogue';
-import { useT } from './locales';
 
 interface CatalogueScreenProps<Item> {
   view: CatalogueView<Item>;
@@ -17,7 +15,6 @@ interface CatalogueScreenProps<Item> {
 /** The screen of one item. Before it calls the item missing, it asks the server once more. */
 export function CatalogueScreen<Item>(props: CatalogueScreenProps<Item>): ReactElement {
   const { view, id, title, notFound, instead, children } = props;
-  const t = useT();
   const item = view.byId.get(id);
   const known = item !== undefined;
   const { data, error, fetchStatus, refetch } = view.query;
@@ -37,13 +34,7 @@ export function CatalogueScreen<Item>(props: CatalogueScreenProps<Item>): ReactE
         known ? (
           children(item)
         ) : (
-          <Screen title={title}>
-            <Empty
-              icon="search"
-              title={notFound}
-              action={instead ?? { label: t('goBack'), onPress: goBack }}
-            />
-          </Screen>
+          <GoneScreen title={title} icon="search" message={notFound} action={instead} />
         )
       }
     </QueryScreen>

@@ -2,6 +2,7 @@ import type { en } from './en';
 
 export const de: typeof en = {
   back: 'Zurück',
+  goBack: 'Zurückgehen',
   close: 'Schließen',
   done: 'Fertig',
   notNow: 'Jetzt nicht',

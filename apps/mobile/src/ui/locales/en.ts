@@ -1,5 +1,6 @@
 export const en = {
   back: 'Back',
+  goBack: 'Go back',
   close: 'Close',
   done: 'Done',
   notNow: 'Not now',

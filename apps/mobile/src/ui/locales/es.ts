@@ -2,6 +2,7 @@ import type { en } from './en';
 
 export const es: typeof en = {
   back: 'Atrás',
+  goBack: 'Volver',
   close: 'Cerrar',
   done: 'Listo',
   notNow: 'Ahora no',

@@ -2,6 +2,7 @@ import type { en } from './en';
 
 export const fr: typeof en = {
   back: 'Retour',
+  goBack: 'Revenir',
   close: 'Fermer',
   done: 'Terminé',
   notNow: 'Pas maintenant',

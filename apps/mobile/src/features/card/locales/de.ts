@@ -59,7 +59,6 @@ export const de: typeof en = {
     showAll: 'Alle Partner zeigen',
     reach: 'Adresse und Kontakt',
     gone: 'Dieses Angebot gibt es nicht mehr',
-    goBack: 'Zurückgehen',
   },
   offer: {
     from: 'Ab {{date}}',

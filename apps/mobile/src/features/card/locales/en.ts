@@ -57,7 +57,6 @@ export const en = {
     showAll: 'Show all partners',
     reach: 'Where to find them',
     gone: 'This offer is no longer available',
-    goBack: 'Go back',
   },
   offer: {
     from: 'From {{date}}',

@@ -59,7 +59,6 @@ export const es: typeof en = {
     showAll: 'Ver todos',
     reach: 'Dónde encontrarlos',
     gone: 'Esta oferta ya no está disponible',
-    goBack: 'Volver',
   },
   offer: {
     from: 'Desde el {{date}}',

@@ -59,7 +59,6 @@ export const fr: typeof en = {
     showAll: 'Voir tous les partenaires',
     reach: 'Coordonnées',
     gone: 'Cette offre n’est plus disponible',
-    goBack: 'Revenir',
   },
   offer: {
     from: 'À partir du {{date}}',

@@ -1,24 +1,19 @@
 import type { Offer, Partner } from '@spotset/core/card';
 import type { ReactElement, ReactNode } from 'react';
-import { Empty, QueryScreen, Screen, Skeleton, useClose } from '../../../ui';
+import { GoneScreen, QueryScreen, Screen, Skeleton } from '../../../ui';
 import { useT } from '../locales';
 import { usePartners } from './partners-api';
 
 /** A link may be newer than the stored list, so nothing is called gone while that is being read. */
 function Gone(): ReactElement {
   const t = useT();
-  const close = useClose();
+  const title = t('partners.title');
+  if (!usePartners().isFetching) {
+    return <GoneScreen title={title} icon="pricetag-outline" message={t('partners.gone')} />;
+  }
   return (
-    <Screen title={t('partners.title')}>
-      {usePartners().isFetching ? (
-        <Skeleton shape="detail" />
-      ) : (
-        <Empty
-          icon="pricetag-outline"
-          title={t('partners.gone')}
-          action={{ label: t('partners.goBack'), onPress: close }}
-        />
-      )}
+    <Screen title={title}>
+      <Skeleton shape="detail" />
     </Screen>
   );
 }

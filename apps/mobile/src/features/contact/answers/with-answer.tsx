@@ -1,7 +1,5 @@
-import { commonErrors } from '@spotset/core';
 import type { ReactNode } from 'react';
-import { errorCodeText } from '../../../i18n';
-import { Empty, QueryScreen, Screen } from '../../../ui';
+import { GoneScreen, QueryScreen } from '../../../ui';
 import type { AnswerCalls } from './answer-calls';
 
 interface WithAnswerProps<Answer> {
@@ -25,12 +23,7 @@ export function WithAnswer<Answer extends { id: string }>({
     <QueryScreen title={title} query={query}>
       {(answers) => {
         const answer = answers.find((each) => each.id === id);
-        if (answer) return children(answer);
-        return (
-          <Screen title={title}>
-            <Empty icon="trash-outline" title={errorCodeText(commonErrors.not_found.code)} />
-          </Screen>
-        );
+        return answer ? children(answer) : <GoneScreen title={title} />;
       }}
     </QueryScreen>
   );

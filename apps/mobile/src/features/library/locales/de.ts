@@ -152,5 +152,4 @@ export const de: typeof en = {
     printAll: 'Alle Etiketten drucken',
     invitation: 'Scannen und sehen, wie es geht',
   },
-  goBack: 'Zurückgehen',
 };

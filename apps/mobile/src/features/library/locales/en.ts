@@ -148,5 +148,4 @@ export const en = {
     printAll: 'Print all labels',
     invitation: 'Scan to see how to use it',
   },
-  goBack: 'Go back',
 };

@@ -150,5 +150,4 @@ export const es: typeof en = {
     printAll: 'Imprimir todas las etiquetas',
     invitation: 'Escanea para ver cómo se usa',
   },
-  goBack: 'Volver',
 };

@@ -152,5 +152,4 @@ export const fr: typeof en = {
     printAll: 'Imprimer toutes les étiquettes',
     invitation: 'Scannez pour savoir l’utiliser',
   },
-  goBack: 'Revenir en arrière',
 };

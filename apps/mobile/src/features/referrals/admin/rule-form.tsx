@@ -1,8 +1,7 @@
 import { referralRuleInputSchema, type ReferralRule } from '@spotset/core/referrals';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../shell';
-import { FormFrame, QueryScreen } from '../../../ui';
-import { GoneScreen } from '../../training/gone-screen';
+import { FormFrame, GoneScreen, QueryScreen } from '../../../ui';
 import { useT } from '../locales';
 import { removeRule, saveRule, useRules } from '../rule-calls';
 

@@ -6,7 +6,7 @@ import { goBack, navigate, type ScreenProps } from '../../../shell';
 import { Button, confirm, IconButton, Screen, useAction } from '../../../ui';
 import { useT } from '../locales';
 import { historyRecords } from '../record-types';
-import { SyncNotice } from '../sync-state';
+import { SyncNotice } from '../../sync/sync-state';
 import type { LocalEntry } from '../use-history';
 import { useStartWorkout } from '../use-start-workout';
 import { EntryFigures } from './entry-figures';

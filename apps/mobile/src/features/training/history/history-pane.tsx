@@ -4,7 +4,7 @@ import { useFormat } from '../../../i18n';
 import { navigate } from '../../../shell';
 import { Chip, ChipRow, IconDisc, List, Row, type IconName } from '../../../ui';
 import { useT } from '../locales';
-import { syncBadge } from '../sync-state';
+import { syncBadge } from '../../sync/sync-state';
 import { useHistory, type LocalEntry } from '../use-history';
 
 const icons: Record<HistoryKind, IconName> = {

@@ -6,7 +6,7 @@ import { Button, IconDisc, Screen } from '../../../ui';
 import { useT } from '../locales';
 import { PastDoubleTap } from '../past-double-tap';
 import { historyRecords } from '../record-types';
-import { SyncNotice } from '../sync-state';
+import { SyncNotice } from '../../sync/sync-state';
 import { EntryFigures } from './entry-figures';
 import { EntrySets } from './entry-sets';
 import { KeepAsSession } from './keep-as-session';

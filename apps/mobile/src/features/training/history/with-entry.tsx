@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useRecord } from '../../../data/sync';
-import { QueryScreen } from '../../../ui';
-import { GoneScreen } from '../gone-screen';
+import { GoneScreen, QueryScreen } from '../../../ui';
 import { useT } from '../locales';
 import { historyRecords } from '../record-types';
 import type { LocalEntry } from '../use-history';

@@ -5,7 +5,6 @@ export const de: typeof en = {
   deleteTitle: '„{{name}}“ löschen?',
   exercises_one: '{{count}} Übung',
   exercises_other: '{{count}} Übungen',
-  goBack: 'Zurückgehen',
   moveDown: '{{name}} nach unten',
   moveUp: '{{name}} nach oben',
   reps_one: '{{count}} Wdh.',
@@ -244,15 +243,6 @@ export const de: typeof en = {
     sound: 'Ton am Ende der Pause',
   },
   sync: {
-    pending: 'Ausstehend',
-    refused: 'Nicht angenommen',
-    refusedTitle: 'Vorerst nur auf diesem Gerät',
-    keptHere: 'Auf diesem Gerät gespeichert. Es wird übertragen, sobald du wieder online bist.',
-    retry: 'Erneut senden',
-    discard: 'Verwerfen',
-    discardTitle: 'Nicht Angenommenes verwerfen?',
-    discardMessage:
-      'Die zuletzt übertragene Fassung kommt zurück. Gibt es keine, wird es gelöscht.',
     unsent_one:
       '{{count}} Änderung wurde noch nicht gesendet. Sie bleibt auf diesem Gerät, bis du dich hier wieder anmeldest.',
     unsent_other:

@@ -3,7 +3,6 @@ export const en = {
   deleteTitle: 'Delete “{{name}}”?',
   exercises_one: '{{count}} exercise',
   exercises_other: '{{count}} exercises',
-  goBack: 'Go back',
   moveDown: 'Move {{name}} down',
   moveUp: 'Move {{name}} up',
   reps_one: '{{count}} rep',
@@ -241,14 +240,6 @@ export const en = {
     sound: 'Sound when rest is over',
   },
   sync: {
-    pending: 'Pending',
-    refused: 'Not accepted',
-    refusedTitle: 'Only on this device for now',
-    keptHere: 'Saved on this device. It will sync when you are back online.',
-    retry: 'Send again',
-    discard: 'Discard change',
-    discardTitle: 'Discard what was not accepted?',
-    discardMessage: 'Its last synced version comes back. If it was never synced, it is deleted.',
     unsent_one:
       '{{count}} change has not been sent yet. It stays on this device and is sent when you sign in here again.',
     unsent_other:

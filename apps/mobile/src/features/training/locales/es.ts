@@ -5,7 +5,6 @@ export const es: typeof en = {
   deleteTitle: '¿Eliminar «{{name}}»?',
   exercises_one: '{{count}} ejercicio',
   exercises_other: '{{count}} ejercicios',
-  goBack: 'Volver',
   moveDown: 'Bajar {{name}}',
   moveUp: 'Subir {{name}}',
   reps_one: '{{count}} rep.',
@@ -243,14 +242,6 @@ export const es: typeof en = {
     sound: 'Sonido al acabar el descanso',
   },
   sync: {
-    pending: 'Pendiente',
-    refused: 'No aceptado',
-    refusedTitle: 'Por ahora, solo en este dispositivo',
-    keptHere: 'Guardado en este dispositivo. Se sincronizará cuando vuelvas a tener conexión.',
-    retry: 'Reenviar',
-    discard: 'Descartar',
-    discardTitle: '¿Descartar lo que no se aceptó?',
-    discardMessage: 'Vuelve la última versión sincronizada. Si nunca se sincronizó, se elimina.',
     unsent_one:
       '{{count}} cambio aún no se ha enviado. Se queda en este dispositivo y se enviará cuando vuelvas a iniciar sesión aquí.',
     unsent_other:

@@ -5,7 +5,6 @@ export const fr: typeof en = {
   deleteTitle: 'Supprimer « {{name}} » ?',
   exercises_one: '{{count}} exercice',
   exercises_other: '{{count}} exercices',
-  goBack: 'Revenir',
   moveDown: 'Descendre {{name}}',
   moveUp: 'Monter {{name}}',
   reps_one: '{{count}} rép.',
@@ -244,15 +243,6 @@ export const fr: typeof en = {
     sound: 'Son à la fin du repos',
   },
   sync: {
-    pending: 'En attente',
-    refused: 'Non accepté',
-    refusedTitle: 'Pour l’instant, seulement sur cet appareil',
-    keptHere: 'Enregistré sur cet appareil. L’envoi se fera au retour de la connexion.',
-    retry: 'Renvoyer',
-    discard: 'Abandonner',
-    discardTitle: 'Abandonner ce qui n’a pas été accepté ?',
-    discardMessage:
-      'La dernière version synchronisée revient. S’il n’y en a aucune, l’élément est supprimé.',
     unsent_one:
       '{{count}} modification n’a pas encore été envoyée. Elle reste sur cet appareil et partira à votre prochaine connexion ici.',
     unsent_other:

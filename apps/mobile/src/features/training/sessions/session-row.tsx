@@ -1,7 +1,7 @@
 import type { SessionItem } from '@spotset/core/training';
 import type { RowProps } from '../../../ui';
 import { t } from '../locales';
-import { syncBadge } from '../sync-state';
+import { syncBadge } from '../../sync/sync-state';
 import type { KnownSession } from '../use-workout-sessions';
 import { ItemThumb } from './item-parts';
 

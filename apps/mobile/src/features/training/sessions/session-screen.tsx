@@ -4,7 +4,7 @@ import { goBack, navigate, type ScreenProps } from '../../../shell';
 import { Button, confirm, IconButton, Row, Rows, Screen, useAction } from '../../../ui';
 import { useT } from '../locales';
 import { sessionRecords } from '../record-types';
-import { SyncNotice } from '../sync-state';
+import { SyncNotice } from '../../sync/sync-state';
 import { useStartWorkout, type WorkoutSource } from '../use-start-workout';
 import { useTrainingWords } from '../use-training-words';
 import type { KnownSession } from '../use-workout-sessions';

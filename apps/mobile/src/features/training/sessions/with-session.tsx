@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { QueryScreen } from '../../../ui';
-import { GoneScreen } from '../gone-screen';
+import { GoneScreen, QueryScreen } from '../../../ui';
 import { useT } from '../locales';
 import { useWorkoutSessions, type KnownSession } from '../use-workout-sessions';
 

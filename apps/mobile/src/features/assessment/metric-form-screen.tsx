@@ -11,9 +11,8 @@ import { useState, type ReactElement } from 'react';
 import { clock, useNow, useUser } from '../../data';
 import { useRegion } from '../../i18n/region';
 import type { ScreenProps } from '../../shell';
-import { FormFrame, QueryScreen, type StockFieldSpec } from '../../ui';
-import { GoneScreen } from '../training/gone-screen';
-import { SyncNotice } from '../training/sync-state';
+import { FormFrame, GoneScreen, QueryScreen, type StockFieldSpec } from '../../ui';
+import { SyncNotice } from '../sync/sync-state';
 import { WithMember } from './coach/with-member';
 import { useT } from './locales';
 import { deleteEntry, metricRecords, saveEntry, useEntries, type Entry } from './metric-entries';
@@ -88,7 +87,7 @@ function EditedEntry({ id, ...owner }: Owner & { id: string }): ReactElement {
   );
 }
 
-export function EntryFormScreen({ route }: ScreenProps<'MetricForm'>): ReactElement {
+export function MetricFormScreen({ route }: ScreenProps<'MetricForm'>): ReactElement {
   const ownId = useUser().id;
   const { id, userId = ownId } = route.params ?? {};
   const form = (name?: string): ReactElement =>

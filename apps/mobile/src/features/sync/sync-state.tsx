@@ -12,8 +12,8 @@ import { Banner, Button, confirm, Inline, useAction, type BadgeProps } from '../
 import { t, useT } from './locales';
 
 export function syncBadge(state: SyncState | undefined): BadgeProps | null {
-  if (state === 'pending') return { label: t('sync.pending'), tone: 'wait', icon: 'time-outline' };
-  if (state === 'refused') return { label: t('sync.refused'), tone: 'bad', icon: 'alert-circle' };
+  if (state === 'pending') return { label: t('pending'), tone: 'wait', icon: 'time-outline' };
+  if (state === 'refused') return { label: t('refused'), tone: 'bad', icon: 'alert-circle' };
   return null;
 }
 
@@ -30,26 +30,26 @@ export function SyncNotice<Fields>({ type, local }: SyncNoticeProps<Fields>): Re
   const retry = useAction(() => saveRecord(type, id, record));
   const discard = useAction(async () => {
     const agreed = await confirm({
-      title: t('sync.discardTitle'),
-      message: t('sync.discardMessage'),
-      confirmLabel: t('sync.discard'),
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('discard'),
       danger: true,
     });
     if (agreed) await discardChange(type, id);
   });
 
   if (state === 'pending' && !online) {
-    return <Banner tone="wait" title={t('sync.pending')} message={t('sync.keptHere')} />;
+    return <Banner tone="wait" title={t('pending')} message={t('keptHere')} />;
   }
   if (state !== 'refused') return null;
   const [fault] = Object.values(refusal?.fields ?? {});
   const reason = [errorCodeText(refusal?.code ?? 'unknown'), fault && fieldErrorText(fault)];
   return (
     <>
-      <Banner tone="bad" title={t('sync.refusedTitle')} message={reason.join(' ').trim()} />
+      <Banner tone="bad" title={t('refusedTitle')} message={reason.join(' ').trim()} />
       <Inline align="stretch">
-        <Button small grow kind="secondary" label={t('sync.retry')} onPress={retry.run} />
-        <Button small grow kind="danger" label={t('sync.discard')} onPress={discard.run} />
+        <Button small grow kind="secondary" label={t('retry')} onPress={retry.run} />
+        <Button small grow kind="danger" label={t('discard')} onPress={discard.run} />
       </Inline>
     </>
   );

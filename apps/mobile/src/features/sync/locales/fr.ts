@@ -1,0 +1,13 @@
+import type { en } from './en';
+
+export const fr: typeof en = {
+  pending: 'En attente',
+  refused: 'Non accepté',
+  refusedTitle: 'Pour l’instant, seulement sur cet appareil',
+  keptHere: 'Enregistré sur cet appareil. L’envoi se fera au retour de la connexion.',
+  retry: 'Renvoyer',
+  discard: 'Abandonner',
+  discardTitle: 'Abandonner ce qui n’a pas été accepté ?',
+  discardMessage:
+    'La dernière version synchronisée revient. S’il n’y en a aucune, l’élément est supprimé.',
+};
