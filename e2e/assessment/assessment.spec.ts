@@ -1,5 +1,6 @@
 import { field, fill, press, sees } from '../accounts/steps.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
+import { signIn } from '../support/sign-in.js';
 
 const club = clubForFile({ now: '2027-01-07T08:00:00Z' });
 const PANE = '/progress?tab=assessment';
@@ -154,6 +155,25 @@ test('her coach records an assessment and assigns a program, until she is replac
   await fill(desk, { Weight: '65' });
   await press(desk, 'Save');
   await expect(hers.getByRole('img', { name: /^Gewicht: 28.* 65 kg/ })).toBeVisible();
+});
+
+test('a new phone waits for her entries, and a chart of several years names them', async ({
+  open,
+}) => {
+  const ana = await club.member();
+  await ana.post('/metrics', { date: '2025-03-03', weightKg: 70 }).expect(201);
+  await ana.post('/metrics', { date: '2026-12-28', weightKg: 64 }).expect(201);
+  const page = await open(club, null);
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  await page.route('**/sync', (route) => held.then(() => route.continue()));
+  await signIn(page, club.url, ana);
+  await page.goto(`${club.url}/app${PANE}`);
+  await expect(page.getByRole('button', { name: 'Add entry' })).toBeVisible();
+  await look(page, 'assessment/loading');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  answer();
+  await expect(chart(page, 'Weight: 3 Mar 2025 70 kg; 28 Dec 2026 64 kg')).toBeVisible();
 });
 
 for (const [timezoneId, localTime, day] of [

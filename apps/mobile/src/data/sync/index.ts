@@ -17,4 +17,5 @@ export {
   type RecordUpdate,
   type SyncState,
 } from './record-type';
+export { useOnceSynced } from './use-once-synced';
 export { forgetSynced } from './write-records';

@@ -8,6 +8,8 @@ import type { RecordStore } from './record-table';
 import type { LocalRecord, RecordType } from './record-type';
 import { discardRefused, writeRecord } from './write-records';
 
+export const HAS_SYNCED_KEY = ['has-synced'];
+
 export const writeListeners = new Set<() => void>();
 
 /** The records of whoever is signed in. */
@@ -26,7 +28,7 @@ export function readsRecords(
 }
 
 export function showChanges(types: Iterable<string>): Promise<void> {
-  const keys = [...types].map((type) => ['records', type]);
+  const keys = [HAS_SYNCED_KEY, ...[...types].map((type) => ['records', type])];
   // A screen that opens later must not start from the old answer, even for a moment.
   for (const queryKey of keys) queryClient.removeQueries({ queryKey, type: 'inactive' });
   return refresh(...keys);

@@ -12,6 +12,7 @@ import {
   defineRecordType,
   deleteRecord,
   saveRecord,
+  useOnceSynced,
   useRecords,
   type LocalRecord,
 } from '../../data/sync';
@@ -71,7 +72,8 @@ export function useEntries(userId: string): QueryLike<Entry[]> & { onlyUnsent: b
     if (hasRefused) void refetch();
   }, [hasRefused, refetch]);
 
-  const isKnown = isOwn || !!data || !!local.data?.length;
+  const own = useOnceSynced(local.data);
+  const isKnown = isOwn ? !!own : !!data || !!local.data?.length;
   return {
     data: local.data && isKnown ? merged(data ?? [], local.data) : undefined,
     onlyUnsent: isKnown && !data && !!error,

@@ -1,3 +1,4 @@
+import { daysBetween } from '@spotset/core';
 import {
   metrics,
   weeklyPoints,
@@ -10,6 +11,8 @@ import { useFormat } from '../../i18n';
 import { Card, Chip, ChipRow, LineChart, Stack, Text } from '../../ui';
 import { useT } from './locales';
 import { useMetricWords } from './use-metric-words';
+
+const DAYS_IN_YEAR = 365;
 
 function signOf(change: number): string {
   if (change === 0) return '±';
@@ -24,6 +27,7 @@ function Trend({ metric, points }: { metric: Metric; points: WeeklyPoint[] }): R
   if (!first || !latest) return null;
 
   const change = latest.value - first.value;
+  const dateStyle = daysBetween(first.date, latest.date) < DAYS_IN_YEAR ? 'dayMonth' : 'medium';
   const hasTrend = points.length > 1;
   return (
     <Card gap="lg">
@@ -48,7 +52,7 @@ function Trend({ metric, points }: { metric: Metric; points: WeeklyPoint[] }): R
           label={words.name(metric)}
           unit={words.unit(metric)}
           points={points.map(({ date, value }) => ({
-            label: format.date(date, 'dayMonth'),
+            label: format.date(date, dateStyle),
             value,
           }))}
         />
