@@ -44,7 +44,7 @@ const searchPage = statement<ThreadRow & { start: string; word: string }>(`
     SELECT typed COLLATE "C" AS start FROM unnest($4::text[]) typed
     ORDER BY (SELECT count(*) FROM (
         SELECT FROM thread_words WHERE cardinality($4) > 1 AND ${beginsWith('typed')}
-        ORDER BY word LIMIT 500) sample),
+        ORDER BY word LIMIT 100) sample),
       length(typed) DESC, typed
     LIMIT 1)
   SELECT ${THREAD_COLUMNS} FROM (SELECT coalesce($5::text, start) AS start FROM rarest) lead, LATERAL (

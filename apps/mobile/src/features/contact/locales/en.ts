@@ -66,7 +66,7 @@ export const en = {
   closed: {
     solved: 'That’s all, close it',
     confirm: 'Close this conversation?',
-    hint: 'Writing again opens the conversation again.',
+    hint: 'A new message reopens the conversation.',
     question: 'Did this help?',
     yes: 'Yes',
     no: 'No',
