@@ -8,6 +8,8 @@ import type { ComponentType } from 'react';
  */
 export interface Slots {
   homeCards: object;
+  /** On an admin's Today: what a new club has yet to set up. */
+  setupReminders: object;
   /** Beside the title of Home, and of the staff's Today and Manage. */
   headerButtons: object;
   aboveTabBar: object;

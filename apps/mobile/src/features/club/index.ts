@@ -6,6 +6,7 @@ import { ClubDetailsForm } from './club-details-form';
 import { ClubInfoCard, ClubKeeper, ManageClubRows } from './club-entries';
 import { ClubHoursForm } from './club-hours-form';
 import { ClubInfoScreen } from './club-info-screen';
+import { SetupReminder } from './setup-reminder';
 
 declare module '../../shell/routes' {
   interface Screens {
@@ -22,6 +23,7 @@ export const club: Feature = {
     ClubHoursForm: { component: ClubHoursForm, link: 'manage/hours', roles: ['admin'] },
   },
   slots: {
+    setupReminders: [{ component: SetupReminder, order: 10 }],
     clubSections: [{ component: ClubInfoCard, order: 20 }],
     manageClub: [{ component: ManageClubRows, order: 10 }],
   },

@@ -3,6 +3,7 @@ import type { Feature } from '../../shell';
 import { EditMemberScreen, NewMemberScreen } from './directory/member-form';
 import { MemberScreen } from './directory/member-screen';
 import { MembersScreen } from './directory/members-screen';
+import { EmptyListReminder } from './empty-list-reminder';
 import { ImportScreen } from './import/import-screen';
 import { ManageRows } from './manage-rows';
 import { refreshMemberships } from './membership-calls';
@@ -36,6 +37,9 @@ export const members: Feature = {
     InviteStaff: { component: InviteForm, link: 'manage/staff/new', roles },
     StaffMember: { component: StaffMemberScreen, link: 'manage/staff/:id', roles },
   },
-  slots: { managePeople: [{ component: ManageRows, order: 10 }] },
+  slots: {
+    setupReminders: [{ component: EmptyListReminder, order: 20 }],
+    managePeople: [{ component: ManageRows, order: 10 }],
+  },
   live: { [accountTopics.memberships]: refreshMemberships, [accountTopics.staff]: refreshStaff },
 };

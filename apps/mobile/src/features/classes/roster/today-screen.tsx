@@ -82,6 +82,7 @@ export function TodayScreen(): ReactElement {
           header={
             <>
               {staleNotice}
+              {isAdmin && <Slot name="setupReminders" />}
               {isAdmin && sessions.length > 0 && <DayFigures sessions={sessions} />}
               {unfold}
             </>

@@ -34,6 +34,16 @@ export const de: typeof en = {
     message:
       'Der Club hat Öffnungszeiten und Adresse noch nicht eingetragen. Frag am Empfang nach.',
   },
+  setup: {
+    name: {
+      why: 'Dein Club hat noch keinen Namen für Karten und E-Mails.',
+      action: 'Club benennen',
+    },
+    hours: {
+      why: 'Mitglieder sehen noch nicht, wann geöffnet ist.',
+      action: 'Zeiten eintragen',
+    },
+  },
   edit: {
     nameHint: 'Steht auf der Clubkarte, bei der Anmeldung und in E-Mails.',
     missing: 'Noch nicht eingerichtet',

@@ -31,6 +31,16 @@ export const en = {
     title: 'Nothing here yet',
     message: 'The club has not added its hours and address yet. Ask at the desk.',
   },
+  setup: {
+    name: {
+      why: 'Your club has no name yet for its cards and mails.',
+      action: 'Name the club',
+    },
+    hours: {
+      why: 'Members cannot see yet when you are open.',
+      action: 'Set the hours',
+    },
+  },
   edit: {
     nameHint: 'Shown on the member card, at sign-in and in mails.',
     missing: 'Not set up yet',

@@ -33,6 +33,16 @@ export const es: typeof en = {
     title: 'Aún no hay nada',
     message: 'El club aún no ha añadido su horario ni su dirección. Pregunta en recepción.',
   },
+  setup: {
+    name: {
+      why: 'Tu club aún no tiene nombre para sus carnés y correos.',
+      action: 'Poner nombre al club',
+    },
+    hours: {
+      why: 'Los socios aún no ven cuándo abre el club.',
+      action: 'Definir el horario',
+    },
+  },
   edit: {
     nameHint: 'Aparece en la tarjeta de socio, al iniciar sesión y en los correos.',
     missing: 'Sin configurar',

@@ -34,6 +34,16 @@ export const fr: typeof en = {
     message:
       'Le club n’a pas encore indiqué ses horaires ni son adresse. Renseignez-vous à l’accueil.',
   },
+  setup: {
+    name: {
+      why: 'Votre club n’a pas encore de nom pour ses cartes et ses e-mails.',
+      action: 'Nommer le club',
+    },
+    hours: {
+      why: 'Les membres ne voient pas encore vos horaires.',
+      action: 'Saisir les horaires',
+    },
+  },
   edit: {
     nameHint: 'Affiché sur la carte de membre, à la connexion et dans les e-mails.',
     missing: 'À renseigner',

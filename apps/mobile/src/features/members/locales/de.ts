@@ -97,6 +97,7 @@ export const de: typeof en = {
   import: {
     title: 'Mitglieder importieren',
     intro: 'Exportiere die Mitgliederliste aus deiner Abrechnungssoftware und lade sie hier hoch.',
+    reminder: 'Registrieren kann sich nur, wer auf der Mitgliederliste steht.',
     fileTitle: 'Eine CSV- oder XLSX-Datei',
     fileText:
       'Mit Nummer, Vorname, Nachname, E-Mail und Enddatum. Bis zu {{rows}} Zeilen und 20 MB.',

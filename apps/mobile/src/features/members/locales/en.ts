@@ -91,6 +91,7 @@ export const en = {
   import: {
     title: 'Import members',
     intro: 'Export the member list from your billing software and upload it here.',
+    reminder: 'Nobody can sign up until they are on the member list.',
     fileTitle: 'A CSV or XLSX file',
     fileText:
       'With number, first name, last name, e-mail and end date. Up to {{rows}} rows and 20 MB.',

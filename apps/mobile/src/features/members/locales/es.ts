@@ -96,6 +96,7 @@ export const es: typeof en = {
   import: {
     title: 'Importar socios',
     intro: 'Exporta la lista de socios de tu programa de gestión y súbela aquí.',
+    reminder: 'Nadie puede registrarse sin estar en la lista de socios.',
     fileTitle: 'Un archivo CSV o XLSX',
     fileText: 'Con número, nombre, apellidos, correo y fecha de fin. Hasta {{rows}} filas y 20 MB.',
     previewTitle: 'Primero ves los cambios',

@@ -96,6 +96,7 @@ export const fr: typeof en = {
   import: {
     title: 'Importer des membres',
     intro: 'Exportez la liste des membres de votre logiciel de gestion et déposez-la ici.',
+    reminder: 'Personne ne peut s’inscrire sans figurer sur la liste des membres.',
     fileTitle: 'Un fichier CSV ou XLSX',
     fileText: 'Avec numéro, prénom, nom, e-mail et date de fin. Jusqu’à {{rows}} lignes et 20 Mo.',
     previewTitle: 'Vous voyez d’abord les changements',
