@@ -35,7 +35,7 @@ export const es: typeof en = {
   },
   setup: {
     name: {
-      why: 'Tu club aún no tiene nombre para sus carnés y correos.',
+      why: 'Tu club aún no tiene nombre para sus tarjetas y correos.',
       action: 'Poner nombre al club',
     },
     hours: {
