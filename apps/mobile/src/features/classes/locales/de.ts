@@ -12,6 +12,7 @@ export const de: typeof en = {
     all: 'Alle',
     filteredOut: 'Keiner dieser Kurse an diesem Tag',
     showAll: 'Alle Kurse anzeigen',
+    dayOver: 'Heute kommt nichts mehr',
     emptyDay: 'Keine Kurse an diesem Tag',
     closed: 'Der Club ist geschlossen',
     earlier: '{{sessions}} frühere Kurse anzeigen',

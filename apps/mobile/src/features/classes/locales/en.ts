@@ -10,6 +10,7 @@ export const en = {
     all: 'All',
     filteredOut: 'None of those classes on this day',
     showAll: 'Show all classes',
+    dayOver: 'Nothing more today',
     emptyDay: 'No classes on this day',
     closed: 'The club is closed',
     earlier: 'Show {{sessions}} earlier classes',

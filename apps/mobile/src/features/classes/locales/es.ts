@@ -12,6 +12,7 @@ export const es: typeof en = {
     all: 'Todas',
     filteredOut: 'Ninguna de esas clases este día',
     showAll: 'Ver todas las clases',
+    dayOver: 'No queda nada por hoy',
     emptyDay: 'No hay clases este día',
     closed: 'El club está cerrado',
     earlier: 'Ver {{sessions}} clases anteriores',

@@ -12,6 +12,7 @@ export const fr: typeof en = {
     all: 'Tous',
     filteredOut: 'Aucun de ces cours ce jour-là',
     showAll: 'Voir tous les cours',
+    dayOver: 'Plus rien aujourd’hui',
     emptyDay: 'Aucun cours ce jour-là',
     closed: 'Le club est fermé',
     earlier: 'Voir les {{sessions}} cours précédents',

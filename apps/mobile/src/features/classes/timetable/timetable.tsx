@@ -1,11 +1,11 @@
 import { shiftDate, type CalendarDate } from '@spotset/core';
-import type { TimetableSession } from '@spotset/core/classes';
+import { isOver, type TimetableSession } from '@spotset/core/classes';
 import { closureOn } from '@spotset/core/club';
 import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useNow, useToday, useUser } from '../../../data';
 import { useFormat } from '../../../i18n';
-import { Banner, List, Stack, useColumn, type EmptyProps } from '../../../ui';
+import { Banner, List, Stack, useColumn, type Action, type EmptyProps } from '../../../ui';
 import { useClub } from '../../club/club-api';
 import { useT } from '../locales';
 import { SessionCard, type SessionCardProps } from '../parts/session-card';
@@ -17,7 +17,7 @@ import { DayChooser } from './day-chooser';
 import { byClubDate, stripDates } from './days';
 import { useFortnight } from './use-fortnight';
 
-const CARDS_IN_VIEW = 6;
+const CARDS_IN_VIEW = 4;
 
 /** A card below the fold follows a change of day a moment later, so the others show it sooner. */
 function DayCard({
@@ -70,6 +70,19 @@ export function Timetable({
     />
   );
 
+  const wayOnward = (): Action => {
+    const next = Object.keys(days).find((day) => day > date && shownOn(day).length > 0);
+    return {
+      label: next ? t('timetable.goTo', { day: format.date(next, 'long') }) : t('timetable.later'),
+      onPress: () => onDateChange(next ?? shiftDate(date, 7)),
+    };
+  };
+
+  const dayIsOver = date === today && shown.length > 0 && shown.every((one) => isOver(one, now));
+  const overNotice = dayIsOver && (
+    <Banner icon="moon-outline" title={t('timetable.dayOver')} action={wayOnward()} />
+  );
+
   const emptyDay = (): EmptyProps => {
     if (days[date]) {
       return {
@@ -78,17 +91,11 @@ export function Timetable({
         action: { label: t('timetable.showAll'), onPress: clearClassFilter },
       };
     }
-    const next = Object.keys(days).find((day) => day > date && shownOn(day).length > 0);
     return {
       icon: 'calendar-clear-outline',
       title: closure ? t('timetable.closed') : t('timetable.emptyDay'),
       message: closure?.reason,
-      action: {
-        label: next
-          ? t('timetable.goTo', { day: format.date(next, 'long') })
-          : t('timetable.later'),
-        onPress: () => onDateChange(next ?? shiftDate(date, 7)),
-      },
+      action: wayOnward(),
     };
   };
 
@@ -100,6 +107,7 @@ export function Timetable({
       </Stack>
       <List
         showing={date}
+        drawnFirst={CARDS_IN_VIEW}
         kind="cards"
         query={week}
         items={week.data && shown}
@@ -115,15 +123,16 @@ export function Timetable({
           />
         )}
         header={
-          (staleNotice || closedNotice || unfold) && (
+          (staleNotice || closedNotice || overNotice || unfold) && (
             <>
               {staleNotice}
               {closedNotice}
+              {overNotice}
               {unfold}
             </>
           )
         }
-        empty={emptyDay()}
+        empty={shown.length === 0 ? emptyDay() : undefined}
       />
     </>
   );
