@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
-import { book, button, card, MONDAY_MORNING, schedule, tab } from './support.js';
+import { book, button, card, loseAnswer, MONDAY_MORNING, schedule, tab } from './support.js';
 
 const club = clubForFile({ now: MONDAY_MORNING });
 
@@ -177,8 +177,37 @@ test('the timetable remembers her filter, and opens offline with its age', async
   await button(page, 'Book').click();
   await expect(page.getByRole('alert')).toContainText("You're offline");
   await reconnect();
-  await button(page, 'Book').click();
-  await expect(page.getByRole('dialog', { name: "You're booked" })).toBeVisible();
+
+  await test.step('a lost answer still ends in the right confirmation', async () => {
+    await loseAnswer(page, '**/sessions/*/bookings');
+    await button(page, 'Book').click();
+    await button(page.getByRole('dialog', { name: "You're booked" }), 'Done').click();
+    await loseAnswer(page, '**/bookings/*');
+    await button(page, 'Cancel booking').click();
+    await button(page.getByRole('dialog'), 'Cancel booking').click();
+    await expect(page.getByText('Booking cancelled')).toBeVisible();
+  });
+});
+
+test("once today's classes are over, the timetable leads on to the next", async ({ open }) => {
+  const { classTypeId } = await schedule(club, 'Early', '2027-03-22T06:00');
+  const admin = await club.admin();
+  await admin.post('/series', { classTypeId, startDate: '2027-03-25', time: '06:00' }).expect(201);
+  const page = await open(club, await club.member(), '/classes');
+  await page.getByRole('checkbox', { name: 'Early' }).click();
+  await expect(page.getByText('Nothing more today')).toBeVisible();
+  await page.getByRole('button', { name: /^See Thursday/ }).click();
+  await expect(tab(page, '25 March')).toHaveAttribute('aria-selected', 'true');
+
+  await test.step('a week that leaves the timetable leaves her screen too', async () => {
+    await button(page, 'Next week').click();
+    await card(page, 'Early').click();
+    await expect(page.getByText('Early for every level.')).toBeVisible();
+    const { items } = (await admin.get(`/timetable?classTypeId=${classTypeId}`)).body;
+    const end = { status: 'cancelled', scope: 'following' };
+    await admin.patch(`/sessions/${items[1].id}`, end).expect(200);
+    await expect(page.getByText('Early for every level.')).toBeHidden();
+  });
 });
 
 test('a full weekly class says how often her rank got in', async ({ open }) => {

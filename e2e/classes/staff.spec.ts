@@ -1,5 +1,5 @@
 import { clubForFile, expect, look, tablet, test } from '../support/journey.js';
-import { book, button, card, MONDAY_MORNING, schedule, tab } from './support.js';
+import { book, button, card, loseAnswer, MONDAY_MORNING, schedule, tab } from './support.js';
 
 const club = clubForFile({ now: MONDAY_MORNING });
 
@@ -71,6 +71,10 @@ test('an admin adds a class with a video, runs it weekly, and ends the series', 
   await button(page, 'Class: Choose').click();
   await page.getByRole('radio', { name: 'Kettlebell' }).click();
   await page.getByLabel('Start time').fill('07:15');
+  await page.getByLabel('Date').fill('2027-03-22');
+  await button(page, 'Add to timetable').click();
+  await expect(page.getByText('That time has passed.')).toBeVisible();
+  await page.getByLabel('Date').fill('2027-03-24');
   await page.getByRole('switch', { name: 'Repeat every week' }).click();
   await button(page, 'Coach: Choose').click();
   await page.getByRole('radio', { name: 'Noor Aziz' }).click();
@@ -79,6 +83,9 @@ test('an admin adds a class with a video, runs it weekly, and ends the series', 
   await button(page, 'Add to timetable').click();
   await expect(page.getByText('Must be between 1 and 8760.')).toBeInViewport({ ratio: 0.9 });
   await page.getByLabel('Booking opens').fill('72');
+  await loseAnswer(page, '**/series');
+  await button(page, 'Add to timetable').click();
+  await expect(page.getByRole('alert')).toContainText("You're offline");
   await button(page, 'Add to timetable').click();
   await expect(card(page, 'Kettlebell')).toContainText(/07:15.*Noor\sAziz/);
 

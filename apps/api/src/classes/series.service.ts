@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import {
   classFieldErrors,
@@ -44,15 +45,21 @@ export class SeriesService implements OnApplicationBootstrap {
     return this.rollForward();
   }
 
-  create(fields: NewSeries): Promise<Series> {
+  create({ id = randomUUID(), ...fields }: NewSeries): Promise<Series> {
     return this.database.transaction(async (tx) => {
       const checked = await checkedSetup(tx, fields);
       if (upcomingOccurrences(checked, momentOf(this.clock)).length === 0) {
         throw Refusal.onField('endDate', classFieldErrors.in_the_past);
       }
-      const series = await tx.save(tx.create(ClassSeries, checked));
+      const row = { ...checked, id };
+      await tx.createQueryBuilder().insert().into(ClassSeries).values(row).orIgnore().execute();
+      const series = await tx.findOneOrFail(ClassSeries, {
+        where: { id },
+        lock: { mode: 'for_no_key_update' },
+      });
       await this.extend(tx, [series]);
-      return { id: series.id, ...checked };
+      const { fromWeek, ...view } = series;
+      return view;
     });
   }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type {
   ChangeScope,
@@ -28,9 +29,10 @@ export class SessionsService {
     private readonly feed: ClassFeed,
   ) {}
 
-  create(fields: NewSession): Promise<SessionView> {
+  create({ id = randomUUID(), ...fields }: NewSession): Promise<SessionView> {
     return this.database.transaction(async (tx) => {
-      const { id } = await tx.save(tx.create(ClassSession, await checkedSetup(tx, fields)));
+      const row = { ...(await checkedSetup(tx, fields)), id };
+      await tx.createQueryBuilder().insert().into(ClassSession).values(row).orIgnore().execute();
       await this.feed.timetableChanged(tx);
       return readSession(tx, id);
     });

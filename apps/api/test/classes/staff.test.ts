@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR } from '@spotset/core';
 import { rosterSchema } from '@spotset/core/classes';
 import { DataSource } from 'typeorm';
@@ -35,6 +36,18 @@ describe('class types', () => {
     expect((await coach.get('/class-types')).body.items.map(({ id }) => id)).not.toContain(type.id);
     await admin.post('/sessions', { classTypeId: type.id, startAt: body.startAt }).expect(422);
   });
+});
+
+it.each([
+  ['/sessions', { startAt: '2027-03-25T17:30:00Z' }],
+  ['/series', { startDate: '2027-03-25', time: '18:30' }],
+])('adds nothing when POST %s is repeated with its id', async (path, when) => {
+  const { id: classTypeId } = await makeClassType(admin);
+  const body = { id: randomUUID(), classTypeId, ...when };
+  const [one, other] = await Promise.all([1, 2].map(() => admin.post(path, body).expect(201)));
+  expect(one.body.id).toBe(body.id);
+  expect(other.body).toEqual(one.body);
+  expect((await admin.get(`/timetable?classTypeId=${classTypeId}`)).body.items).toHaveLength(1);
 });
 
 describe('a session', () => {

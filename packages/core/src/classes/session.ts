@@ -85,6 +85,8 @@ const setup = {
 
 /** What a single session and a weekly series both state. */
 export const sessionSetupSchema = z.object({
+  /** Chosen by the caller, it makes a retry safe: an id that exists adds nothing. */
+  id: idSchema.optional(),
   classTypeId: idSchema,
   room: setup.room.default(''),
   coachId: setup.coachId.default(null),

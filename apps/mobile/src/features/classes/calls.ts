@@ -16,7 +16,7 @@ import type {
   SessionDetail,
   TimetableSession,
 } from '@spotset/core/classes';
-import { api } from '../../data';
+import { api, type CallOptions } from '../../data';
 import { readAll } from '../../data/read-all';
 
 export const classTypeCalls = {
@@ -30,7 +30,8 @@ export const classTypeCalls = {
 export const sessionCalls = {
   list: (from: CalendarDate, to: CalendarDate): Promise<TimetableSession[]> =>
     readAll('/timetable', { from, to }),
-  read: (id: string): Promise<SessionDetail> => api.get(`/sessions/${encodeURIComponent(id)}`),
+  read: (id: string, options?: CallOptions): Promise<SessionDetail> =>
+    api.get(`/sessions/${encodeURIComponent(id)}`, options),
   add: (session: NewSession): Promise<unknown> => api.post('/sessions', session),
   addSeries: (series: NewSeries): Promise<unknown> => api.post('/series', series),
   change: (id: string, change: SessionChange): Promise<unknown> =>

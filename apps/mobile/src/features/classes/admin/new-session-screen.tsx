@@ -5,7 +5,8 @@ import {
   SERIES_WEEKS_AHEAD,
 } from '@spotset/core/classes';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
 import { useToday, useUser } from '../../../data';
 import { navigate, type ScreenProps } from '../../../shell';
 import { Banner, FormFrame, QueryScreen } from '../../../ui';
@@ -14,12 +15,18 @@ import { useT } from '../locales';
 import { classIconNames } from '../parts/class-cover';
 import { classTypesQuery, thenRefresh } from '../queries';
 import { useSessionFields } from './session-fields';
-import { blameTimeField, newSessionFormSchema, type NewSessionForm } from './session-form';
+import {
+  blameTimeField,
+  newSessionFormSchema,
+  refusePast,
+  type NewSessionForm,
+} from './session-form';
 
 function add({ weekly, ...series }: NewSessionForm, timeZone: string): Promise<unknown> {
   if (weekly) return sessionCalls.addSeries(series);
   const { startDate, time, endDate, ...setup } = series;
   const startAt = instantInZone(startDate, time, timeZone).toISOString();
+  refusePast(startAt);
   return sessionCalls.add({ ...setup, startAt }).catch(blameTimeField);
 }
 
@@ -28,6 +35,14 @@ export function NewSessionScreen({ route }: ScreenProps<'NewClassSession'>): Rea
   const today = useToday();
   const { clubTimeZone } = useUser();
   const shared = useSessionFields();
+  // The same values keep their id, so that trying again after a lost answer adds nothing twice.
+  const [ids] = useState(() => new Map<string, string>());
+  const submit = (values: NewSessionForm): Promise<unknown> => {
+    const sent = JSON.stringify(values);
+    const id = ids.get(sent) ?? randomUUID();
+    ids.set(sent, id);
+    return thenRefresh(add({ ...values, id }, clubTimeZone));
+  };
   const firstTypeHint = (
     <Banner
       tone="accent"
@@ -47,7 +62,7 @@ export function NewSessionScreen({ route }: ScreenProps<'NewClassSession'>): Rea
             capacity: DEFAULT_CAPACITY,
             bookingOpensHours: DEFAULT_BOOKING_OPENS_HOURS,
           }}
-          onSubmit={(values) => thenRefresh(add(values, clubTimeZone))}
+          onSubmit={submit}
           submitLabel={t('add.action')}
           savedMessage={t('add.done')}
           fields={(values) => [

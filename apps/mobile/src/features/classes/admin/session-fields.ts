@@ -1,10 +1,14 @@
+import type { CalendarDate } from '@spotset/core';
 import { fullName } from '@spotset/core/accounts';
 import { changeScopes, type Impact } from '@spotset/core/classes';
+import { closureOn } from '@spotset/core/club';
 import { useToday } from '../../../data';
 import { useFormat } from '../../../i18n';
 import type { Draft, Option, StockFieldSpec } from '../../../ui';
+import { useClub } from '../../club/club-api';
 import { useCoaches } from '../../members/staff-calls';
 import { t, useT } from '../locales';
+import { joined } from '../parts/session-words';
 import type { EditSessionForm } from './session-form';
 
 type Shared = Omit<EditSessionForm, 'scope'>;
@@ -16,6 +20,9 @@ export function useSessionFields(): Record<'when' | 'setup', (values: Draft<Shar
   const format = useFormat();
   const today = useToday();
   const coaches = useCoaches().data ?? [];
+  const closures = useClub().data?.closures ?? [];
+  const dateHint = (date: CalendarDate): string =>
+    joined(format.date(date, 'long'), !!closureOn(closures, date) && t('timetable.closed'));
   return {
     when: ({ startDate }) => [
       {
@@ -23,7 +30,7 @@ export function useSessionFields(): Record<'when' | 'setup', (values: Draft<Shar
         name: 'startDate',
         label: t('form.date'),
         min: today,
-        hint: startDate ? format.date(startDate, 'long') : undefined,
+        hint: startDate ? dateHint(startDate) : undefined,
       },
       { type: 'time', name: 'time', label: t('form.time'), hint: t('form.timeHint') },
     ],

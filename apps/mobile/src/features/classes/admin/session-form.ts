@@ -4,15 +4,18 @@ import {
   dateInZone,
   instantInZone,
   timeInZone,
+  type Instant,
 } from '@spotset/core';
 import {
+  classFieldErrors,
+  hasStarted,
   newSeriesSchema,
   sessionChangeSchema,
   type ClassSession,
   type SessionChange,
 } from '@spotset/core/classes';
 import { z } from 'zod';
-import { ApiError, isApiError } from '../../../data';
+import { ApiError, clock, isApiError } from '../../../data';
 
 /** Staff give a day and a time on the club's clock, where the API takes an instant. */
 export const newSessionFormSchema = newSeriesSchema.safeExtend({ weekly: z.boolean() });
@@ -53,6 +56,13 @@ export function changeBetween(
     ...(differs('capacity') && { capacity }),
     ...(differs('bookingOpensHours') && { bookingOpensHours }),
   };
+}
+
+/** The API takes a past session, for the record. In the form it is a slip: 6:30 for 18:30. */
+export function refusePast(startAt: Instant): void {
+  if (!hasStarted({ startAt }, clock.now())) return;
+  const fault = classFieldErrors.in_the_past;
+  throw new ApiError(422, { ...fault, fields: { time: fault } });
 }
 
 /** Rethrows a refusal with its fault of `startAt` on the form's `time`. */

@@ -6,6 +6,15 @@ import { bookingCalls } from '../calls';
 import { t } from '../locales';
 import { thenRefresh, upcomingBookingsQuery } from '../queries';
 import { applyOwnBooking } from '../session-cache';
+import { heldAfter } from './lost-answer';
+
+async function cancel(id: string, sessionId: string): Promise<void> {
+  try {
+    await bookingCalls.cancel(id);
+  } catch (error) {
+    if ((await heldAfter(error, sessionId))?.id === id) throw error;
+  }
+}
 
 /** Gives up a place or a queue place, after a question. Answers whether she did. */
 export async function askAndCancel({
@@ -25,7 +34,7 @@ export async function askAndCancel({
   if (!confirmed) return false;
 
   await thenRefresh(
-    bookingCalls.cancel(id).then(() => {
+    cancel(id, session.id).then(() => {
       applyOwnBooking(session.id, null);
       queryClient.setQueryData(upcomingBookingsQuery.queryKey, (bookings) =>
         bookings?.filter((booking) => booking.id !== id),

@@ -7,11 +7,16 @@ import { bookingCalls } from '../calls';
 import { t } from '../locales';
 import { classKeys } from '../queries';
 import { applyOwnBooking } from '../session-cache';
+import { heldAfter } from './lost-answer';
 
 /** Answers as soon as the server has: the lists catch up behind the confirmation. */
 export async function book(session: ClassSession, request: BookingRequest): Promise<BookingState> {
   try {
-    const booking = await bookingCalls.book(session.id, request);
+    const booking = await bookingCalls.book(session.id, request).catch(async (error: unknown) => {
+      const held = await heldAfter(error, session.id);
+      if (!held) throw error;
+      return held;
+    });
     applyOwnBooking(session.id, booking);
     haptics.success();
     return booking;

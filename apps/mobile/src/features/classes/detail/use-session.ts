@@ -1,5 +1,6 @@
 import type { SessionDetail } from '@spotset/core/classes';
 import { useQuery } from '@tanstack/react-query';
+import { isApiError } from '../../../data';
 import type { QueryLike } from '../../../ui';
 import { sessionQuery } from '../queries';
 import { latestListedCopy } from '../session-cache';
@@ -10,5 +11,6 @@ export function useSession(id: string): QueryLike<SessionDetail> {
   const answered = query.isFetchedAfterMount && query.isSuccess;
   const listed = answered ? undefined : latestListedCopy(id);
   const data = listed && listed.readAt > query.dataUpdatedAt ? listed.session : query.data;
-  return { data, error: query.error, refetch: query.refetch };
+  const removed = isApiError(query.error, 'not_found');
+  return { data: removed ? undefined : data, error: query.error, refetch: query.refetch };
 }
