@@ -30,7 +30,11 @@ test('a workout from a cold start with no signal is pending in History, then syn
   const reconnect = await cutOff(page);
   await page.reload();
 
-  await tap(page, 'Start workout', 'Log set');
+  await tap(page, 'Start workout');
+  await expect(beads(page, '0 of 2')).toBeVisible();
+  // The worst case of a reload: it comes before SQLite's worker has heard of the set.
+  await page.evaluate(() => void (Worker.prototype.postMessage = () => undefined));
+  await tap(page, 'Log set');
   await page.reload();
   await expect(beads(page, '1 of 2')).toBeVisible();
   await tap(page, 'Log set', 'Finish workout');
@@ -47,6 +51,7 @@ test('a workout from a cold start with no signal is pending in History, then syn
   await reconnect();
   await expect(button(page, /^Upper body/)).not.toContainText('Pending');
   expect(await historyOf(ana)).toMatchObject([{ sets: [{ reps: 10 }, { reps: 10 }] }]);
+  await expect(button(page, /^Running workout/)).toBeHidden();
 });
 
 test('a new member finds empty states, then builds, edits and deletes a session', async ({

@@ -19,6 +19,19 @@ export interface Stored<Value> {
   of: (id: string) => Stored<Value>;
 }
 
+/** Keeps a change from the moment it is made until SQLite has it. No value means cleared. */
+export interface WriteAhead {
+  note(accountId: string, key: string, value: string | undefined): void;
+  drop(accountId: string, key: string): void;
+  read(accountId: string): { key: string; value: string | undefined }[];
+}
+
+let writeAhead: WriteAhead | null = null;
+
+export function setWriteAhead(given: WriteAhead | null): void {
+  writeAhead = given;
+}
+
 interface StoredTexts {
   accountId: string | null;
   texts: Record<string, string | undefined>;
@@ -31,7 +44,9 @@ export async function openStoredValues(accountId: string): Promise<() => void> {
     'SELECT key, value FROM stored WHERE accountId = ?',
     [accountId],
   );
-  const texts = Object.fromEntries(rows.map(({ key, value }) => [key, value]));
+  const cutShort = writeAhead?.read(accountId) ?? [];
+  for (const { key, value } of cutShort) save(accountId, key, value).catch(report);
+  const texts = Object.fromEntries([...rows, ...cutShort].map(({ key, value }) => [key, value]));
   useTexts.setState({ accountId, texts });
   return () => useTexts.setState({ accountId: null, texts: {} });
 }
@@ -44,12 +59,13 @@ async function save(accountId: string, key: string, text: string | undefined): P
   const hasTurn = unsaved.has(id);
   unsaved.set(id, text);
   if (hasTurn) return;
-  const writeLatest = (sql: Sql): Promise<void> => {
+  const writeLatest = async (sql: Sql): Promise<void> => {
     const latest = unsaved.get(id);
     unsaved.delete(id);
-    return latest === undefined
+    await (latest === undefined
       ? sql.run('DELETE FROM stored WHERE accountId = ? AND key = ?', [accountId, key])
-      : sql.run('INSERT OR REPLACE INTO stored VALUES (?, ?, ?)', [accountId, key, latest]);
+      : sql.run('INSERT OR REPLACE INTO stored VALUES (?, ?, ?)', [accountId, key, latest]));
+    if (!unsaved.has(id)) writeAhead?.drop(accountId, key);
   };
   await database.inTurn(writeLatest, { urgent: true });
 }
@@ -59,6 +75,11 @@ function write(key: string, text: string | undefined): void {
   if (accountId === null || texts[key] === text) return;
   useTexts.setState({ texts: { ...texts, [key]: text } });
   save(accountId, key, text).catch(report);
+  try {
+    writeAhead?.note(accountId, key, text);
+  } catch (error) {
+    report(error);
+  }
 }
 
 /** The schema also reads what earlier releases wrote. What it refuses gives the fallback. */

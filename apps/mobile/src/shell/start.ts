@@ -1,9 +1,11 @@
 import { openDatabase, setDatabase } from '../data/database';
 import { openDeviceMemory, recall } from '../data/device-memory';
 import { resumeSignIn } from '../data/sign-in';
+import { setWriteAhead } from '../data/stored';
 import { secureStorage } from '../device/secure-storage';
 import { soleInstance } from '../device/sole-instance';
 import { openSqlite } from '../device/sqlite';
+import { writeAhead } from '../device/write-ahead';
 import { deviceLanguage, setLanguage } from '../i18n';
 
 let started: Promise<void> | undefined;
@@ -12,6 +14,7 @@ async function start(): Promise<void> {
   const driver = await soleInstance.run(openSqlite);
   const [opened] = await Promise.all([openDatabase(driver), openDeviceMemory(secureStorage)]);
   setDatabase(opened);
+  setWriteAhead(writeAhead);
   setLanguage(recall().language ?? deviceLanguage());
   await resumeSignIn();
 }
