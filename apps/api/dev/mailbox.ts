@@ -13,30 +13,53 @@ export interface ReceivedMail {
   link?: string;
 }
 
+export interface Refusal {
+  at: 'RCPT TO' | 'DATA';
+  responseCode: number;
+  message: string;
+}
+
 export interface Mailbox {
   smtpUrl: string;
   /** Oldest first. */
   mails: ReceivedMail[];
   /** How it treats new connections. */
   behaviour: 'accept' | 'refuse' | 'hang';
+  /** How it refuses the mail of single addresses. */
+  refusals: Map<string, Refusal>;
+  /** Turns away the connections that it has left hanging. */
+  hangUp(): void;
   close(): Promise<void>;
 }
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function openMailbox(): Promise<Mailbox> {
+  const hanging: (() => void)[] = [];
+
+  function refusalOf(address: string, at: Refusal['at']): Error | undefined {
+    const refusal = mailbox.refusals.get(address);
+    return refusal?.at === at ? Object.assign(new Error(), refusal) : undefined;
+  }
+
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 1,
     onConnect(_session, done) {
-      if (mailbox.behaviour === 'accept') done();
-      if (mailbox.behaviour === 'refuse')
+      const refuse = (): void =>
         done(Object.assign(new Error('Try again later'), { responseCode: 421 }));
+      if (mailbox.behaviour === 'accept') done();
+      if (mailbox.behaviour === 'refuse') refuse();
+      if (mailbox.behaviour === 'hang') hanging.push(refuse);
     },
+    onRcptTo: ({ address }, _session, done) => done(refusalOf(address, 'RCPT TO')),
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '', html, headerLines }) => {
+        const to = envelope.rcptTo.map(({ address }) => address).join();
+        const refusal = refusalOf(to, 'DATA');
+        if (refusal) return done(refusal);
         mailbox.mails.push({
-          to: envelope.rcptTo.map(({ address }) => address).join(),
+          to,
           subject,
           text,
           html: html || '',
@@ -55,6 +78,8 @@ export async function openMailbox(): Promise<Mailbox> {
     smtpUrl: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     mails: [],
     behaviour: 'accept',
+    refusals: new Map(),
+    hangUp: () => hanging.splice(0).forEach((refuse) => refuse()),
     close: () => new Promise((closed) => server.close(closed)),
   };
   return mailbox;

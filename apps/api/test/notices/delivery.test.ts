@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '@spotset/core';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { PushCourier } from '../../src/notices/delivery/push-courier.service.js';
 import { book, makeSession } from '../classes/fixtures.js';
 import { openClub } from '../support/club.js';
 import { inboxOf, info, noticeTools, NOW, pushToken, yoga } from './support.js';
@@ -155,6 +156,25 @@ describe('mail', () => {
     expect([ana, refusing].map(mailsTo)).toEqual([['First party', PROMOTED], []]);
   });
 
+  test('a refused mail holds up no other, and is tried again unless the address is unknown', async () => {
+    const refusals = [
+      { at: 'RCPT TO', responseCode: 550, message: '5.1.1 No such user' },
+      { at: 'RCPT TO', responseCode: 452, message: '4.2.2 Mailbox full' },
+      { at: 'RCPT TO', responseCode: 554, message: '5.7.1 Relay access denied' },
+      { at: 'DATA', responseCode: 554, message: 'Message rejected' },
+    ];
+    const members = (await club.members(5)).toSorted((a, b) => (a.id < b.id ? -1 : 1));
+    refusals.forEach((refusal, index) => club.mailbox.refusals.set(members[index].email, refusal));
+    const mailCounts = () => members.map((member) => mailsTo(member).length);
+    await tell(members, promotion());
+    await minutesLater(2);
+    expect(mailCounts()).toEqual([0, 0, 0, 0, 1]);
+
+    club.mailbox.refusals.clear();
+    await minutesLater(10);
+    expect(mailCounts()).toEqual([0, 1, 1, 1, 1]);
+  });
+
   test('a place is not offered once its class has started', async () => {
     const ana = await club.member();
     await tell([ana], promotion());
@@ -202,8 +222,18 @@ describe('when a way out is broken', () => {
     expect([pushesTo(ana), mailsTo(ana)]).toEqual([[PROMOTED], [PROMOTED]]);
   });
 
-  test('booking does not wait for those that hang, and they are tried again', async () => {
+  test('a call that the channel never answers fails after ten seconds', async () => {
     channel.send = () => new Promise(() => undefined);
+    const parcel = { notice: promotion(), sentAt: NOW, language: 'en' };
+    vi.useFakeTimers();
+    const delivery = club.app.get(PushCourier).deliver([parcel]);
+    vi.advanceTimersByTime(10_000).useRealTimers();
+    await expect(delivery).rejects.toThrow('did not answer');
+  });
+
+  test('booking does not wait for those that hang, and they are tried again', async () => {
+    const hangingCalls = [];
+    channel.send = () => new Promise((_answer, fail) => hangingCalls.push(fail));
     club.mailbox.behaviour = 'hang';
     const ana = await promoteSomeone();
     await club.clock.advance(2 * MINUTE);
@@ -219,6 +249,8 @@ describe('when a way out is broken', () => {
     expect(await hanging()).toEqual(expect.arrayContaining(['mail-notice', 'push-notice']));
 
     [channel.send, club.mailbox.behaviour] = [record, 'accept'];
+    for (const fail of hangingCalls) fail(new Error('reset'));
+    club.mailbox.hangUp();
     await minutesLater(2);
     expect([ana, ben].flatMap((member) => [...pushesTo(member), ...mailsTo(member)])).toEqual(
       Array(4).fill(PROMOTED),

@@ -17,10 +17,23 @@ import { toAnnouncement } from '../wording/to-announcement.js';
 import type { Courier, Parcel } from './courier.js';
 import { markMailed } from './parcels.queries.js';
 
-/** The SMTP status with which one address was refused, if that is what went wrong. */
-function addressRefusal(error: unknown): number | undefined {
-  const { command, responseCode } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' ? responseCode : undefined;
+interface SmtpError {
+  command?: string;
+  responseCode?: number;
+  response?: string;
+}
+
+interface SmtpRefusal {
+  status: number;
+  /** The address does not exist. A refusal by policy (5.7.x) ends when the operator mends it. */
+  forGood: boolean;
+}
+
+/** How the server refused this one mail, if that is what went wrong. Some do so only after DATA. */
+function refusalIn(error: unknown): SmtpRefusal | undefined {
+  const { command, responseCode: status, response = '' } = error as SmtpError;
+  if (!status || (command !== 'RCPT TO' && command !== 'DATA')) return undefined;
+  return { status, forGood: command === 'RCPT TO' && status >= 500 && !/\b5\.7\./.test(response) };
 }
 
 @Injectable()
@@ -55,10 +68,10 @@ export class MailCourier implements Courier {
         await this.mailer.send(this.mailOf(parcel));
         await markMailed(this.database.manager, parcel.id, [parcel.userId], this.clock.now());
       } catch (error) {
-        const status = addressRefusal(error);
-        if (status === undefined) throw error;
-        this.logger.warn(`The address of user ${parcel.userId} was refused with ${status}.`);
-        if (status < 500) putOff.push(parcel);
+        const refusal = refusalIn(error);
+        if (!refusal) throw error;
+        this.logger.warn(`A mail to user ${parcel.userId} was refused with ${refusal.status}.`);
+        if (!refusal.forGood) putOff.push(parcel);
       }
     }
     return putOff;
