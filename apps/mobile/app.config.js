@@ -74,5 +74,6 @@ module.exports = {
     ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: asset('splash.png'), imageWidth: 200, backgroundColor: BLACK }],
+    require.resolve('./plugins/with-notification-icon.cjs'),
   ],
 };

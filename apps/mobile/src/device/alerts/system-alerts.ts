@@ -41,6 +41,7 @@ async function toNotification(alert: SystemAlert): Promise<Notification> {
     data: { ...(link && { link }), ...(action && { buttonLink: action.link }) },
     android: {
       channelId,
+      smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
       showTimestamp: true,
       ...(body !== '' && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
