@@ -10,7 +10,6 @@ import { ClosuresService } from '../../src/club/closures.service.js';
 import { Follow } from '../../src/follows/follow.entity.js';
 import { OpenedSession } from '../../src/follows/opened-session.entity.js';
 import { Announcement } from '../../src/notices/announcement.entity.js';
-import { everyMember } from '../../src/notices/every-member.queries.js';
 import { NoticesService } from '../../src/notices/notices.service.js';
 import type { Demo } from './demo.js';
 
@@ -74,10 +73,9 @@ export async function loadNotices(demo: Demo): Promise<void> {
   const [closure] = await app.get(ClosuresService).between(tx, clock.today());
   if (closure) {
     const { date: from, lastDate: to, reason } = closure;
-    const members = await everyMember(tx, clock.today());
     const id = await app
       .get(NoticesService)
-      .announce(tx, members, { type: 'closure', from, to, reason });
+      .announceToAll(tx, { type: 'closure', from, to, reason });
     await age(demo, id, fromNow(-6 * DAY), true);
   }
 

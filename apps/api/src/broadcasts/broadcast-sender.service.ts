@@ -4,7 +4,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { ClassAudiences } from '../classes/class-audiences.service.js';
 import { noticeSessionOf } from '../classes/class-notices.service.js';
 import { readSession } from '../classes/session.queries.js';
-import { everyMember } from '../notices/every-member.queries.js';
+import { countEveryMember } from '../notices/every-member.queries.js';
 import { NoticesService } from '../notices/notices.service.js';
 import { Clock } from '../platform/clock.js';
 import { defineJob, Jobs } from '../platform/jobs/jobs.service.js';
@@ -26,18 +26,9 @@ export class BroadcastSender {
     jobs.handle(sendBroadcast, ({ id }) => database.transaction((tx) => this.sendWhenDue(tx, id)));
   }
 
-  async membersOf(
-    tx: EntityManager,
-    { audience, sessionId, classTypeId }: Audience,
-  ): Promise<string[]> {
-    switch (audience) {
-      case 'everyone':
-        return everyMember(tx, this.clock.today());
-      case 'session':
-        return sessionId ? this.classAudiences.ofSession(tx, sessionId) : [];
-      case 'regulars':
-        return classTypeId ? this.classAudiences.regularsOf(tx, classTypeId) : [];
-    }
+  async sizeOf(tx: EntityManager, chosen: Audience): Promise<number> {
+    if (chosen.audience === 'everyone') return countEveryMember(tx, this.clock.today());
+    return (await this.classMembersOf(tx, chosen)).length;
   }
 
   /** Sends it if its time has come, and else comes back then. Only a scheduled one is ever sent. */
@@ -65,9 +56,17 @@ export class BroadcastSender {
 
   private async send(tx: EntityManager, broadcast: Broadcast): Promise<string | null> {
     const { kind: type, title, body, audience, sessionId } = broadcast;
-    const userIds = await this.membersOf(tx, broadcast);
-    if (audience === 'everyone') return this.notices.announce(tx, userIds, { type, title, body });
+    if (audience === 'everyone') return this.notices.announceToAll(tx, { type, title, body });
+    const userIds = await this.classMembersOf(tx, broadcast);
     const session = sessionId ? noticeSessionOf(await readSession(tx, sessionId)) : undefined;
     return this.notices.tell(tx, userIds, { type, title, body, session });
+  }
+
+  private async classMembersOf(
+    tx: EntityManager,
+    { sessionId, classTypeId }: Audience,
+  ): Promise<string[]> {
+    if (sessionId) return this.classAudiences.ofSession(tx, sessionId);
+    return classTypeId ? this.classAudiences.regularsOf(tx, classTypeId) : [];
   }
 }

@@ -27,6 +27,15 @@ async function checked(tx: EntityManager, chosen: Audience): Promise<Audience> {
   return { audience, sessionId, classTypeId };
 }
 
+function isRepeatOf(stored: Broadcast, wanted: Broadcast): boolean {
+  const fields = ['kind', 'title', 'body', 'audience', 'sessionId', 'classTypeId'] as const;
+  const sameTime = stored.sendAt.getTime() === wanted.sendAt.getTime();
+  return (
+    fields.every((field) => stored[field] === wanted[field]) &&
+    (stored.status !== 'scheduled' || sameTime)
+  );
+}
+
 @Injectable()
 export class BroadcastsService {
   constructor(
@@ -46,9 +55,7 @@ export class BroadcastsService {
 
   async sizeOf(audience: Audience): Promise<AudienceSize> {
     const { manager } = this.database;
-    return {
-      size: (await this.sender.membersOf(manager, await checked(manager, audience))).length,
-    };
+    return { size: await this.sender.sizeOf(manager, await checked(manager, audience)) };
   }
 
   async create(wanted: NewBroadcast): Promise<BroadcastView> {
@@ -60,6 +67,9 @@ export class BroadcastsService {
         sendAt: new Date(wanted.sendAt ?? this.clock.now()),
       });
       await tx.createQueryBuilder().insert().into(Broadcast).values(broadcast).orIgnore().execute();
+      if (!isRepeatOf(await tx.findOneByOrFail(Broadcast, { id: wanted.id }), broadcast)) {
+        throw new Refusal(broadcastErrors.broadcast_differs);
+      }
       await this.sender.sendWhenDue(tx, wanted.id);
     });
     return this.get(wanted.id);

@@ -2,12 +2,26 @@ import type { CalendarDate } from '@spotset/core';
 import type { EntityManager } from 'typeorm';
 import { statement } from '../platform/database/statement.js';
 
-// As JSON, since pg reads a long array slowly enough to hold up other requests.
-const read = statement<{ ids: string[] | null }>(`
-  SELECT json_agg(u.id) AS ids FROM users u JOIN memberships m ON m.id = u."membershipId"
-  WHERE u.active AND m."validUntil" >= $1`);
+export const selectNamed = (ids: string): string =>
+  `SELECT id FROM users WHERE id = ANY(${ids}::uuid[]) AND active`;
 
-/** Whom news for the whole club alerts: every member with an account and a valid membership. */
-export async function everyMember(manager: EntityManager, today: CalendarDate): Promise<string[]> {
-  return (await read(manager, today))[0]?.ids ?? [];
+/**
+ * Whom news for the whole club alerts: every member with an account and a valid membership, and the
+ * named. Their ids stay in PostgreSQL, since reading and sending them would hold up other requests.
+ */
+export const selectEveryMember = (today: string, named: string): string => `
+  SELECT u.id FROM users u JOIN memberships m ON m.id = u."membershipId"
+  WHERE u.active AND m."validUntil" >= ${today} AND u.id <> ALL(${named}::uuid[])
+  UNION ALL ${selectNamed(named)}`;
+
+const count = statement<{ size: number }>(
+  `SELECT count(*)::int AS size FROM (${selectEveryMember('$1', '$2')}) everyone`,
+);
+
+export async function countEveryMember(
+  manager: EntityManager,
+  today: CalendarDate,
+  besides: string[] = [],
+): Promise<number> {
+  return (await count(manager, today, besides))[0]?.size ?? 0;
 }

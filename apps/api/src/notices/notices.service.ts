@@ -4,27 +4,44 @@ import { SECOND } from '@spotset/core';
 import { INBOX_TOPIC, type InboxEvent, type Notice } from '@spotset/core/notices';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../platform/clock.js';
-import { statement } from '../platform/database/statement.js';
+import { statement, type Statement } from '../platform/database/statement.js';
+import { found } from '../platform/errors/refusal.js';
 import { LiveEvents } from '../platform/live/live-events.service.js';
 import { Deliveries } from './delivery/deliveries.service.js';
+import { selectEveryMember, selectNamed } from './every-member.queries.js';
 
 /** Up to this many recipients are called by name, and fetch the notice at once. */
 const MAX_CALLED = 300;
 /** Any more fetch it over a while, so that they do not hold up those who are booking. */
 const SPREAD = { leastMs: 2 * SECOND, mostMs: 30 * SECOND, msEach: 0.6 };
 
-const store = statement(`
-  WITH announcement AS (
-    INSERT INTO announcements (id, notice, "clubWide", "sentAt", "transactionId", "aboutUserId")
-    VALUES ($1, $2::jsonb, $3, $4, pg_current_xact_id()::text::bigint, ($2::jsonb ->> 'memberId')::uuid)
-  )
-  INSERT INTO notice_recipients ("announcementId", "userId", "ownFacts")
-  SELECT $1, id, $6::jsonb -> id::text FROM users WHERE id = ANY($5::uuid[]) AND active`);
+interface Recipients {
+  size: number;
+  /** Null if they are too many to call by name. */
+  userIds: string[] | null;
+}
+
+const storeFor = (recipients: string): Statement<Recipients> =>
+  statement(`
+    WITH announcement AS (
+      INSERT INTO announcements (id, notice, "clubWide", "sentAt", "transactionId", "aboutUserId")
+      VALUES ($1, $2::jsonb, $3, $4, pg_current_xact_id()::text::bigint, ($2::jsonb ->> 'memberId')::uuid)
+    ), stored AS (
+      INSERT INTO notice_recipients ("announcementId", "userId", "ownFacts")
+      SELECT $1, id, $6::jsonb -> id::text FROM (${recipients}) recipient RETURNING "userId"
+    )
+    SELECT count(*)::int AS size,
+      CASE WHEN count(*) <= ${MAX_CALLED} THEN array(TABLE stored) END AS "userIds"
+    FROM stored`);
+
+const storeForNamed = storeFor(selectNamed('$5'));
+const storeForEveryMember = storeFor(selectEveryMember('$7', '$5'));
 
 interface Telling {
   userIds: string[];
   notice: Notice;
   clubWide: boolean;
+  alertsEveryMember?: boolean;
   ownFacts?: Record<string, Partial<Notice>>;
 }
 
@@ -55,20 +72,38 @@ export class NoticesService {
     return this.write(tx, { userIds, notice, clubWide: true, ownFacts });
   }
 
+  /** The same, alerting every member, and the users in `besides`. */
+  announceToAll<Told extends Notice>(
+    tx: EntityManager,
+    notice: Told,
+    besides: string[] = [],
+    ownFacts?: Record<string, Partial<Told>>,
+  ): Promise<string> {
+    const telling = { userIds: besides, notice, ownFacts };
+    return this.write(tx, { ...telling, clubWide: true, alertsEveryMember: true });
+  }
+
   private async write(tx: EntityManager, telling: Telling): Promise<string> {
-    const { userIds, notice, clubWide, ownFacts } = telling;
+    const { userIds, notice, clubWide, alertsEveryMember, ownFacts } = telling;
     const id = randomUUID();
-    await store(tx, id, notice, clubWide, this.clock.now(), userIds, ownFacts);
-    await this.wakeApps(tx, telling);
-    if (userIds.length > 0) await this.deliveries.start(tx, id, notice);
+    const values = [id, notice, clubWide, this.clock.now(), userIds, ownFacts];
+    const [stored] = await (alertsEveryMember
+      ? storeForEveryMember(tx, ...values, this.clock.today())
+      : storeForNamed(tx, ...values));
+    const recipients = found(stored);
+    await this.wakeApps(tx, recipients, clubWide);
+    if (recipients.size > 0) await this.deliveries.start(tx, id, notice);
     return id;
   }
 
-  private async wakeApps(tx: EntityManager, { userIds, clubWide }: Telling): Promise<void> {
-    const few = userIds.length <= MAX_CALLED;
-    if (few) await this.live.publish(tx, { userIds }, { topic: INBOX_TOPIC });
-    if (few && !clubWide) return;
-    const wanted = Math.max(SPREAD.leastMs, userIds.length * SPREAD.msEach);
+  private async wakeApps(
+    tx: EntityManager,
+    { size, userIds }: Recipients,
+    clubWide: boolean,
+  ): Promise<void> {
+    if (userIds) await this.live.publish(tx, { userIds }, { topic: INBOX_TOPIC });
+    if (userIds && !clubWide) return;
+    const wanted = Math.max(SPREAD.leastMs, size * SPREAD.msEach);
     const data: InboxEvent = { spreadMs: Math.min(wanted, SPREAD.mostMs) };
     await this.live.publish(tx, 'everyone', { topic: INBOX_TOPIC, data });
   }

@@ -62,6 +62,16 @@ describe('broadcasts', () => {
     expect(await told(expired)).toEqual([]);
   });
 
+  test('one that was changed after a lost answer is refused, not taken for sent', async () => {
+    const broadcast = draft({ sendAt: '2032-01-01T10:00:00+01:00' });
+    await send(broadcast);
+    for (const change of [{ body: 'Corrected' }, { sendAt: null }]) {
+      const { body } = await ada.post('/broadcasts', { ...broadcast, ...change }).expect(409);
+      expect(body.code).toBe('broadcast_differs');
+    }
+    expect(await send(broadcast)).toMatchObject({ body: 'Text', status: 'scheduled' });
+  });
+
   test("one to a session is its members' alone, and counts who got and read it", async () => {
     const session = await makeSession(club, ada, { capacity: 2 });
     const [reader, fetcher, queued] = await fillSession(club, session, 3);
@@ -148,6 +158,7 @@ describe('closures', () => {
       await ada.get('/closures/impact?date=2031-03-20&lastDate=2031-03-21').expect(200)
     ).body;
     expect(impact).toMatchObject({ sessions: [{ id: first.id }, { id: last.id }], members: 2 });
+    expect(impact.told).toBe((await ada.get('/broadcasts/audience')).body.size + 1);
     expect((await seen(ana, first)).status).toBe('scheduled');
 
     await Promise.all([1, 2].map(() => close('2031-03-20', '2031-03-21').expect(201)));

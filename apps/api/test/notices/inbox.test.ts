@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE } from '@spotset/core';
+import { DAY, MINUTE } from '@spotset/core';
 import fc from 'fast-check';
 import { DataSource } from 'typeorm';
 import { describe, expect, test } from 'vitest';
@@ -8,7 +8,7 @@ import { openClub } from '../support/club.js';
 import { inboxOf, info, noticeTools, NOW, yoga } from './support.js';
 
 const club = await openClub({ now: NOW });
-const { tell, announce } = noticeTools(club);
+const { tell, announce, jobsDone } = noticeTools(club);
 const ownTitles = ({ items }) => items.filter((item) => item.concernsMe).map((item) => item.title);
 
 /** Writes a notice and leaves its transaction open. */
@@ -159,4 +159,19 @@ describe('catching up', () => {
   test.each(['since', 'cursor'])('a made-up %s is refused', async (name) => {
     await (await club.member()).get(`/announcements?${name}=nonsense`).expect(422);
   });
+});
+
+test('the nightly clean-up forgets notices and their broadcasts after 180 days', async () => {
+  const [ada, ana] = [await club.admin(), await club.member()];
+  const broadcast = { id: randomUUID(), title: 'Old news', body: 'Text' };
+  await ada.post('/broadcasts', broadcast).expect(201);
+  await tell([ana], info('Old'));
+  await club.clock.advance(MINUTE);
+  await tell([ana], info('Just young enough'));
+  await club.clock.advance(180 * DAY);
+  await club.sql(`SELECT graphile_worker.add_job('forget-old-notices')`);
+  await jobsDone();
+
+  expect(ownTitles(await inboxOf(ana))).toEqual(['Just young enough']);
+  await ada.get(`/broadcasts/${broadcast.id}`).expect(404);
 });

@@ -27,7 +27,7 @@ export const audienceSizeSchema = z.object({ size: z.number() });
 export type AudienceSize = z.infer<typeof audienceSizeSchema>;
 
 export const newBroadcastSchema = audienceSchema.safeExtend({
-  /** Made by the caller. Sending an id again answers the broadcast that exists. */
+  /** Made by the caller. Sending the same again answers the broadcast that exists. */
   id: idSchema,
   kind: z.enum(broadcastKinds).default('info'),
   title: textSchema(120).overwrite((title) => title.replace(/\s+/g, ' ')),
@@ -60,4 +60,5 @@ export const BROADCASTS_TOPIC = 'broadcasts';
 
 export const broadcastErrors = defineErrors({
   broadcast_already_sent: [409, 'The broadcast has been sent, so it cannot be withdrawn.'],
+  broadcast_differs: [409, 'Another broadcast has this id already.'],
 });

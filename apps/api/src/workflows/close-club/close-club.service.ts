@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { classTopics } from '@spotset/core/classes';
 import type { ClosedDays, Closure, NewClosure } from '@spotset/core/club';
 import { closureFieldErrors, type ClosureImpact, type NoticeOf } from '@spotset/core/notices';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { noticeSessionOf } from '../../classes/class-notices.service.js';
 import { SeriesService } from '../../classes/series.service.js';
 import {
@@ -11,7 +11,7 @@ import {
 } from '../../classes/session-cancellation.service.js';
 import { idsOf } from '../../classes/session.queries.js';
 import { ClosuresService } from '../../club/closures.service.js';
-import { everyMember } from '../../notices/every-member.queries.js';
+import { countEveryMember } from '../../notices/every-member.queries.js';
 import { NoticesService } from '../../notices/notices.service.js';
 import { Clock } from '../../platform/clock.js';
 import { statement } from '../../platform/database/statement.js';
@@ -41,6 +41,10 @@ function lossesByMember({ bookings }: Cancellation): Record<string, Partial<Clos
   return losses;
 }
 
+function coachesOf({ sessions }: Cancellation): string[] {
+  return sessions.flatMap(({ coachId }) => coachId ?? []);
+}
+
 @Injectable()
 export class CloseClubService {
   constructor(
@@ -64,7 +68,7 @@ export class CloseClubService {
         bookedCount,
       })),
       members: Object.keys(lossesByMember(cancelled)).length,
-      told: (await this.whomToTell(manager, cancelled)).length,
+      told: await countEveryMember(manager, this.clock.today(), coachesOf(cancelled)),
     };
   }
 
@@ -84,8 +88,7 @@ export class CloseClubService {
       const cancelled = await this.cancellation.cancelBetween(tx, from, to);
       await rememberSessions(tx, closure.id, idsOf(cancelled.sessions));
       const notice: ClosureNotice = { type: 'closure', from, to, reason };
-      const userIds = await this.whomToTell(tx, cancelled);
-      await this.notices.announce(tx, userIds, notice, lossesByMember(cancelled));
+      await this.notices.announceToAll(tx, notice, coachesOf(cancelled), lossesByMember(cancelled));
       return closure;
     });
   }
@@ -101,12 +104,7 @@ export class CloseClubService {
       if (to < today) return;
       await this.series.extendAll(tx);
       await this.live.publish(tx, 'everyone', { topic: classTopics.timetable });
-      await this.notices.announce(tx, await everyMember(tx, today), { type: 'reopened', from, to });
+      await this.notices.announceToAll(tx, { type: 'reopened', from, to });
     });
-  }
-
-  private async whomToTell(tx: EntityManager, { sessions }: Cancellation): Promise<string[]> {
-    const coaches = new Set(sessions.flatMap(({ coachId }) => coachId ?? []));
-    return [...(await everyMember(tx, this.clock.today())), ...coaches];
   }
 }

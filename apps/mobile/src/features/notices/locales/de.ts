@@ -146,6 +146,7 @@ export const de: typeof en = {
     },
     regularsOf: 'Stammgäste von {{name}}',
     counting: 'Empfänger werden gezählt …',
+    countAgain: 'Empfänger erneut zählen',
     reach_one: 'Erreicht {{count}} Mitglied',
     reach_other: 'Erreicht {{count}} Mitglieder',
     now: 'Jetzt',
@@ -221,6 +222,8 @@ export const de: typeof en = {
   },
   errors: {
     broadcast_already_sent: 'Diese Ankündigung wurde schon gesendet.',
+    broadcast_differs:
+      'Dein erster Versuch ist doch angekommen, diese Änderungen wurden daher nicht gespeichert. Du findest ihn unter Ankündigungen.',
   },
   fieldErrors: {
     quiet_hours_empty: 'Wähle ein anderes Ende als den Beginn.',

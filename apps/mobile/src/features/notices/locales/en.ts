@@ -143,6 +143,7 @@ export const en = {
     },
     regularsOf: 'Regulars of {{name}}',
     counting: 'Counting the audience…',
+    countAgain: 'Count the audience again',
     reach_one: 'Reaches {{count}} member',
     reach_other: 'Reaches {{count}} members',
     now: 'Now',
@@ -217,6 +218,8 @@ export const en = {
   },
   errors: {
     broadcast_already_sent: 'This broadcast has already gone out.',
+    broadcast_differs:
+      'Your first try did arrive, so these changes were not saved. You’ll find it under Broadcasts.',
   },
   fieldErrors: {
     quiet_hours_empty: 'Choose an end that differs from the start.',

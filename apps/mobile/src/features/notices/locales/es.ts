@@ -145,6 +145,7 @@ export const es: typeof en = {
     },
     regularsOf: 'Habituales de {{name}}',
     counting: 'Contando los destinatarios…',
+    countAgain: 'Recontar destinatarios',
     reach_one: 'Llega a {{count}} socio',
     reach_other: 'Llega a {{count}} socios',
     now: 'Ahora',
@@ -220,6 +221,8 @@ export const es: typeof en = {
   },
   errors: {
     broadcast_already_sent: 'Este comunicado ya se ha enviado.',
+    broadcast_differs:
+      'Tu primer intento sí llegó, así que estos cambios no se han guardado. Lo encontrarás en Comunicados.',
   },
   fieldErrors: {
     quiet_hours_empty: 'Elige un final distinto del inicio.',

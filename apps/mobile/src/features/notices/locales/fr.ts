@@ -148,6 +148,7 @@ export const fr: typeof en = {
     },
     regularsOf: 'Habitués de {{name}}',
     counting: 'Calcul des destinataires…',
+    countAgain: 'Recompter les destinataires',
     reach_one: 'Touche {{count}} membre',
     reach_other: 'Touche {{count}} membres',
     now: 'Maintenant',
@@ -223,6 +224,8 @@ export const fr: typeof en = {
   },
   errors: {
     broadcast_already_sent: 'Cette annonce est déjà partie.',
+    broadcast_differs:
+      'Votre premier envoi est bien arrivé : ces modifications n’ont donc pas été enregistrées. Vous le trouverez dans Annonces.',
   },
   fieldErrors: {
     quiet_hours_empty: 'Choisissez une fin différente du début.',
