@@ -1,6 +1,6 @@
 import { book, makeSession, seen } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, expect, look, test } from '../support/journey.js';
-import { button, HOUR, inboxIsKnown, mayNotify } from './support.js';
+import { button, failCalls, HOUR, inboxIsKnown, mayNotify } from './support.js';
 
 const club = clubForFile();
 const dateIn = (days: number) => new Date(Date.now() + days * 24 * HOUR).toISOString().slice(0, 10);
@@ -25,7 +25,12 @@ test('an admin writes to a class, sees who read it, and withdraws a scheduled br
     .fill('The pool asks for one from this week on.');
   await look(desk, 'notices/broadcast-form', { staff: true });
   await desk.getByRole('radio', { name: 'A session’s members' }).click();
+  await failCalls(desk, /\/timetable\?/);
   await button(desk, /^Session/).click();
+  const tryAgain = desk.getByRole('dialog').getByRole('button', { name: 'Try again' });
+  await expect(tryAgain).toBeVisible();
+  await desk.unrouteAll();
+  await tryAgain.click();
   await desk.getByRole('radio', { name: /Aqua/ }).click();
   await expect(desk.getByText('Reaches 2 members')).toBeVisible();
   await expect(desk.getByRole('group', { name: 'Preview' })).toContainText('Bring a swimming cap');

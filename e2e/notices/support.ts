@@ -48,6 +48,10 @@ export function setInFront(page: Page, inFront: boolean) {
   }, inFront);
 }
 
+export function failCalls(page: Page, address: RegExp) {
+  return page.route(address, (route) => route.fulfill({ status: 500, json: { code: 'internal' } }));
+}
+
 /** Waits until the open inbox has been read from the server, so that what follows is news. */
 export function inboxIsKnown(page: Page) {
   const anyDay = page.getByRole('heading', { name: /^(Today|Yesterday)$/ });

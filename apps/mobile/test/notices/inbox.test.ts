@@ -18,6 +18,7 @@ function phoneAndServer() {
   const parts = {
     state: kept(emptyInbox),
     marks: kept(noMarks),
+    whenKept: async () => world.keeping,
     language: () => world.language,
     onArrival: async (items) => void world.alerted.push(...items.map(({ id }) => id)),
     async fetchPage({ since = '0', cursor = String(world.written.length) }) {
@@ -90,6 +91,21 @@ test('however notices arrive, each is listed and alerts exactly once', async () 
     },
   );
   await fc.assert(property);
+});
+
+test('an alert waits until its mark would outlive a restart, so that none repeats it', async () => {
+  const { world, write, listed, start } = phoneAndServer();
+  await start().catchUp();
+  let finishWriting;
+  world.keeping = new Promise((resolve) => (finishWriting = resolve));
+  const item = write();
+  const caughtUp = start().catchUp();
+  await expect.poll(listed).toHaveLength(1);
+  expect(world.alerted).toEqual([]);
+
+  finishWriting();
+  await caughtUp;
+  expect(world.alerted).toEqual([item.id]);
 });
 
 test('what was there before she signed in raises no alert, and only her own is unread', async () => {

@@ -3,23 +3,27 @@ import { currentUser, onOnlineChange, queryClient, report } from '../../data';
 import { systemAlerts, type AlertTap } from '../../device/alerts';
 import { defineBackgroundWork } from '../../device/background-work';
 import { appParts, openLink, whenStarted } from '../../shell';
+import { bookingCalls } from '../classes/calls';
 import { upcomingBookingsQuery } from '../classes/queries';
 import { clearBanners } from './alerts/banners';
 import { syncPushToken } from './alerts/push-token';
 import { cancelEveryAlert, syncReminders } from './alerts/reminders';
 import { inbox, inboxState, markAs } from './inbox/inbox';
 import { quietly } from './quietly';
-import { settingsQuery } from './settings/notice-settings';
+import { readSettings, settingsQuery } from './settings/notice-settings';
 
-/** Needs no screen, and no live connection. */
+/**
+ * Needs no screen, and no live connection. It calls the server itself, since a query that failed
+ * tries again only once the app is in front, and would hold up every catch-up until then.
+ */
 async function catchUpOnEverything(): Promise<void> {
   await whenStarted();
   const user = currentUser();
   if (!user) return syncPushToken();
-  await queryClient.prefetchQuery(settingsQuery);
+  queryClient.setQueryData(settingsQuery.queryKey, await readSettings().catch(() => undefined));
   await inbox.catchUp();
   if (user.role !== 'member') return;
-  await queryClient.fetchQuery({ ...upcomingBookingsQuery, staleTime: 0 });
+  queryClient.setQueryData(upcomingBookingsQuery.queryKey, await bookingCalls.upcoming());
   await syncReminders();
 }
 

@@ -1,7 +1,7 @@
 import type { Announcement } from '@spotset/core/notices';
 import { create } from 'zustand';
 
-/** What the banner stands for, oldest first. It shows the last. */
+/** What the banner stands for, oldest first. */
 export const useBanners = create<{ items: Announcement[] }>(() => ({ items: [] }));
 
 export function addBanner(item: Announcement): void {

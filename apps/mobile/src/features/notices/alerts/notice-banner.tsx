@@ -79,17 +79,23 @@ function Shown({ item, more }: { item: Announcement; more: number }): ReactNode 
   );
 }
 
+function notOpen(items: Announcement[], openRecord: string | undefined): Announcement[] {
+  return items.filter(({ id, threadId }) => id !== openRecord && threadId !== openRecord);
+}
+
 export function NoticeBanner(): ReactNode {
   const items = useBanners((state) => state.items);
-  const item = items.at(-1);
   const openRecord = useOpenRecord();
-  const inThatThread = item !== undefined && item.threadId === openRecord;
+  const unseen = notOpen(items, openRecord);
+  const someAreOpen = unseen.length < items.length;
 
   useEffect(() => {
-    if (inThatThread) useBanners.setState({ items: items.slice(0, -1) });
-  }, [inThatThread, items]);
+    if (someAreOpen) useBanners.setState((state) => ({ items: notOpen(state.items, openRecord) }));
+  }, [someAreOpen, openRecord]);
 
-  return item && !inThatThread ? <Shown item={item} more={items.length - 1} /> : null;
+  // News of her classes is never hidden behind other news.
+  const item = unseen.filter(({ kind }) => mustBeTouched.includes(kind)).at(-1) ?? unseen.at(-1);
+  return item ? <Shown item={item} more={unseen.length - 1} /> : null;
 }
 
 const styles = StyleSheet.create({

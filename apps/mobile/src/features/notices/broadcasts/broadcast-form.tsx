@@ -1,37 +1,15 @@
 import { shiftDate } from '@spotset/core';
-import { changeRefusal } from '@spotset/core/classes';
 import { audienceSchema, broadcastAudiences, broadcastKinds } from '@spotset/core/notices';
-import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { notKept, queryClient, useNow, useToday, useUser } from '../../../data';
+import { queryClient, useToday, useUser } from '../../../data';
 import { useFormat } from '../../../i18n';
-import { confirm, FormFrame, type Option } from '../../../ui';
-import { sessionCalls } from '../../classes/calls';
-import { classKeys, classTypesQuery } from '../../classes/queries';
+import { confirm, FormFrame } from '../../../ui';
 import { useT } from '../locales';
+import { findClassTypes, findSessions } from './audience-options';
 import { audienceQuery, sendBroadcast } from './broadcast-calls';
 import { broadcastDraftSchema, toNewBroadcast, type BroadcastDraft } from './broadcast-draft';
 import { AudienceSize, BroadcastPreview } from './broadcast-preview';
-
-const PICKABLE_DAYS = 28;
-
-function useSessionOptions(): Option[] {
-  const format = useFormat();
-  const [today, now] = [useToday(), useNow()];
-  const { data = [] } = useQuery({
-    queryKey: [...classKeys.all, 'ahead', today],
-    queryFn: () => sessionCalls.list(today, shiftDate(today, PICKABLE_DAYS)),
-    ...notKept,
-  });
-  return data
-    .filter((session) => session.bookingRequired && !changeRefusal(session, now))
-    .map(({ id, className, startAt, room }) => ({
-      value: id,
-      label: `${className} · ${format.dateTime(startAt)}`,
-      detail: room,
-    }));
-}
 
 export function BroadcastForm(): ReactElement {
   const t = useT();
@@ -40,8 +18,6 @@ export function BroadcastForm(): ReactElement {
   const today = useToday();
   // One id for the form's whole life, so that no second tap or retry makes a second broadcast.
   const [id] = useState(() => randomUUID());
-  const sessions = useSessionOptions();
-  const classTypes = useQuery(classTypesQuery).data ?? [];
 
   async function send(draft: BroadcastDraft): Promise<boolean> {
     const broadcast = toNewBroadcast(draft, clubTimeZone);
@@ -95,13 +71,13 @@ export function BroadcastForm(): ReactElement {
           type: 'picker',
           name: 'sessionId',
           label: t('broadcasts.fields.session'),
-          options: sessions,
+          search: (typed) => findSessions(typed, today),
         },
         draft.audience === 'regulars' && {
           type: 'picker',
           name: 'classTypeId',
           label: t('broadcasts.fields.classType'),
-          options: classTypes.map(({ id: value, name: label }) => ({ value, label })),
+          search: findClassTypes,
         },
         { type: 'content', content: <AudienceSize draft={draft} /> },
         {

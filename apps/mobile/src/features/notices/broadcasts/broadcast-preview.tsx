@@ -10,13 +10,16 @@ import type { BroadcastDraft } from './broadcast-draft';
 
 function Reach({ audience }: { audience: Audience }): ReactElement {
   const t = useT();
-  const { data, error } = useQuery(audienceQuery(audience));
-  const unknown = error ? errorText(error) : t('broadcasts.counting');
+  const { data, error, refetch } = useQuery(audienceQuery(audience));
+  if (error && !data) {
+    const again = { label: t('broadcasts.countAgain'), onPress: () => void refetch() };
+    return <Banner icon="people-outline" tone="bad" message={errorText(error)} action={again} />;
+  }
   return (
     <Banner
       icon="people-outline"
       tone={data?.size === 0 ? 'wait' : 'neutral'}
-      message={data ? t('broadcasts.reach', { count: data.size }) : unknown}
+      message={data ? t('broadcasts.reach', { count: data.size }) : t('broadcasts.counting')}
     />
   );
 }

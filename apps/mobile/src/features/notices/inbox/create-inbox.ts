@@ -19,6 +19,8 @@ export interface InboxParts {
   sendReceipts: (receipts: Receipts) => Promise<void>;
   state: Pick<Stored<InboxState>, 'get' | 'set'>;
   marks: Pick<Stored<Marks>, 'get' | 'set'>;
+  /** Resolves once all that was set so far would outlive a restart. */
+  whenKept: () => Promise<unknown>;
   language: () => Language;
   /** Gets each entry that concerns her once, oldest first, by whichever way it came first. */
   onArrival: (items: Announcement[]) => Promise<void>;
@@ -46,7 +48,9 @@ export function createInbox(parts: InboxParts): Inbox {
     const { stages } = marks.get();
     const news = items.filter(({ id, concernsMe, read }) => concernsMe && !read && !stages[id]);
     mark(items, 'received');
-    if (news.length > 0) await parts.onArrival(news.reverse());
+    if (news.length === 0) return;
+    await parts.whenKept();
+    await parts.onArrival(news.reverse());
   }
 
   async function fetchSince(since: string): Promise<void> {

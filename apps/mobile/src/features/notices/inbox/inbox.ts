@@ -1,6 +1,6 @@
 import type { Announcement, InboxEvent, ReceiptStage } from '@spotset/core/notices';
 import { queryOptions } from '@tanstack/react-query';
-import { api, currentUser, defineStored, notKept } from '../../../data';
+import { api, currentUser, database, defineStored, notKept } from '../../../data';
 import { alertOf, withdrawAlerts } from '../alerts/raise-alerts';
 import { quietly } from '../quietly';
 import { createInbox } from './create-inbox';
@@ -14,8 +14,14 @@ export const inbox = createInbox({
   sendReceipts: (receipts) => api.post('/announcements/receipts', receipts),
   state: inboxState,
   marks: inboxMarks,
+  // The database takes its statements in turn.
+  whenKept: () => database.first('SELECT 1'),
   language: () => currentUser()?.language ?? 'en',
-  onArrival: alertOf,
+  async onArrival(items) {
+    await alertOf(items);
+    // An open screen may have shown her some of them meanwhile.
+    withdrawAlerts(items.filter(({ id }) => inboxMarks.get().stages[id] !== 'received'));
+  },
 });
 
 /** As a query, the catch-up runs at the start and on coming to the front. */

@@ -10,9 +10,11 @@ import { api, queryClient, takeTurns } from '../../../data';
 
 const PATH = '/notification-settings';
 
+export const readSettings = (): Promise<NoticeSettings> => api.get(PATH);
+
 export const settingsQuery = queryOptions({
   queryKey: ['notices', 'settings'],
-  queryFn: () => api.get<NoticeSettings>(PATH),
+  queryFn: readSettings,
 });
 
 export function wishesOf({ notificationConsent }: User): Wishes {
