@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { book, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
-import { field, fill, press, sees, signOut, typeSignIn } from './steps.js';
+import { field, fill, press, sees } from '../support/steps.js';
+import { signOut, typeSignIn } from './steps.js';
 
 const club = clubForFile();
 const HOUR = 3_600_000;

@@ -1,15 +1,5 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-
-export const field = (page: Page, label: string) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true });
-export const press = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true }).click();
-export const sees = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-
-export async function fill(page: Page, values: Record<string, string>) {
-  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
-}
+import { expect, type Page } from '@playwright/test';
+import { fill, press } from '../support/steps.js';
 
 export async function typeSignIn(page: Page, { email, memberNo = '', password }) {
   await fill(page, { 'E-mail': email, 'Membership number': memberNo, Password: password });

@@ -1,6 +1,6 @@
-import { field, fill, press, sees } from '../accounts/steps.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
+import { field, fill, press, sees } from '../support/steps.js';
 
 const club = clubForFile({ now: '2027-01-07T08:00:00Z' });
 const PANE = '/progress?tab=assessment';

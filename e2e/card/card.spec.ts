@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { cameraForFile } from '../support/fake-camera.js';
 import { clubForFile, cutOff, demoPerson, expect, look, tablet, test } from '../support/journey.js';
+import { button } from '../support/steps.js';
 import { codeOn, decode, scan } from './read-card.js';
 
 // A Wednesday.
@@ -10,8 +11,6 @@ const NOON = '2027-01-13T12:00:00+01:00';
 const camera = cameraForFile();
 const club = clubForFile({ demo: true, now: NOON });
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 const confirm = (page: Page, name: string) =>

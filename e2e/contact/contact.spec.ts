@@ -7,7 +7,8 @@ import {
   write,
 } from '../../apps/api/test/contact/fixtures.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
-import { addPhoto, bubble, button, isOnDisk, loseNextAnswer, messageBox, send } from './support.js';
+import { button } from '../support/steps.js';
+import { addPhoto, bubble, isOnDisk, loseNextAnswer, messageBox, send } from './support.js';
 
 const SATURDAY_NIGHT = '2027-01-09T01:30:00+01:00';
 const club = clubForFile({ now: SATURDAY_NIGHT });

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
+import { button } from '../support/steps.js';
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 export const messageBox = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 export const bubble = (page: Page, hasText: string) =>
   page.getByRole('article').filter({ hasText });

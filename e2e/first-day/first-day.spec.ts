@@ -5,9 +5,10 @@ import { join } from 'node:path';
 import { DEMO_PASSWORD, demoLogins } from '../../apps/api/dev/demo/logins.js';
 import { openPremises, type Premises } from '../../apps/api/test/support/premises.js';
 import { startServerProcess } from '../../apps/api/test/support/server-process.js';
-import { field, fill, press, sees, typeSignIn } from '../accounts/steps.js';
+import { typeSignIn } from '../accounts/steps.js';
 import { scan } from '../card/read-card.js';
 import { demoPerson, expect, look, test } from '../support/journey.js';
+import { button, field, fill, press, sees, tab } from '../support/steps.js';
 
 const OWNER = { email: 'olga@iron.example', password: 'the first of many days' };
 const NORA = { email: 'nora@home.example', memberNo: '0042' };
@@ -16,8 +17,6 @@ ${NORA.memberNo};Nora;Lefèvre;${NORA.email};31/12/2099
 0043;Jörg;Groß;;30/06/2099
 `;
 
-const button = (within, name) => within.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name });
 const choose = (page, name) => page.getByRole('radio', { name }).click();
 
 let club: Premises;

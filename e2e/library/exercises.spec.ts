@@ -1,10 +1,10 @@
 import { exerciseIdOf } from '../../apps/api/src/library/content/index.js';
 import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
+import { button } from '../support/steps.js';
 import { musclePoints, tapMuscle } from './chart.js';
 
 const club = clubForFile();
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const title = (page, name) => page.getByRole('heading', { name, exact: true });
 const rows = (page) => page.getByRole('button').filter({ hasText: ' · ' });
 

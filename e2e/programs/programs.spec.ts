@@ -2,9 +2,9 @@ import { exerciseIdOf } from '../../apps/api/src/library/content/index.js';
 import { programIdOf } from '../../apps/api/src/programs/content/programs.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
+import { button } from '../support/steps.js';
 
 const club = clubForFile();
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const programRows = (page) => page.getByRole('button').filter({ hasText: '× a week' });
 const card = (page) => page.getByRole('group', { name: 'Your program' });
 

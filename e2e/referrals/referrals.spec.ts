@@ -1,5 +1,5 @@
-import { field, fill, press, sees } from '../accounts/steps.js';
 import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
+import { field, fill, press, sees } from '../support/steps.js';
 
 const club = clubForFile();
 
