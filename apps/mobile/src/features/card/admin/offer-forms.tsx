@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../shell';
 import { FormFrame } from '../../../ui';
 import { useT } from '../locales';
-import { partnerCalls } from '../offers/partners-api';
+import { partnerCalls } from '../offers/partner-calls';
 import { WithOffer, WithPartner } from '../offers/with-partner';
 import { blankOffer, offerFormSchema, useOfferFields } from './offer-fields';
 

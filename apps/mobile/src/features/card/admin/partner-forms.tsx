@@ -10,7 +10,7 @@ import { FormFrame } from '../../../ui';
 import { useT as useClubT } from '../../club/locales';
 import { MediaField } from '../../media/media-field';
 import { useT } from '../locales';
-import { partnerCalls } from '../offers/partners-api';
+import { partnerCalls } from '../offers/partner-calls';
 import { WithPartner } from '../offers/with-partner';
 import { blankOffer, offerFormSchema, useOfferFields, type FieldSet } from './offer-fields';
 

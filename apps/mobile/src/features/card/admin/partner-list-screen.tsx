@@ -3,7 +3,7 @@ import { navigate } from '../../../shell';
 import { ListFrame } from '../../../ui';
 import { useT } from '../locales';
 import { PartnerLogo } from '../offers/partner-logo';
-import { usePartners } from '../offers/partners-api';
+import { usePartners } from '../offers/partner-calls';
 import { PartnerOverview } from './partner-overview';
 
 export function PartnerListScreen(): ReactElement {

@@ -14,7 +14,7 @@ import {
   useClose,
 } from '../../../ui';
 import { useT } from '../locales';
-import { partnerCalls } from '../offers/partners-api';
+import { partnerCalls } from '../offers/partner-calls';
 import { useOfferWords } from '../offers/use-offer-words';
 import { WithPartner } from '../offers/with-partner';
 import { TillSection } from './till-section';

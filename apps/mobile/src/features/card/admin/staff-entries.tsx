@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { navigate } from '../../../shell';
 import { confirm, IconButton, Row, toast, useAction } from '../../../ui';
 import { useT } from '../locales';
-import { resetCardOf } from '../pass/card-api';
+import { resetCardOf } from '../pass/card-calls';
 
 export function DeskButton(): ReactElement {
   const t = useT();

@@ -7,7 +7,7 @@ import { Badge, Banner, Button, Card, Inline, Stack, Text, useAction } from '../
 import { rosterCalls } from '../../classes/calls';
 import { bookingBadge } from '../../classes/parts/session-words';
 import { useT } from '../locales';
-import { holdersKey } from './desk-api';
+import { holdersKey } from './desk-calls';
 
 export function DeskBooking({ booking }: { booking: Booking }): ReactElement {
   const t = useT();

@@ -15,7 +15,7 @@ import {
   useIsWide,
 } from '../../../ui';
 import { useT } from '../locales';
-import type { Visitor } from './desk-api';
+import type { Visitor } from './desk-calls';
 import { MemberMatches } from './member-matches';
 import { VisitorPanel } from './visitor-panel';
 

@@ -6,7 +6,7 @@ import { Avatar, Empty, QueryState, Row, Rows, Text } from '../../../ui';
 import { searchMembers } from '../../members/membership-calls';
 import { useT } from '../locales';
 import { ValidityBadge } from '../pass/validity-badge';
-import { holdersKey } from './desk-api';
+import { holdersKey } from './desk-calls';
 
 /** The search answers only its first matches, so a long list says to narrow it. */
 const MANY = 10;

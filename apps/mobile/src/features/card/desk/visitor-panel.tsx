@@ -6,7 +6,7 @@ import { errorText, useFormat } from '../../../i18n';
 import { Card, IconDisc, QueryState, Section, Stack, Text } from '../../../ui';
 import { useT } from '../locales';
 import { ValidityBadge } from '../pass/validity-badge';
-import { useCardHolder, type Visitor } from './desk-api';
+import { useCardHolder, type Visitor } from './desk-calls';
 import { DeskBooking } from './desk-booking';
 
 interface VerdictProps {

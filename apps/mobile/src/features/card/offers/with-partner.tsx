@@ -2,7 +2,7 @@ import type { Offer, Partner } from '@spotset/core/card';
 import type { ReactElement, ReactNode } from 'react';
 import { GoneScreen, QueryScreen, Screen, Skeleton } from '../../../ui';
 import { useT } from '../locales';
-import { usePartners } from './partners-api';
+import { usePartners } from './partner-calls';
 
 /** A link may be newer than the stored list, so nothing is called gone while that is being read. */
 function Gone(): ReactElement {

@@ -3,7 +3,7 @@ import { navigate } from '../../../shell';
 import { Card, Divider, Icon, IconButton, IconDisc, Inline, Stack, Text } from '../../../ui';
 import { useT } from '../locales';
 import { PartnerLogo } from '../offers/partner-logo';
-import { usePartners } from '../offers/partners-api';
+import { usePartners } from '../offers/partner-calls';
 import { useValidUntil } from './use-valid-until';
 import { ValidityBadge } from './validity-badge';
 

@@ -3,8 +3,8 @@ import { useEffect, type ReactNode } from 'react';
 import { report, useToday, useUser } from '../../../data';
 import { qrDrawing } from '../../../ui';
 import { mediaUrl } from '../../media/media-url';
-import { usePartners } from '../offers/partners-api';
-import { linkOn, useCard } from './card-api';
+import { usePartners } from '../offers/partner-calls';
+import { linkOn, useCard } from './card-calls';
 
 function MemberCardKeeper(): null {
   const { data: card, refetch } = useCard();

@@ -4,9 +4,9 @@ import { navigate } from '../../../shell';
 import { Button, confirm, ListScreen, Section, toast, useAction } from '../../../ui';
 import { useT } from '../locales';
 import { PartnerRow } from '../offers/partner-row';
-import { partnersKey, usePartners } from '../offers/partners-api';
+import { partnersKey, usePartners } from '../offers/partner-calls';
 import { usePartnerFilter } from '../offers/use-partner-filter';
-import { cardKey, resetOwnCard } from './card-api';
+import { cardKey, resetOwnCard } from './card-calls';
 import { EndingNotice } from './ending-notice';
 import { Pass } from './pass';
 

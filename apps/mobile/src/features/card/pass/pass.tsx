@@ -8,7 +8,7 @@ import { errorText } from '../../../i18n';
 import { Button, Card, colors, IconDisc, QrCode, sizes, Stack, Text } from '../../../ui';
 import { useClub } from '../../club/club-api';
 import { useT } from '../locales';
-import { linkOn, useCard } from './card-api';
+import { linkOn, useCard } from './card-calls';
 import { MovingClock } from './moving-clock';
 import { useValidUntil } from './use-valid-until';
 import { ValidityBadge } from './validity-badge';

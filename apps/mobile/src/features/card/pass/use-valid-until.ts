@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@spotset/core';
 import { useUser } from '../../../data';
-import { useCard } from './card-api';
+import { useCard } from './card-calls';
 
 /** Her last valid day: the one that came with her tokens, or her profile's until they have come. */
 export function useValidUntil(): CalendarDate | null {
