@@ -11,7 +11,7 @@ import type { Demo } from './demo.js';
 import { demoPicture } from './media.js';
 
 /** The demo partners sign in at `/till/demo1`, `/till/demo2` and so on, all with this PIN. */
-export const DEMO_TILL_PIN = '246810';
+const DEMO_TILL_PIN = '246810';
 
 async function addOffer(
   { tx, clock, dice, people }: Demo,

@@ -1,7 +1,7 @@
 import type { ErrorBody, FieldErrors } from '@spotset/core';
 
 /** The code of a call that got no answer from our server. */
-export const OFFLINE = 'offline';
+const OFFLINE = 'offline';
 
 /** How every call to the server fails. `status` is 0 when no answer came. */
 export class ApiError extends Error {

@@ -8,7 +8,7 @@ export interface SecureStorage {
   set(key: string, value: string): Promise<void>;
 }
 
-export const DEVICE_MEMORY_KEY = 'spotset.device.v1';
+const DEVICE_MEMORY_KEY = 'spotset.device.v1';
 
 /** The little that belongs to the device and not to an account. */
 const deviceMemorySchema = z.object({

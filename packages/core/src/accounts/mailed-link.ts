@@ -1,4 +1,4 @@
-export const linkPurposes = ['signup', 'signin', 'reset', 'invite'] as const;
+const linkPurposes = ['signup', 'signin', 'reset', 'invite'] as const;
 export type LinkPurpose = (typeof linkPurposes)[number];
 
 export interface MailedLink {

@@ -8,15 +8,15 @@ export const IMPORT_MAX_BYTES = 20 * 1024 * 1024;
 export const IMPORT_MAX_LISTED = 1000;
 
 export const importFields = ['memberNo', 'firstName', 'lastName', 'email', 'validUntil'] as const;
-export const importFieldSchema = z.enum(importFields);
+const importFieldSchema = z.enum(importFields);
 export type ImportField = z.infer<typeof importFieldSchema>;
 
 export const dateOrders = ['dmy', 'mdy'] as const;
-export const dateOrderSchema = z.enum(dateOrders);
+const dateOrderSchema = z.enum(dateOrders);
 export type DateOrder = z.infer<typeof dateOrderSchema>;
 
 /** The column of each field, counted from 0. A field that is left out is not imported. */
-export const columnMatchSchema = z
+const columnMatchSchema = z
   .partialRecord(importFieldSchema, z.number().int().min(0).max(16_383))
   .refine(
     (match) => new Set(Object.values(match)).size === Object.keys(match).length,
@@ -55,7 +55,7 @@ export const importLayoutSchema = z.object({
 });
 export type ImportLayout = z.infer<typeof importLayoutSchema>;
 
-export const refusalReasons = [
+const refusalReasons = [
   'missing',
   'too_long',
   'invalid_email',

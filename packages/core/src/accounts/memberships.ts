@@ -51,7 +51,7 @@ export const membershipChangeSchema = newMembershipSchema
   .partial();
 export type MembershipChange = z.infer<typeof membershipChangeSchema>;
 
-export const memberFilters = ['valid', 'expired', 'claimed', 'unclaimed'] as const;
+const memberFilters = ['valid', 'expired', 'claimed', 'unclaimed'] as const;
 export type MemberFilter = (typeof memberFilters)[number];
 
 /** `GET /memberships` and `GET /members`. Each word of `q` must begin a name, number or address. */

@@ -3,7 +3,7 @@ import { emailSchema, idSchema, languageSchema } from '../index.ts';
 import { lastNameSchema, nameSchema } from './fields.ts';
 
 export const staffRoles = ['coach', 'admin'] as const;
-export const staffRoleSchema = z.enum(staffRoles);
+const staffRoleSchema = z.enum(staffRoles);
 export type StaffRole = z.infer<typeof staffRoleSchema>;
 
 /** `GET /coaches`: the active staff, for pickers. An admin may teach and coach too. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDateSchema, idSchema, languageSchema, type CalendarDate } from '../index.ts';
 
 export const roles = ['member', 'coach', 'admin'] as const;
-export const roleSchema = z.enum(roles);
+const roleSchema = z.enum(roles);
 export type Role = z.infer<typeof roleSchema>;
 
 export const sexes = ['female', 'male', 'other'] as const;

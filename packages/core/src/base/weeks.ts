@@ -1,7 +1,7 @@
 import { shiftDate, weekdayOf, type CalendarDate } from './club-time.ts';
 
 /** An ISO week is named here by its Monday. */
-export function mondayOf(date: CalendarDate): CalendarDate {
+function mondayOf(date: CalendarDate): CalendarDate {
   return shiftDate(date, 1 - weekdayOf(date));
 }
 

@@ -2,8 +2,8 @@ import { membershipCovers } from '../accounts/index.ts';
 import { dateInZone, daysBetween, MINUTE, shiftDate, type CalendarDate } from '../index.ts';
 import type { DayToken } from './card.ts';
 
-export const CARD_DAYS_AHEAD = 7;
-export const CARD_GRACE_MINUTES = 5;
+const CARD_DAYS_AHEAD = 7;
+const CARD_GRACE_MINUTES = 5;
 export const CARD_ENDING_DAYS = 14;
 
 export type CardValidity =

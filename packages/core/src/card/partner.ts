@@ -16,7 +16,7 @@ export const partnerCategories = [
   'services',
   'other',
 ] as const;
-export const partnerCategorySchema = z.enum(partnerCategories);
+const partnerCategorySchema = z.enum(partnerCategories);
 export type PartnerCategory = z.infer<typeof partnerCategorySchema>;
 
 const fields = {

@@ -19,7 +19,7 @@ export const reportQuerySchema = z.object({
 });
 export type ReportQuery = z.infer<typeof reportQuerySchema>;
 
-export const reportRowSchema = z.object({
+const reportRowSchema = z.object({
   /** `YYYY-MM`, in club time. */
   month: z.string(),
   partnerName: z.string(),

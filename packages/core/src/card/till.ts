@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { instantSchema } from '../index.ts';
 
 export const TILL_PIN_DIGITS = 6;
-export const FREE_PIN_TRIES = 5;
+const FREE_PIN_TRIES = 5;
 const LONGEST_PAUSE_MINUTES = 60;
 
 /** The pause after so many wrong PINs in a row: 1, 2, 4… minutes, up to an hour. */

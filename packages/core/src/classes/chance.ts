@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const CHANCE_MIN_TIMES = 5;
+const CHANCE_MIN_TIMES = 5;
 export const CHANCE_MAX_TIMES = 10;
 
 /** "Got in `gotIn` of the last `times` times." */

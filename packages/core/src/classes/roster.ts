@@ -6,7 +6,7 @@ import { bookingStatusSchema } from './statuses.ts';
 export const RECENT_NO_SHOW_DAYS = 60;
 
 /** Its `id` is the booking's. */
-export const rosterEntrySchema = bookingStateSchema.extend({
+const rosterEntrySchema = bookingStateSchema.extend({
   userId: idSchema,
   firstName: z.string(),
   lastName: z.string(),

@@ -1,22 +1,16 @@
 import { z } from 'zod';
 
 /** A moved session still runs, so every rule treats it as a scheduled one. */
-export const sessionStatuses = ['scheduled', 'moved', 'cancelled'] as const;
+const sessionStatuses = ['scheduled', 'moved', 'cancelled'] as const;
 export const sessionStatusSchema = z.enum(sessionStatuses);
 export type SessionStatus = z.infer<typeof sessionStatusSchema>;
 
-export const bookingStatuses = [
-  'booked',
-  'waitlisted',
-  'cancelled',
-  'attended',
-  'no_show',
-] as const;
+const bookingStatuses = ['booked', 'waitlisted', 'cancelled', 'attended', 'no_show'] as const;
 export const bookingStatusSchema = z.enum(bookingStatuses);
 export type BookingStatus = z.infer<typeof bookingStatusSchema>;
 
 /** Why a booking was cancelled. */
-export const releaseCauses = [
+const releaseCauses = [
   'member',
   'switch',
   'staff',

@@ -8,7 +8,7 @@ import {
   type CalendarDate,
 } from '../index.ts';
 
-export const MAX_CLOSURE_DAYS = 366;
+const MAX_CLOSURE_DAYS = 366;
 
 /** Whole days on which the club does not open, from `date` to `lastDate`, both included. */
 export const closureSchema = z.object({

@@ -11,7 +11,7 @@ const WEEK_MINUTES = 7 * DAY_MINUTES;
  * `day` is the ISO weekday on which the period begins. A `close` that is not after `open` falls on
  * the next day, so 00:00 to 00:00 is the whole day. A split day has several periods.
  */
-export const openingPeriodSchema = z.object({
+const openingPeriodSchema = z.object({
   day: wholeNumberSchema(1, 7),
   open: clockTimeSchema,
   close: clockTimeSchema,

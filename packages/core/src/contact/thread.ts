@@ -16,11 +16,11 @@ export const threadTopicSchema = z.enum(threadTopics);
 export type ThreadTopic = z.infer<typeof threadTopicSchema>;
 
 export const threadStatuses = ['open', 'answered', 'closed'] as const;
-export const threadStatusSchema = z.enum(threadStatuses);
+const threadStatusSchema = z.enum(threadStatuses);
 export type ThreadStatus = z.infer<typeof threadStatusSchema>;
 
 /** What a thread is about, as it stood when she wrote. */
-export const threadContextSchema = z.discriminatedUnion('type', [
+const threadContextSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('class'),
     sessionId: idSchema,

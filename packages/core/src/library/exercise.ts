@@ -22,12 +22,12 @@ export const equipmentKinds = [
   'bodyweight',
   'other',
 ] as const;
-export const equipmentSchema = z.enum(equipmentKinds);
+const equipmentSchema = z.enum(equipmentKinds);
 export type Equipment = z.infer<typeof equipmentSchema>;
 
 /** How a set is counted: load and reps, reps, help and reps (less is better), or a duration. */
 export const exerciseKinds = ['weighted', 'bodyweight', 'assisted', 'timed'] as const;
-export const exerciseKindSchema = z.enum(exerciseKinds);
+const exerciseKindSchema = z.enum(exerciseKinds);
 export type ExerciseKind = z.infer<typeof exerciseKindSchema>;
 
 export const MAX_STEPS = 10;

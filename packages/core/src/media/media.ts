@@ -9,7 +9,7 @@ export const MAX_PRIVATE_PICTURE_MB = 15;
 export const videoTypes = ['video/mp4', 'video/x-m4v', 'video/quicktime', 'video/webm'];
 export const pictureTypes = ['image/jpeg', 'image/png', 'image/webp'];
 
-export const mediaKindSchema = z.enum(['video', 'image']);
+const mediaKindSchema = z.enum(['video', 'image']);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 
 export const mediaSchema = z.object({

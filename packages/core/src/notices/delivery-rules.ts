@@ -6,9 +6,9 @@ import type { AlertKind, NoticeSettings, QuietHours } from './settings.ts';
 /** How long a member has to see a notice in the app before it is mailed. */
 export const MAIL_AFTER = 2 * MINUTE;
 /** News of a class that starts this soon after quiet hours end does not wait for them. */
-export const SOON_AFTER_QUIET = 2 * HOUR;
+const SOON_AFTER_QUIET = 2 * HOUR;
 /** How long a push or a mail that cannot be sent is tried again. */
-export const GIVE_UP_AFTER = 3 * DAY;
+const GIVE_UP_AFTER = 3 * DAY;
 
 /** What a user has said about being disturbed. */
 export interface Wishes {

@@ -3,7 +3,7 @@ import { clockTimeSchema, failsAs, wholeNumberSchema } from '../index.ts';
 import { noticeKinds } from './notice.ts';
 
 /** What can be switched off: every kind of notice, and the reminders that the phone schedules. */
-export const alertKinds = [...noticeKinds, 'reminder'] as const;
+const alertKinds = [...noticeKinds, 'reminder'] as const;
 export type AlertKind = (typeof alertKinds)[number];
 
 /** In club time. They may run past midnight. */

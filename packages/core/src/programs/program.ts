@@ -4,7 +4,7 @@ import { idSchema, textSchema, wholeNumberSchema } from '../index.ts';
 import { chosenIdSchema } from '../library/index.ts';
 
 export const programSexes = ['any', 'female', 'male'] as const;
-export const programSexSchema = z.enum(programSexes);
+const programSexSchema = z.enum(programSexes);
 export type ProgramSex = z.infer<typeof programSexSchema>;
 
 export const MAX_PROGRAM_SESSIONS = 60;

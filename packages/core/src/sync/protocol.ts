@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, type ErrorBody } from '../index.ts';
 
-export const MAX_CHANGES_PER_SYNC = 500;
+const MAX_CHANGES_PER_SYNC = 500;
 /** How many records one answer brings down. `more` says that others wait. */
 export const SYNC_PAGE_SIZE = 200;
 
@@ -48,7 +48,7 @@ export type SyncRequest = z.infer<typeof syncRequestSchema>;
  * `repeated`: this very change arrived before. `outdated`: a later write or a deletion stands.
  * After all but `refused`, the device has nothing left to send for that change.
  */
-export const changeStatuses = ['applied', 'repeated', 'outdated', 'refused'] as const;
+const changeStatuses = ['applied', 'repeated', 'outdated', 'refused'] as const;
 export type ChangeStatus = (typeof changeStatuses)[number];
 
 const refusalSchema: z.ZodType<ErrorBody> = z.object({
@@ -57,7 +57,7 @@ const refusalSchema: z.ZodType<ErrorBody> = z.object({
   fields: z.record(z.string(), z.looseObject({ code: z.string(), message: z.string() })).optional(),
 });
 
-export const changeResultSchema = z.object({
+const changeResultSchema = z.object({
   type: z.string(),
   id: z.string(),
   status: z.enum(changeStatuses),

@@ -20,7 +20,7 @@ export const DEFAULT_REPS = 10;
 export const DEFAULT_DURATION_SEC = 30;
 export const MAX_EXERCISES = 50;
 export const MAX_SETS_PER_ENTRY = 300;
-export const MAX_TITLE_LENGTH = 120;
+const MAX_TITLE_LENGTH = 120;
 
 const { weightKg, reps, durationSec, restSec, targetSets, durationMin } = trainingLimits;
 

@@ -11,11 +11,11 @@ import {
 } from './fields.ts';
 import { sessionItemSchema } from './workout-session.ts';
 
-export const historyKinds = ['class', 'program', 'workout', 'manual'] as const;
+const historyKinds = ['class', 'program', 'workout', 'manual'] as const;
 export const historyKindSchema = z.enum(historyKinds);
 export type HistoryKind = z.infer<typeof historyKindSchema>;
 
-export const setLogSchema = z
+const setLogSchema = z
   .object({
     exerciseId: idSchema,
     /** From 1 for each exercise. Warm-ups are numbered apart. */

@@ -9,7 +9,7 @@ export const trainingRecordTypes = {
   preferences: 'training_preferences',
 } as const;
 
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 /** A note is cleared by emptying it, since a deleted id could never be used again. */
 export const exerciseNoteSchema = z.object({

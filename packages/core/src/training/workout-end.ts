@@ -6,7 +6,7 @@ import { sessionItemSchema, type SessionItem } from './workout-session.ts';
 import { loggedSets, type Workout } from './workout.ts';
 
 /** So long without a set, and the workout was left running. */
-export const FORGOTTEN_AFTER = 3 * HOUR;
+const FORGOTTEN_AFTER = 3 * HOUR;
 
 export function lastActivity(workout: Workout): Date {
   return new Date(loggedSets(workout).at(-1)?.at ?? workout.startedAt);

@@ -17,7 +17,7 @@ import {
 import { api, queryClient, refresh, usePagedList, type PagedList } from '../../data';
 
 export const threadsKey = ['contact', 'threads'];
-export const threadKey = (id: string): string[] => ['contact', 'thread', id];
+const threadKey = (id: string): string[] => ['contact', 'thread', id];
 
 type ThreadPages = InfiniteData<Thread, string | null>;
 
