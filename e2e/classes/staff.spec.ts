@@ -67,7 +67,7 @@ test('an admin adds a class with a video, runs it weekly, and ends the series', 
 
   await tab(page, 'Timetable').click();
   await tab(page, '24 March').click();
-  await button(page, 'New session').click();
+  await button(page, 'Add to timetable').click();
   await button(page, 'Class: Choose').click();
   await page.getByRole('radio', { name: 'Kettlebell' }).click();
   await page.getByLabel('Start time').fill('07:15');

@@ -9,19 +9,19 @@ import { useChosenDay } from '../timetable/use-chosen-day';
 export function AdminTimetableScreen(): ReactElement {
   const t = useT();
   const [date, setDate] = useChosenDay();
-  const add = (
-    <IconButton
-      kind="primary"
-      icon="add"
-      label={t('add.title')}
-      onPress={() => navigate('NewClassSession', { date })}
-    />
-  );
+  const openForm = (): void => navigate('NewClassSession', { date });
+  const add = <IconButton kind="primary" icon="add" label={t('add.title')} onPress={openForm} />;
   return (
     <WithRoster>
       {(open, selectedId) => (
         <Screen title={t('timetable.title')} actions={add} scroll={false}>
-          <Timetable date={date} onDateChange={setDate} onOpen={open} selectedId={selectedId} />
+          <Timetable
+            date={date}
+            onDateChange={setDate}
+            onOpen={open}
+            selectedId={selectedId}
+            emptyAction={{ label: t('add.action'), onPress: openForm }}
+          />
         </Screen>
       )}
     </WithRoster>

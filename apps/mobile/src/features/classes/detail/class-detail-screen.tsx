@@ -51,7 +51,10 @@ function ClassDetail({ session }: { session: SessionDetail }): ReactElement {
   const figures = [
     { label: t('detail.minutes'), value: session.durationMin },
     { label: t('detail.kcal'), value: kcal ?? 0 },
-    { label: t('detail.places'), value: session.bookingRequired ? session.capacity : 0 },
+    {
+      label: t('detail.places', { count: session.capacity }),
+      value: session.bookingRequired ? session.capacity : 0,
+    },
   ];
 
   return (

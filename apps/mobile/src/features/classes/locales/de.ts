@@ -54,7 +54,8 @@ export const de: typeof en = {
     title: 'Kurs',
     minutes: 'Minuten',
     kcal: 'kcal',
-    places: 'Plätze',
+    places_one: 'Platz',
+    places_other: 'Plätze',
     otherSessions: 'Weitere Termine',
   },
   bar: {

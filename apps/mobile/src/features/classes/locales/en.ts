@@ -52,7 +52,8 @@ export const en = {
     title: 'Class',
     minutes: 'minutes',
     kcal: 'kcal',
-    places: 'places',
+    places_one: 'place',
+    places_other: 'places',
     otherSessions: 'More sessions',
   },
   bar: {

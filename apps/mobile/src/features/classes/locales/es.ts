@@ -54,7 +54,8 @@ export const es: typeof en = {
     title: 'Clase',
     minutes: 'minutos',
     kcal: 'kcal',
-    places: 'plazas',
+    places_one: 'plaza',
+    places_other: 'plazas',
     otherSessions: 'Más sesiones',
   },
   bar: {

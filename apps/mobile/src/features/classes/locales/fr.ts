@@ -54,7 +54,8 @@ export const fr: typeof en = {
     title: 'Cours',
     minutes: 'minutes',
     kcal: 'kcal',
-    places: 'places',
+    places_one: 'place',
+    places_other: 'places',
     otherSessions: 'Autres séances',
   },
   bar: {

@@ -34,6 +34,8 @@ interface TimetableProps {
   onDateChange: (date: CalendarDate) => void;
   onOpen: (sessionId: string) => void;
   selectedId?: string | null;
+  /** What a day with no classes offers, in place of the way to the next day that has some. */
+  emptyAction?: Action;
 }
 
 /** The day strip, the filters and one day's sessions, for members and for staff. */
@@ -42,6 +44,7 @@ export function Timetable({
   onDateChange,
   onOpen,
   selectedId,
+  emptyAction,
 }: TimetableProps): ReactElement {
   const t = useT();
   const format = useFormat();
@@ -95,7 +98,7 @@ export function Timetable({
       icon: 'calendar-clear-outline',
       title: closure ? t('timetable.closed') : t('timetable.emptyDay'),
       message: closure?.reason,
-      action: wayOnward(),
+      action: emptyAction && !closure ? emptyAction : wayOnward(),
     };
   };
 
