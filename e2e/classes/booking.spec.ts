@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
-import { book, button, card, loseAnswer, MONDAY_MORNING, schedule, tab } from './support.js';
+import { button, tab } from '../support/steps.js';
+import { book, card, loseAnswer, MONDAY_MORNING, schedule } from './support.js';
 
 const club = clubForFile({ now: MONDAY_MORNING });
 

@@ -1,5 +1,6 @@
 import { clubForFile, expect, look, tablet, test } from '../support/journey.js';
-import { book, button, card, loseAnswer, MONDAY_MORNING, schedule, tab } from './support.js';
+import { button, tab } from '../support/steps.js';
+import { book, card, loseAnswer, MONDAY_MORNING, schedule } from './support.js';
 
 const club = clubForFile({ now: MONDAY_MORNING });
 

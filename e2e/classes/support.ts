@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { Club } from '../support/club.js';
 
 /** Monday 22 March 2027, 09:00 in Paris. Summer time starts there on the Sunday. */
@@ -33,11 +33,6 @@ export const book = (member, session) =>
 export const loseAnswer = (page: Page, url: string) =>
   page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
-export const button = (within: Page | Locator, name: string) =>
-  within.getByRole('button', { name, exact: true });
-
 /** A session's card in any list. */
 export const card = (page: Page, className: string) =>
   page.getByRole('button', { name: new RegExp(`\\d:\\d\\d.* ${className} .*45 [Mm]in`) });
-
-export const tab = (page: Page, name: string) => page.getByRole('tab', { name });

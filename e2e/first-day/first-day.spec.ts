@@ -94,7 +94,7 @@ test('the owner sets the club up, and its first member signs up, books, trains a
   await test.step('she makes a weekly class', async () => {
     await press(desk, 'Open the timetable');
     await press(desk, 'Next week');
-    await press(desk, 'New session');
+    await press(desk, 'Add to timetable');
     await press(desk, 'Add a class type');
     await fill(desk, { Name: 'Kettlebell' });
     await press(desk, 'Save');

@@ -1,6 +1,7 @@
 import { book, makeSession, seen } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, expect, look, test } from '../support/journey.js';
-import { button, failCalls, HOUR, inboxIsKnown, mayNotify } from './support.js';
+import { button } from '../support/steps.js';
+import { failCalls, HOUR, inboxIsKnown, mayNotify } from './support.js';
 
 const club = clubForFile();
 const dateIn = (days: number) => new Date(Date.now() + days * 24 * HOUR).toISOString().slice(0, 10);

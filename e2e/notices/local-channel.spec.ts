@@ -1,6 +1,6 @@
 import { clubForFile, cutOff, expect, test } from '../support/journey.js';
+import { button } from '../support/steps.js';
 import {
-  button,
   HOUR,
   inboxIsKnown,
   mayNotify,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { book, makeClassType, makeSession, seen } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
+import { button } from '../support/steps.js';
 import {
   bannerOf,
-  button,
   cancelBooking,
   failCalls,
   HOUR,

@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 import { book, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { expect } from '../support/journey.js';
+import { button } from '../support/steps.js';
 
 export const mayNotify = { permissions: ['notifications'] };
 export const HOUR = 3_600_000;
 
 export const bannerOf = (page: Page) => page.getByRole('alert', { name: 'New notification' });
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 /** Lists the real system notifications that the page raises from now on. */
 export async function watchAlerts(page: Page) {

@@ -1,9 +1,9 @@
 import { makeClassType, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
+import { button } from '../support/steps.js';
 import {
   beads,
   BENCH,
-  button,
   doubleTap,
   field,
   heading,

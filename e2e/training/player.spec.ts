@@ -1,8 +1,8 @@
 import { clubForFile, expect, look, test } from '../support/journey.js';
+import { button } from '../support/steps.js';
 import {
   beads,
   BENCH,
-  button,
   doubleTap,
   field,
   heading,

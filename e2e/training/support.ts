@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 import { exerciseIdOf } from '../../apps/api/src/library/content/index.js';
 import { change, sync } from '../../apps/api/test/training/fixtures.js';
+import { button } from '../support/steps.js';
 
 export * from '../../apps/api/test/training/fixtures.js';
 export { exerciseIdOf };
 
-export const button = (page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 export const field = (page, name: string) => page.getByRole('textbox', { name, exact: true });
 export const heading = (page: Page, name: string) =>
   page.getByRole('heading', { name, exact: true });
