@@ -1,7 +1,7 @@
 import { clubDetailsSchema } from '@spotset/core/club';
 import type { ReactElement } from 'react';
 import { FormFrame, QueryScreen } from '../../ui';
-import { changeClub, useClub } from './club-api';
+import { changeClub, useClub } from './club-calls';
 import { useT } from './locales';
 
 export function ClubDetailsForm(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { navigate } from '../../shell';
 import { Badge, Card, Icon, IconDisc, Inline, Row, Stack, Text } from '../../ui';
-import { useClub } from './club-api';
+import { useClub } from './club-calls';
 import { useT } from './locales';
 import { useOpening } from './use-opening';
 

@@ -1,7 +1,7 @@
 import { clubHoursSchema, weekdays } from '@spotset/core/club';
 import type { ReactElement } from 'react';
 import { FormFrame, QueryScreen, Stack } from '../../ui';
-import { changeClub, useClub } from './club-api';
+import { changeClub, useClub } from './club-calls';
 import { DayHoursField } from './day-hours-field';
 import { useT } from './locales';
 

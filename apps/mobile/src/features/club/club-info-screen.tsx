@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useToday } from '../../data';
 import { useFormat } from '../../i18n';
 import { Banner, Empty, QueryState, Row, Screen, Section } from '../../ui';
-import { useClub } from './club-api';
+import { useClub } from './club-calls';
 import { ContactRows } from './contact-rows';
 import { useT } from './locales';
 import { useOpening } from './use-opening';

@@ -1,7 +1,7 @@
 import { clubTopics } from '@spotset/core/club';
 import { refresh } from '../../data';
 import type { Feature } from '../../shell';
-import { clubKey } from './club-api';
+import { clubKey } from './club-calls';
 import { ClubDetailsForm } from './club-details-form';
 import { ClubInfoCard, ClubKeeper, ManageClubRows } from './club-entries';
 import { ClubHoursForm } from './club-hours-form';

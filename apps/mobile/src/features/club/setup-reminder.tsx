@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { navigate } from '../../shell';
 import { Banner } from '../../ui';
-import { useClub } from './club-api';
+import { useClub } from './club-calls';
 import { useT } from './locales';
 
 /** Asks a new club for its name, and then for its hours. */

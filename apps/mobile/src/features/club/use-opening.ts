@@ -2,7 +2,7 @@ import { dateInZone, DAY, daysBetween } from '@spotset/core';
 import { openingState } from '@spotset/core/club';
 import { useNow } from '../../data';
 import { useFormat } from '../../i18n';
-import { useClub } from './club-api';
+import { useClub } from './club-calls';
 import { useT } from './locales';
 
 interface Opening {

@@ -17,7 +17,7 @@ import {
   useAppForm,
   Wordmark,
 } from '../../../ui';
-import { useClub } from '../../club/club-api';
+import { useClub } from '../../club/club-calls';
 import { askForSignInLink, logIn, logInWithCode } from '../auth-calls';
 import { LanguageChoice } from '../language-choice';
 import { useT } from '../locales';

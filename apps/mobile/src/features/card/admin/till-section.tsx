@@ -17,7 +17,7 @@ import {
   useAction,
   useQrImages,
 } from '../../../ui';
-import { useClub } from '../../club/club-api';
+import { useClub } from '../../club/club-calls';
 import { useT } from '../locales';
 import { useOfferWords } from '../offers/use-offer-words';
 import { tillSheetHtml } from './till-sheet';

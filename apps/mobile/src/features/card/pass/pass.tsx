@@ -6,7 +6,7 @@ import { useToday, useUser } from '../../../data';
 import { holdFullBrightness } from '../../../device/brightness';
 import { errorText } from '../../../i18n';
 import { Button, Card, colors, IconDisc, QrCode, sizes, Stack, Text } from '../../../ui';
-import { useClub } from '../../club/club-api';
+import { useClub } from '../../club/club-calls';
 import { useT } from '../locales';
 import { linkOn, useCard } from './card-calls';
 import { MovingClock } from './moving-clock';

@@ -5,7 +5,7 @@ import { closureOn } from '@spotset/core/club';
 import { useToday } from '../../../data';
 import { useFormat } from '../../../i18n';
 import type { Draft, Option, StockFieldSpec } from '../../../ui';
-import { useClub } from '../../club/club-api';
+import { useClub } from '../../club/club-calls';
 import { useCoaches } from '../../members/staff-calls';
 import { t, useT } from '../locales';
 import { joined } from '../parts/session-words';

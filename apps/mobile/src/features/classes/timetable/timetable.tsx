@@ -6,7 +6,7 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useNow, useToday, useUser } from '../../../data';
 import { useFormat } from '../../../i18n';
 import { Banner, List, Stack, useColumn, type Action, type EmptyProps } from '../../../ui';
-import { useClub } from '../../club/club-api';
+import { useClub } from '../../club/club-calls';
 import { useT } from '../locales';
 import { SessionCard, type SessionCardProps } from '../parts/session-card';
 import { useFoldedPast } from '../parts/use-folded-past';

@@ -3,7 +3,7 @@ import type { ClosureImpact } from '@spotset/core/notices';
 import type { FetchQueryOptions, UseQueryOptions } from '@tanstack/react-query';
 import { api, notKept, refresh } from '../../../data';
 import { classKeys } from '../../classes/queries';
-import { clubKey } from '../../club/club-api';
+import { clubKey } from '../../club/club-calls';
 
 export function closureImpactQuery({
   date,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormat } from '../../../i18n';
 import { navigate } from '../../../shell';
 import { confirm, IconButton, ListFrame, toast, useAction } from '../../../ui';
-import { useClub } from '../../club/club-api';
+import { useClub } from '../../club/club-calls';
 import { useT } from '../locales';
 import { removeClosure } from './closure-calls';
 
