@@ -1,5 +1,6 @@
 import { workingSets, type HistoryKind } from '@spotset/core/training';
 import type { ReactElement } from 'react';
+import { useOnceSynced } from '../../../data/sync';
 import { useFormat } from '../../../i18n';
 import { navigate } from '../../../shell';
 import { Chip, ChipRow, IconDisc, List, Row, type IconName } from '../../../ui';
@@ -38,6 +39,7 @@ export function HistoryPane(): ReactElement {
   const t = useT();
   const format = useFormat();
   const query = useHistory();
+  const entries = useOnceSynced(query.data);
   const header = (
     <ChipRow wrap label={t('history.tab')}>
       <Chip icon="add" label={t('history.add')} onPress={() => navigate('HistoryForm')} />
@@ -54,7 +56,7 @@ export function HistoryPane(): ReactElement {
     <List
       header={header}
       query={query}
-      items={query.data}
+      items={entries}
       keyOf={({ id }) => id}
       sectionOf={({ record }) => format.date(record.date, 'month')}
       renderItem={(entry) => <EntryRow entry={entry} />}

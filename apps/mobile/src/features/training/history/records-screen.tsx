@@ -1,5 +1,6 @@
 import { measuresByKind } from '@spotset/core/training';
 import type { ReactElement } from 'react';
+import { useOnceSynced } from '../../../data/sync';
 import { navigate } from '../../../shell';
 import { ListScreen, Row } from '../../../ui';
 import { useT } from '../locales';
@@ -12,14 +13,12 @@ export function RecordsScreen(): ReactElement {
   const t = useT();
   const words = useTrainingWords();
   const query = usePasts();
+  const pasts = useOnceSynced(query.data && Object.entries(query.data));
   return (
     <ListScreen
       title={t('records.title')}
       query={query}
-      items={
-        query.data &&
-        Object.entries(query.data).sort(([, a], [, b]) => b.date.localeCompare(a.date))
-      }
+      items={pasts?.sort(([, a], [, b]) => b.date.localeCompare(a.date))}
       keyOf={([id]) => id}
       renderItem={([id, { bests }]) => {
         const [measure] = measuresByKind[words.kindOf(id)];

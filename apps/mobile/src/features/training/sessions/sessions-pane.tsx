@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useOnceSynced } from '../../../data/sync';
 import { navigate } from '../../../shell';
 import {
   Button,
@@ -16,7 +17,8 @@ import { sessionRow } from './session-row';
 
 export function SessionsPane(): ReactElement {
   const t = useT();
-  const { own, club, query } = useWorkoutSessions();
+  const { own: known, club, query } = useWorkoutSessions();
+  const own = useOnceSynced(known);
   const [showsClub, setShowsClub] = useState(false);
   const [typed, setTyped] = useState('');
 
