@@ -21,6 +21,7 @@ interface Recipients {
   userIds: string[] | null;
 }
 
+/** In the order of ids, which is the indexes' own, a large audience costs less for each member. */
 const storeFor = (recipients: string): Statement<Recipients> =>
   statement(`
     WITH announcement AS (
@@ -28,7 +29,8 @@ const storeFor = (recipients: string): Statement<Recipients> =>
       VALUES ($1, $2::jsonb, $3, $4, pg_current_xact_id()::text::bigint, ($2::jsonb ->> 'memberId')::uuid)
     ), stored AS (
       INSERT INTO notice_recipients ("announcementId", "userId", "ownFacts")
-      SELECT $1, id, $6::jsonb -> id::text FROM (${recipients}) recipient RETURNING "userId"
+      SELECT $1, id, $6::jsonb -> id::text FROM (${recipients}) recipient
+      ORDER BY id RETURNING "userId"
     )
     SELECT count(*)::int AS size,
       CASE WHEN count(*) <= ${MAX_CALLED} THEN array(TABLE stored) END AS "userIds"
