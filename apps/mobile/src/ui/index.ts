@@ -22,6 +22,7 @@ export { Button, type Action, type ButtonProps } from './controls/button';
 export { Chip, ChipRow } from './controls/chips';
 export { DayStrip } from './controls/day-strip';
 export { IconButton } from './controls/icon-button';
+export { PastDoubleTap } from './controls/past-double-tap';
 export { Tabs } from './controls/tabs';
 
 export { ChoiceField, MultiChoiceField, toggled, type Option } from './fields/choice-field';

@@ -12,11 +12,10 @@ import {
 } from '@spotset/core/training';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Banner, Screen } from '../../../ui';
+import { Banner, PastDoubleTap, Screen } from '../../../ui';
 import { useExercises } from '../../library/use-exercises';
 import { ExerciseNote } from '../exercise/exercise-note';
 import { useT } from '../locales';
-import { PastDoubleTap } from '../past-double-tap';
 import { useTypedSet } from '../sets/use-typed-set';
 import { usePreferences } from '../use-preferences';
 import { useTrainingWords } from '../use-training-words';

@@ -7,9 +7,8 @@ import {
   type SetFacts,
 } from '@spotset/core/training';
 import { useState, type ReactElement } from 'react';
-import { Button, Chip, Inline } from '../../../ui';
+import { Button, Chip, Inline, PastDoubleTap } from '../../../ui';
 import { useT } from '../locales';
-import { PastDoubleTap } from '../past-double-tap';
 import { changeWorkout } from '../running-workout';
 import { Stepper } from '../sets/stepper';
 import type { TypedSetFields } from '../sets/use-typed-set';

@@ -9,10 +9,9 @@ import {
 } from '@spotset/core/training';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { Button, Card, IconButton, Inline, Text, type AppForm } from '../../../ui';
+import { Button, Card, IconButton, Inline, PastDoubleTap, Text, type AppForm } from '../../../ui';
 import { ExercisePicker } from '../../library/exercise-picker';
 import { useT } from '../locales';
-import { PastDoubleTap } from '../past-double-tap';
 import { useTrainingWords } from '../use-training-words';
 import { MoveButtons } from './item-parts';
 import { TargetFields } from './target-fields';

@@ -1,8 +1,7 @@
 import type { NewSet } from '@spotset/core/training';
 import { useState, type ReactElement } from 'react';
-import { Button, Sheet, Stack, SwitchField, useAction } from '../../../ui';
+import { Button, PastDoubleTap, Sheet, Stack, SwitchField, useAction } from '../../../ui';
 import { useT } from '../locales';
-import { PastDoubleTap } from '../past-double-tap';
 import { useTrainingWords } from '../use-training-words';
 import { Stepper } from './stepper';
 import { useTypedSet } from './use-typed-set';

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { motion, Stack } from '../../ui';
+import { Stack } from '../base/layout';
+import { motion } from '../tokens';
 
 interface PastDoubleTapProps {
   /** Changes whenever the buttons move. */
