@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { button } from '../support/steps.js';
 
 export const messageBox = (page: Page) => page.getByRole('textbox', { name: 'Message' });
@@ -38,4 +38,20 @@ export function isOnDisk(page: Page, text: string) {
     }
     return false;
   }, text);
+}
+
+/** Taps a button. At the moment when its label becomes the next one, would another tap reach it? */
+export async function secondTapHits(target: Locator, nextLabel: string) {
+  const watch = await target.evaluateHandle((element, label) => {
+    const hit = new Promise((resolve) => {
+      new MutationObserver(() => {
+        if (!element.textContent.includes(label)) return;
+        const { x, y, width, height } = element.getBoundingClientRect();
+        resolve(element.contains(document.elementFromPoint(x + width / 2, y + height / 2)));
+      }).observe(element, { subtree: true, childList: true, characterData: true });
+    });
+    return { hit };
+  }, nextLabel);
+  await target.click();
+  return watch.evaluate(({ hit }) => hit);
 }

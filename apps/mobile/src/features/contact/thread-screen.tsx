@@ -1,11 +1,12 @@
 import { commonErrors } from '@spotset/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { isApiError, useUser } from '../../data';
 import type { ScreenProps } from '../../shell';
 import { QueryScreen } from '../../ui';
 import { DeskThread } from './desk/desk-thread';
 import { useT } from './locales';
 import { MemberThread } from './member/member-thread';
+import { forgetArrivedDraft } from './new-thread/new-thread-draft';
 import { useThread } from './thread-calls';
 
 export function ThreadView({ id }: { id: string }): ReactElement {
@@ -13,6 +14,9 @@ export function ThreadView({ id }: { id: string }): ReactElement {
   const View = useUser().role === 'member' ? MemberThread : DeskThread;
   const { data, error, refetch } = useThread(id);
   const erased = isApiError(error, commonErrors.not_found.code);
+  useEffect(() => {
+    if (data) forgetArrivedDraft(data);
+  }, [data]);
   return (
     <QueryScreen
       title={t('thread.title')}

@@ -6,6 +6,7 @@ import {
   ChipRow,
   IconButton,
   Inline,
+  PastDoubleTap,
   QueryState,
   Screen,
   Sheet,
@@ -48,23 +49,26 @@ export function DeskThread({ thread }: { thread: Thread }): ReactElement {
       }
       sticky={
         <>
+          <PastDoubleTap layout={status}>
+            <ChipRow label={t('desk.actions')}>
+              {status === 'closed' ? (
+                <Chip
+                  icon="refresh"
+                  label={t('desk.reopen')}
+                  onPress={() => change.run({ status: 'open' })}
+                />
+              ) : (
+                <Chip
+                  icon="checkmark-done"
+                  label={t('desk.close')}
+                  onPress={() => change.run({ status: 'closed', afterId: messages.at(-1)?.id })}
+                />
+              )}
+              <AssignChip thread={thread} />
+            </ChipRow>
+          </PastDoubleTap>
+          {/* It arrives later, so it stands where it moves no button. */}
           {wide && member.data && <MemberPanel name={memberName} member={member.data} />}
-          <ChipRow label={t('desk.actions')}>
-            <AssignChip thread={thread} />
-            {status === 'closed' ? (
-              <Chip
-                icon="refresh"
-                label={t('desk.reopen')}
-                onPress={() => change.run({ status: 'open' })}
-              />
-            ) : (
-              <Chip
-                icon="checkmark-done"
-                label={t('desk.close')}
-                onPress={() => change.run({ status: 'closed', afterId: messages.at(-1)?.id })}
-              />
-            )}
-          </ChipRow>
         </>
       }
       footer={<DeskComposer thread={thread} />}

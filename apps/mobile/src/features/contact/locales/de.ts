@@ -63,6 +63,7 @@ export const de: typeof en = {
     sending: 'Wird gesendet…',
     failed: 'Nicht gesendet',
     retry: 'Erneut senden',
+    firstArrived: 'Deine erste Fassung ist schon angekommen. Die Änderung ist noch nicht gesendet.',
     discardQuestion: 'Diese nicht gesendete Nachricht löschen?',
   },
   closed: {

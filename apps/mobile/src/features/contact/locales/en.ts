@@ -61,6 +61,7 @@ export const en = {
     sending: 'Sending…',
     failed: 'Not sent',
     retry: 'Try again',
+    firstArrived: 'Your first version had arrived. The change is not sent yet.',
     discardQuestion: 'Delete this unsent message?',
   },
   closed: {

@@ -63,6 +63,7 @@ export const es: typeof en = {
     sending: 'Enviando…',
     failed: 'No enviado',
     retry: 'Reintentar',
+    firstArrived: 'Tu primera versión ya había llegado. El cambio aún no se ha enviado.',
     discardQuestion: '¿Eliminar este mensaje no enviado?',
   },
   closed: {

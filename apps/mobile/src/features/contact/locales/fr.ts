@@ -63,6 +63,8 @@ export const fr: typeof en = {
     sending: 'Envoi…',
     failed: 'Non envoyé',
     retry: 'Réessayer',
+    firstArrived:
+      'Votre première version est bien arrivée. La modification n’est pas encore envoyée.',
     discardQuestion: 'Supprimer ce message non envoyé ?',
   },
   closed: {

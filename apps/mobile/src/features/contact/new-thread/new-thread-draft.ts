@@ -1,5 +1,6 @@
 import {
   threadPhotoSchema,
+  threadTopics,
   threadTopicSchema,
   type NewThread,
   type Thread,
@@ -8,7 +9,9 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { defineStored, type Stored } from '../../../data';
+import { toast } from '../../../ui';
 import { editDraft } from '../conversation/drafts';
+import { t } from '../locales';
 import { startThread } from '../thread-calls';
 
 /** What the form was opened for. An admin names the member by `userId` and `name`. */
@@ -41,11 +44,28 @@ export function newThreadDraft({
   return drafts.of(userId ?? sessionId ?? machineId ?? topic ?? 'any');
 }
 
-export async function sendNewThread(occasion: Occasion, values: ThreadForm): Promise<Thread> {
+/** A thread whose answer was lost has left its text in a form. Once she sees it, that text goes. */
+export function forgetArrivedDraft({ id, userId, context, subject, messages }: Thread): void {
+  const first = messages.find((message) => message.id === id);
+  const about = context && context.type !== 'card' ? [context] : [];
+  const occasions = [{}, { userId }, ...about, ...threadTopics.map((topic) => ({ topic }))];
+  for (const draft of occasions.map(newThreadDraft)) {
+    const kept = draft.get();
+    const sameText = kept.subject === subject && kept.body === first?.body;
+    if (kept.id === id && sameText && kept.photo?.id === first?.photo?.id) draft.clear();
+  }
+}
+
+/** `formId` is the thread's id, unless the draft has that of an earlier try. */
+export async function sendNewThread(
+  occasion: Occasion,
+  values: ThreadForm,
+  formId: string,
+): Promise<Thread> {
   const { sessionId, machineId, userId } = occasion;
   const draft = newThreadDraft(occasion);
-  const { id = randomUUID(), photo } = draft.get();
-  draft.set({ ...draft.get(), id });
+  const { id = formId, photo } = draft.get();
+  draft.set({ ...values, id, photo });
   const thread = await startThread({
     ...values,
     id,
@@ -58,14 +78,15 @@ export async function sendNewThread(occasion: Occasion, values: ThreadForm): Pro
   // An earlier try may have arrived after all. If she has rewritten all of it since, this is a new
   // question. A smaller change waits in the thread's own draft.
   const [first] = thread.messages;
-  if (first?.body !== values.body) {
-    if (thread.subject !== values.subject) {
-      draft.set({ ...draft.get(), id: undefined });
-      return sendNewThread(occasion, values);
-    }
-    editDraft(thread, { body: values.body });
+  const newBody = first?.body !== values.body;
+  const newPhoto = !!photo && first?.photo?.id !== photo.id;
+  if (newBody && thread.subject !== values.subject) {
+    draft.set({ ...values, id: randomUUID(), photo });
+    return sendNewThread(occasion, values, formId);
   }
-  if (photo && first?.photo?.id !== photo.id) editDraft(thread, { photo });
+  if (newBody) editDraft(thread, { body: values.body });
+  if (newPhoto) editDraft(thread, { photo });
+  if (newBody || newPhoto) toast(t('unsent.firstArrived'), { tone: 'bad' });
   draft.clear();
   return thread;
 }

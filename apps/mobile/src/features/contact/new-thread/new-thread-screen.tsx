@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { threadFormSchema, threadTopics, threadTopicSchema } from '@spotset/core/contact';
-import { useEffect, type ReactElement } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useUser } from '../../../data';
 import { goBack, replace, type ScreenProps } from '../../../shell';
 import { Button, FormChoice, FormSubmit, FormText, Inline, Screen, useAppForm } from '../../../ui';
@@ -29,6 +30,7 @@ function NewThreadForm({ occasion }: { occasion: Occasion }): ReactElement {
     body = '',
     photo,
   } = draft.useValue();
+  const [formId] = useState(() => draft.get().id ?? randomUUID());
   const setPhoto = (picked: NewThreadDraft['photo']): void =>
     draft.set({ ...draft.get(), photo: picked });
   const picker = usePhotoPicker(setPhoto);
@@ -37,7 +39,7 @@ function NewThreadForm({ occasion }: { occasion: Occasion }): ReactElement {
     defaults: { topic, subject, body },
     guard: false,
     onSubmit: async (values) => {
-      const { id } = await sendNewThread(occasion, values);
+      const { id } = await sendNewThread(occasion, values, formId);
       if (navigation.isFocused()) replace('Thread', { id });
     },
   });
