@@ -68,3 +68,8 @@ test('a live event crosses servers and reaches only its audience', async ({ onTe
   expect(await hers.closed).toBe(4401);
   expect(await (await connectLive(club.url, 'forged')).closed).toBe(4401);
 });
+
+test('a link whose id was cut short is not found', async () => {
+  const answer = await (await club.member()).get('/sessions/5fd40314-1eb4').expect(404);
+  expect(answer.body.code).toBe('not_found');
+});
