@@ -5,6 +5,7 @@ import { User } from '../accounts/user.entity.js';
 
 /** It outlives both accounts, so that deleting one lets nobody be referred a second time. */
 @Entity('referrals')
+@Index('referrals_by_status', ['status', 'serial'])
 export class ReferralEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
