@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@spotset/core';
 import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { isApiError } from './api-error';
-import { database, defineTables, type Sql, type SqlValue } from './database';
+import { database, defineTables, type Sql } from './database';
 import { report } from './report';
 
 const MAX_KEPT_QUERIES = 400;
@@ -52,16 +52,19 @@ async function restore(accountId: string): Promise<void> {
 
 /** All answers go in one statement, so that an urgent write never waits long behind them. */
 async function writeQueries(sql: Sql, accountId: string, keys: string[]): Promise<void> {
-  const rows: SqlValue[][] = [];
+  const rows: [key: string, updatedAt: number, data: unknown][] = [];
   const gone: string[] = [];
   for (const key of keys) {
     const state = queryClient.getQueryCache().get(key)?.state;
     if (state?.data === undefined) gone.push(key);
-    else rows.push([accountId, key, state.dataUpdatedAt, JSON.stringify(state.data)]);
+    else rows.push([key, state.dataUpdatedAt, state.data]);
   }
   if (rows.length > 0) {
-    const places = rows.map(() => '(?, ?, ?, ?)').join();
-    await sql.run(`INSERT OR REPLACE INTO queries VALUES ${places}`, rows.flat());
+    await sql.run(
+      `INSERT OR REPLACE INTO queries
+       SELECT ?, value ->> 0, value ->> 1, value -> 2 FROM json_each(?)`,
+      [accountId, JSON.stringify(rows)],
+    );
   }
   if (gone.length > 0) {
     await sql.run(

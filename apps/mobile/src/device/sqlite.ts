@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlDriver } from '../data/database';
+import { keepPrepared } from '../data/prepared';
 
 export async function openSqlite(): Promise<SqlDriver> {
   const sqlite = await openDatabaseAsync('spotset.db');
@@ -9,6 +10,6 @@ export async function openSqlite(): Promise<SqlDriver> {
   );
   return {
     exec: (sql) => sqlite.execAsync(sql),
-    all: (sql, params) => sqlite.getAllAsync(sql, params),
+    all: keepPrepared((sql) => sqlite.prepareAsync(sql)),
   };
 }
