@@ -1,6 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useOptionalUser } from '../data';
 import { startLive } from '../data/live';
 import { goBack, navigationRef } from '../shell';
@@ -26,7 +34,51 @@ function MountedParts(): ReactNode {
     ));
 }
 
+interface ScreensProps {
+  audience: ReturnType<typeof audienceOf>;
+  accountId: string | undefined;
+}
+
 /** One stack, which holds only the screens that admit whoever is using the app. */
+const Screens = memo(function Screens({ audience, accountId }: ScreensProps): ReactElement {
+  const first = firstScreen(audience);
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children, route }) => (
+        <ErrorBoundary
+          fallback={(retry) => (
+            <Failure
+              cause="screen"
+              onRetry={retry}
+              onBack={route.name === first ? undefined : goBack}
+            />
+          )}
+        >
+          {children}
+        </ErrorBoundary>
+      )}
+    >
+      {/* A new key drops every open screen, so nobody inherits another's. */}
+      <Stack.Group navigationKey={`${audience} ${accountId}`}>
+        {first === 'Tabs' && <Stack.Screen name="Tabs" component={TabNavigator} />}
+        {allScreens()
+          .filter(([, entry]) => admits(entry, audience))
+          // An emptied stack starts again at whichever screen is listed first.
+          .sort(([a], [b]) => Number(b === first) - Number(a === first))
+          .map(([name, { component, modal }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={modal ? fromBelow : undefined}
+            />
+          ))}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+});
+
 export function RootNavigator(): ReactElement {
   const user = useOptionalUser();
   const accountId = user?.id;
@@ -43,41 +95,10 @@ export function RootNavigator(): ReactElement {
       theme={navigationTheme}
       linking={linking}
       documentTitle={{ enabled: false }}
-      onReady={() => setReady(true)}
+      // The first screen is painted before the background parts start their work.
+      onReady={() => startTransition(() => setReady(true))}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children, route }) => (
-          <ErrorBoundary
-            fallback={(retry) => (
-              <Failure
-                cause="screen"
-                onRetry={retry}
-                onBack={route.name === first ? undefined : goBack}
-              />
-            )}
-          >
-            {children}
-          </ErrorBoundary>
-        )}
-      >
-        {/* A new key drops every open screen, so nobody inherits another's. */}
-        <Stack.Group navigationKey={`${audience} ${accountId}`}>
-          {first === 'Tabs' && <Stack.Screen name="Tabs" component={TabNavigator} />}
-          {allScreens()
-            .filter(([, entry]) => admits(entry, audience))
-            // An emptied stack starts again at whichever screen is listed first.
-            .sort(([a], [b]) => Number(b === first) - Number(a === first))
-            .map(([name, { component, modal }]) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={component}
-                options={modal ? fromBelow : undefined}
-              />
-            ))}
-        </Stack.Group>
-      </Stack.Navigator>
+      <Screens audience={audience} accountId={accountId} />
       {ready && first === 'Tabs' && <MountedParts key={accountId} />}
     </NavigationContainer>
   );

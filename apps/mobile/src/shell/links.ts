@@ -30,13 +30,20 @@ export function firstScreen(audience: Audience): ScreenName | undefined {
   return allScreens().find(([, entry]) => entry.first && admits(entry, audience))?.[0];
 }
 
-function configFor(audience: Audience): Linking['config'] {
+function makeConfig(audience: Audience): Linking['config'] {
   const screens = Object.fromEntries(allScreens().map(([name, { link }]) => [name, link]));
   return {
     path: BASE.slice(1) || undefined,
     initialRouteName: firstScreen(audience),
     screens: { ...screens, Tabs: { screens: tabLinks } },
   };
+}
+
+const configs: Partial<Record<Audience, Linking['config']>> = {};
+
+/** React Navigation compiles every link again for each config object that it has not seen. */
+function configFor(audience: Audience): Linking['config'] {
+  return (configs[audience] ??= makeConfig(audience));
 }
 
 function keepForLater(path: string): void {

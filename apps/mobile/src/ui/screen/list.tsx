@@ -42,8 +42,12 @@ function NextPage({ query }: { query: QueryLike | undefined }): ReactNode {
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, keyOf, renderItem, query, empty, header, kind = 'rows', sectionOf } = props;
   const list = useRef<FlatList<Item>>(null);
+  const shown = useRef(props.showing);
   useEffect(() => {
-    if (props.showing !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
+    // Scrolling forces a layout, and a list that has just opened is at the top already.
+    if (shown.current === props.showing) return;
+    shown.current = props.showing;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [props.showing]);
 
   const headingAt = (item: Item, index: number): string | undefined => {
