@@ -189,7 +189,7 @@ test('an admin adds a partner, prints its instructions and exports the redemptio
     await chooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
   };
   await upload(Buffer.from('not a picture'));
-  await expect(shown(page, /Choose an MP4 or MOV video, or a JPEG/)).toBeVisible();
+  await expect(shown(page, 'Choose a JPEG, PNG or WebP picture.')).toBeVisible();
   await page.getByLabel('Website').fill('bikeshed.example');
   await page.getByLabel('Offer', { exact: true }).fill('A free brake check');
   await page.getByRole('radio', { name: 'Per month' }).click();
