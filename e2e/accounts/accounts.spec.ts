@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { book, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
+import { signIn } from '../support/sign-in.js';
 import { field, fill, press, sees } from '../support/steps.js';
 import { signOut, typeSignIn } from './steps.js';
 
@@ -287,4 +288,31 @@ test('she edits her profile, changes her password, exports her data and deletes 
   await sees(page, 'Your account has been deleted.');
   await expect(field(page, 'Membership number')).toHaveValue('');
   expect(await club.sql('SELECT 1 FROM users WHERE id = $1', ana.id)).toEqual([]);
+});
+
+test('a first start that was cut short mends itself, and a later failed start erases nothing', async ({
+  browser,
+}) => {
+  const page = await browser.newPage();
+  await signIn(page, club.url, await club.member());
+  await page.goto(`${club.url}/health`);
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await folder.getFileHandle('first-of-six', { create: true });
+  });
+  await page.goto(`${club.url}/app/contact/new`);
+  await fill(page, { Subject: 'Lockers' });
+  const files = () =>
+    page.evaluate(async () => {
+      const root = await navigator.storage.getDirectory();
+      return (await Array.fromAsync((await root.getDirectoryHandle('expo-sqlite')).keys())).sort();
+    });
+  const before = await files();
+
+  await page.evaluate(() => sessionStorage.setItem('spotset.failedOpens', '1'));
+  await page.reload();
+  await expect(field(page, 'Subject')).toHaveValue('Lockers');
+  expect(await files()).toEqual(before);
+  await page.close();
 });

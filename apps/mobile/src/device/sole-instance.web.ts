@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { SoleInstance } from './sole-instance.types';
+import { clearUnusedStorage } from './unused-storage.web';
 
 const NAME = 'spotset.instance';
 const GAVE_WAY = 'spotset.gaveWay';
@@ -39,6 +40,7 @@ export const soleInstance: SoleInstance = {
   async run(open) {
     await Promise.race([held, holdIfFree().then(() => held)]);
     try {
+      if (sessionStorage.getItem(FAILED_OPENS)) await clearUnusedStorage();
       const opened = await open();
       sessionStorage.removeItem(FAILED_OPENS);
       return opened;
