@@ -9,7 +9,11 @@ export class Refusal extends Error {
     { code, status, message }: ErrorKind,
     more: Pick<ErrorBody, 'fields' | 'details'> = {},
   ) {
+    // Nobody reads a refusal's stack, and a rush makes hundreds of them.
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = 0;
     super(message);
+    Error.stackTraceLimit = stackTraceLimit;
     this.status = status;
     this.body = { code, message, ...more };
   }
