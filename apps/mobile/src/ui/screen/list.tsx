@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Stack } from '../base/layout';
 import { Text } from '../base/text';
@@ -9,6 +9,7 @@ import { Skeleton } from '../states/skeleton';
 import { space } from '../tokens';
 import { useColumn } from './column';
 import { ScreenFrame, type FrameProps } from './screen-frame';
+import { useOnChange } from './use-on-change';
 import { useRefreshControl } from './use-refresh-control';
 
 export interface ListProps<Item> {
@@ -42,13 +43,7 @@ function NextPage({ query }: { query: QueryLike | undefined }): ReactNode {
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, keyOf, renderItem, query, empty, header, kind = 'rows', sectionOf } = props;
   const list = useRef<FlatList<Item>>(null);
-  const shown = useRef(props.showing);
-  useEffect(() => {
-    // Scrolling forces a layout, and a list that has just opened is at the top already.
-    if (shown.current === props.showing) return;
-    shown.current = props.showing;
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [props.showing]);
+  useOnChange(props.showing, () => list.current?.scrollToOffset({ offset: 0, animated: false }));
 
   const headingAt = (item: Item, index: number): string | undefined => {
     const before = items?.[index - 1];

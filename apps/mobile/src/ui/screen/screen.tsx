@@ -1,8 +1,9 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space, type SpaceName } from '../tokens';
 import { useColumn } from './column';
 import { ScreenFrame, type FrameProps } from './screen-frame';
+import { useOnChange } from './use-on-change';
 import { useRefreshControl } from './use-refresh-control';
 
 interface ScrollProps {
@@ -18,9 +19,7 @@ interface ScrollProps {
 /** The scrolling body of a screen. */
 export function Scroll({ onRefresh, gap = 'md', topKey, children }: ScrollProps): ReactElement {
   const view = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (topKey !== undefined) view.current?.scrollTo({ y: 0, animated: false });
-  }, [topKey]);
+  useOnChange(topKey, () => view.current?.scrollTo({ y: 0, animated: false }));
   return (
     <ScrollView
       ref={view}

@@ -5,7 +5,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useNow, useToday, useUser } from '../../../data';
 import { useFormat } from '../../../i18n';
-import { Banner, List, Stack, useColumn, type Action, type EmptyProps } from '../../../ui';
+import {
+  Banner,
+  Empty,
+  QueryState,
+  Scroll,
+  Stack,
+  useColumn,
+  type Action,
+  type EmptyProps,
+} from '../../../ui';
 import { useClub } from '../../club/club-calls';
 import { useT } from '../locales';
 import { SessionCard, type SessionCardProps } from '../parts/session-card';
@@ -24,9 +33,10 @@ function DayCard({
   inView,
   session,
   ...card
-}: SessionCardProps & { inView: boolean }): ReactElement {
-  const deferred = useDeferredValue(session);
-  return <SessionCard {...card} session={inView ? session : deferred} />;
+}: SessionCardProps & { inView: boolean }): ReactElement | null {
+  const deferred = useDeferredValue<TimetableSession | null>(session, null);
+  const shown = inView ? session : deferred;
+  return shown && <SessionCard {...card} session={shown} />;
 }
 
 interface TimetableProps {
@@ -108,35 +118,32 @@ export function Timetable({
         <DayChooser date={date} today={today} marks={marks} onChange={onDateChange} />
         <ClassFilter />
       </Stack>
-      <List
-        showing={date}
-        drawnFirst={CARDS_IN_VIEW}
-        kind="cards"
-        query={week}
-        items={week.data && shown}
-        // Another day fills the same cards anew, which is far quicker than making them again.
-        keyOf={(_session, index) => String(index)}
-        renderItem={(session, index) => (
-          <DayCard
-            session={session}
-            now={now}
-            selected={session.id === selectedId}
-            onOpen={onOpen}
-            inView={index < CARDS_IN_VIEW}
-          />
-        )}
-        header={
-          (staleNotice || closedNotice || overNotice || unfold) && (
-            <>
-              {staleNotice}
-              {closedNotice}
-              {overNotice}
-              {unfold}
-            </>
-          )
-        }
-        empty={shown.length === 0 ? emptyDay() : undefined}
-      />
+      {/* A day is too short a list to gain from being virtualised. */}
+      <Scroll topKey={date} onRefresh={week.refetch}>
+        {staleNotice}
+        {closedNotice}
+        {overNotice}
+        {unfold}
+        <QueryState query={week} skeleton="cards">
+          {() =>
+            shown.length === 0 ? (
+              <Empty {...emptyDay()} />
+            ) : (
+              shown.map((session, index) => (
+                <DayCard
+                  // Another day fills the same cards anew, which is far quicker than making them again.
+                  key={index}
+                  session={session}
+                  now={now}
+                  selected={session.id === selectedId}
+                  onOpen={onOpen}
+                  inView={index < CARDS_IN_VIEW}
+                />
+              ))
+            )
+          }
+        </QueryState>
+      </Scroll>
     </>
   );
 }
