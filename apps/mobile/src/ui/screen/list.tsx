@@ -29,8 +29,6 @@ export interface ListProps<Item> {
   onEndReached?: () => void;
   /** What is being listed, such as a day or a tab. A new one starts at the top. */
   showing?: string;
-  /** How many items the first frame draws: ten, unless fewer fill the screen. */
-  drawnFirst?: number;
 }
 
 function NextPage({ query }: { query: QueryLike | undefined }): ReactNode {
@@ -80,7 +78,6 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       ListEmptyComponent={items ? empty && <Empty {...empty} /> : waiting}
       ListFooterComponent={<NextPage query={query} />}
       onEndReached={loadMore}
-      initialNumToRender={props.drawnFirst}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(query && (() => query.refetch()))}
