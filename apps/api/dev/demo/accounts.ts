@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { DAY, foldText, shiftDate } from '@spotset/core';
 import { goals, type Role } from '@spotset/core/accounts';
 import { hashPassword } from '../../src/accounts/auth/passwords.js';
-import { Membership } from '../../src/accounts/membership.entity.js';
-import { User } from '../../src/accounts/user.entity.js';
+import { MembershipEntity } from '../../src/accounts/membership.entity.js';
+import { UserEntity } from '../../src/accounts/user.entity.js';
 import type { Demo, DemoPeople } from './demo.js';
 import { DEMO_PASSWORD, demoLogins, type DemoLogin } from './logins.js';
 
@@ -32,10 +32,14 @@ const withoutAccount = [
 export async function loadAccounts({ tx, clock, dice }: Omit<Demo, 'people'>): Promise<DemoPeople> {
   const passwordHash = await hashPassword(DEMO_PASSWORD);
   const createdAt = new Date(clock.now().getTime() - 365 * DAY);
-  const memberships: Membership[] = [];
+  const memberships: MembershipEntity[] = [];
 
-  const account = (role: Role, { memberNo, ...name }: DemoLogin, more: Partial<User> = {}): User =>
-    tx.create(User, {
+  const account = (
+    role: Role,
+    { memberNo, ...name }: DemoLogin,
+    more: Partial<UserEntity> = {},
+  ): UserEntity =>
+    tx.create(UserEntity, {
       id: randomUUID(),
       role,
       passwordHash,
@@ -55,10 +59,15 @@ export async function loadAccounts({ tx, clock, dice }: Omit<Demo, 'people'>): P
     login: DemoLogin,
     daysLeft: number,
     coachId: string | null,
-    more: Partial<User>,
-  ): User => {
+    more: Partial<UserEntity>,
+  ): UserEntity => {
     const validUntil = shiftDate(clock.today(), daysLeft);
-    const membership = tx.create(Membership, { id: randomUUID(), ...login, validUntil, coachId });
+    const membership = tx.create(MembershipEntity, {
+      id: randomUUID(),
+      ...login,
+      validUntil,
+      coachId,
+    });
     memberships.push(membership);
     return account('member', login, { membershipId: membership.id, ...more });
   };
@@ -96,13 +105,13 @@ export async function loadAccounts({ tx, clock, dice }: Omit<Demo, 'people'>): P
     });
   });
 
-  await tx.insert(User, [...coaches, admin]);
-  await tx.insert(Membership, memberships);
+  await tx.insert(UserEntity, [...coaches, admin]);
+  await tx.insert(MembershipEntity, memberships);
   const validUntil = shiftDate(clock.today(), 365);
   await tx.insert(
-    Membership,
+    MembershipEntity,
     withoutAccount.map((entry) => ({ ...entry, validUntil })),
   );
-  await tx.insert(User, [...Object.values(withButtons), ...crowd]);
+  await tx.insert(UserEntity, [...Object.values(withButtons), ...crowd]);
   return { ...withButtons, coach, admin, coaches, crowd };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { shiftDate } from '@spotset/core';
 import { metricRecordSchema, type Measurement } from '@spotset/core/assessment';
-import { User } from '../../src/accounts/user.entity.js';
+import { UserEntity } from '../../src/accounts/user.entity.js';
 import { MetricRecords } from '../../src/assessment/metric-records.service.js';
 import { SyncLedger } from '../../src/sync/ledger.service.js';
 import type { Demo } from './demo.js';
@@ -16,7 +16,7 @@ const checkInNotes = [
 ];
 
 /** She weighs herself each week, and every fourth week her coach measures the rest. */
-async function loadWeeks(demo: Demo, member: User, weeks: number): Promise<void> {
+async function loadWeeks(demo: Demo, member: UserEntity, weeks: number): Promise<void> {
   const { app, tx, clock, dice, people } = demo;
   const records = app.get(MetricRecords);
   const isMale = member.sex === 'male';
@@ -52,7 +52,7 @@ export async function loadAssessment(demo: Demo): Promise<void> {
   await loadWeeks(demo, member, 12);
   await loadWeeks(demo, secondMember, 9);
 
-  const coached = await demo.tx.findBy(User, { membership: { coachId: coach.id } });
+  const coached = await demo.tx.findBy(UserEntity, { membership: { coachId: coach.id } });
   for (const other of crowd.filter(({ id }) => coached.some((each) => each.id === id))) {
     await loadWeeks(demo, other, WEEKS_BETWEEN_CHECK_INS);
   }

@@ -2,10 +2,10 @@ import { hash } from '@node-rs/argon2';
 import { foldText, instantInZone, shiftDate } from '@spotset/core';
 import { offerInputSchema } from '@spotset/core/card';
 import { randomUUID } from 'node:crypto';
-import { Offer } from '../../src/card/partners/offer.entity.js';
-import { Partner } from '../../src/card/partners/partner.entity.js';
-import { Redemption } from '../../src/card/redemptions/redemption.entity.js';
-import { Till } from '../../src/card/till/till.entity.js';
+import { OfferEntity } from '../../src/card/partners/offer.entity.js';
+import { PartnerEntity } from '../../src/card/partners/partner.entity.js';
+import { RedemptionEntity } from '../../src/card/redemptions/redemption.entity.js';
+import { TillEntity } from '../../src/card/till/till.entity.js';
 import { demoPartners, type DemoOffer } from './card-partners.js';
 import type { Demo } from './demo.js';
 import { demoPicture } from './media.js';
@@ -23,7 +23,7 @@ async function addOffer(
     startsOn: wish.startsIn && inDays(wish.startsIn),
     endsOn: wish.endsIn && inDays(wish.endsIn),
   };
-  const offer = await tx.save(Offer, {
+  const offer = await tx.save(OfferEntity, {
     ...offerInputSchema.parse({ ...wish, ...dates }),
     partnerId,
   });
@@ -44,7 +44,7 @@ async function addOffer(
       redeemedAt,
     };
   });
-  await tx.insert(Redemption, redemptions);
+  await tx.insert(RedemptionEntity, redemptions);
 }
 
 export async function loadCard(demo: Demo): Promise<void> {
@@ -52,7 +52,7 @@ export async function loadCard(demo: Demo): Promise<void> {
   const pinHash = await hash(DEMO_TILL_PIN);
   for (const [index, { name, category, logo, offers }] of demoPartners.entries()) {
     const sortName = foldText(name);
-    const { id: partnerId } = await tx.save(Partner, {
+    const { id: partnerId } = await tx.save(PartnerEntity, {
       name,
       sortName,
       category,
@@ -62,7 +62,12 @@ export async function loadCard(demo: Demo): Promise<void> {
       website: `https://${sortName.split(' ').slice(0, 2).join('')}.example`,
       active: true,
     });
-    await tx.insert(Till, { partnerId, key: `demo${index + 1}`, pinHash, pinMadeAt: clock.now() });
+    await tx.insert(TillEntity, {
+      partnerId,
+      key: `demo${index + 1}`,
+      pinHash,
+      pinMadeAt: clock.now(),
+    });
     for (const offer of offers) await addOffer(demo, partnerId, offer);
   }
 }

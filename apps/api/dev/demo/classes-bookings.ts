@@ -1,10 +1,10 @@
 import { HOUR } from '@spotset/core';
 import { bookingOpensAt, hasStarted, type ClassSession } from '@spotset/core/classes';
-import type { Booking } from '../../src/classes/booking.entity.js';
+import type { BookingEntity } from '../../src/classes/booking.entity.js';
 import type { DemoSlot } from './classes-plan.js';
 import type { Dice } from './dice.js';
 
-export type DemoBooking = Omit<Booking, 'id'>;
+export type DemoBooking = Omit<BookingEntity, 'id'>;
 
 export interface Goers {
   /** The ids of the two members with a sign-in button, while their memberships last. */

@@ -1,22 +1,18 @@
 import { dateInZone, daysBetween, HOUR, MINUTE, shiftDate, weekdayOf } from '@spotset/core';
 import { membershipCovers } from '@spotset/core/accounts';
-import {
-  bookingOpensAt,
-  occurrenceOf,
-  type ClassSession as SessionView,
-} from '@spotset/core/classes';
+import { bookingOpensAt, occurrenceOf, type ClassSession } from '@spotset/core/classes';
 import { closureOn } from '@spotset/core/club';
 import { In } from 'typeorm';
-import { User } from '../../src/accounts/user.entity.js';
+import { UserEntity } from '../../src/accounts/user.entity.js';
 import { AttendanceHooks } from '../../src/classes/attendance-hooks.service.js';
 import { lockScope } from '../../src/classes/change-scope.js';
-import { ClassSeries } from '../../src/classes/class-series.entity.js';
-import { ClassType } from '../../src/classes/class-type.entity.js';
+import { ClassSeriesEntity } from '../../src/classes/class-series.entity.js';
+import { ClassTypeEntity } from '../../src/classes/class-type.entity.js';
 import { insertMissingWeeks, SeriesService } from '../../src/classes/series.service.js';
 import { SessionCancellation } from '../../src/classes/session-cancellation.service.js';
 import { SessionEditing } from '../../src/classes/session-editing.service.js';
 import { idsOf, SELECT_SESSIONS } from '../../src/classes/session.queries.js';
-import { Closure } from '../../src/club/closure.entity.js';
+import { ClosureEntity } from '../../src/club/closure.entity.js';
 import { statement } from '../../src/platform/database/statement.js';
 import { demoBookings, type DemoBooking, type Goers } from './classes-bookings.js';
 import { demoClasses, demoSlots, type DemoClass, type DemoSlot } from './classes-plan.js';
@@ -29,7 +25,7 @@ type Club = Omit<Demo, 'people'>;
 const PAST_WEEKS = 13;
 const slots = new Map<string | null, DemoSlot>(demoSlots.map((slot) => [slot.id, slot]));
 
-const selectUntouched = statement<SessionView>(`${SELECT_SESSIONS}
+const selectUntouched = statement<ClassSession>(`${SELECT_SESSIONS}
   WHERE s."seriesId" = ANY($1::uuid[]) AND s.status = 'scheduled' AND t."bookingRequired"
     AND NOT EXISTS (SELECT FROM bookings WHERE "sessionId" = s.id)
   ORDER BY s."startAt"`);
@@ -48,7 +44,7 @@ export async function loadClasses(demo: Demo): Promise<void> {
     const { clip, room, capacity, coach, ...fields } = plan;
     const videoUrl = await demoClip(demo, clip);
     const classType = await tx.save(
-      tx.create(ClassType, { bookingRequired: true, ...fields, videoUrl }),
+      tx.create(ClassTypeEntity, { bookingRequired: true, ...fields, videoUrl }),
     );
     const series = demoSlots
       .filter((slot) => slot.name === name)
@@ -63,7 +59,7 @@ export async function loadClasses(demo: Demo): Promise<void> {
         coachName: typeof coach === 'number' ? '' : coach,
         bookingOpensHours: 72,
       }));
-    await tx.insert(ClassSeries, series);
+    await tx.insert(ClassSeriesEntity, series);
   }
   await catchUpClasses(demo);
 }
@@ -78,15 +74,17 @@ export async function catchUpClasses(demo: Club): Promise<void> {
 }
 
 async function addMissingWeeks({ app, tx, clock }: Club): Promise<void> {
-  const closures = await tx.find(Closure);
-  const past = (await tx.findBy(ClassSeries, { id: In(idsOf(demoSlots)) })).flatMap((series) => {
-    const weeks =
-      Math.floor(daysBetween(series.startDate, series.endDate ?? clock.today()) / 7) + 1;
-    return Array.from({ length: weeks }, (_, week) => ({
-      id: series.id,
-      ...occurrenceOf(series, week, clock.timeZone),
-    }));
-  });
+  const closures = await tx.find(ClosureEntity);
+  const past = (await tx.findBy(ClassSeriesEntity, { id: In(idsOf(demoSlots)) })).flatMap(
+    (series) => {
+      const weeks =
+        Math.floor(daysBetween(series.startDate, series.endDate ?? clock.today()) / 7) + 1;
+      return Array.from({ length: weeks }, (_, week) => ({
+        id: series.id,
+        ...occurrenceOf(series, week, clock.timeZone),
+      }));
+    },
+  );
   await insertMissingWeeks(
     tx,
     JSON.stringify(past.filter(({ date }) => !closureOn(closures, date))),
@@ -94,8 +92,8 @@ async function addMissingWeeks({ app, tx, clock }: Club): Promise<void> {
   await app.get(SeriesService).extendAll(tx);
 }
 
-async function fill({ app, tx, clock, dice }: Club, sessions: SessionView[]): Promise<void> {
-  const members = await tx.find(User, {
+async function fill({ app, tx, clock, dice }: Club, sessions: ClassSession[]): Promise<void> {
+  const members = await tx.find(UserEntity, {
     where: { role: 'member' },
     relations: { membership: true },
     order: { email: 'ASC' },
@@ -134,7 +132,7 @@ async function fill({ app, tx, clock, dice }: Club, sessions: SessionView[]): Pr
 }
 
 /** Moves one coming class and cancels another, as an admin would. */
-async function disturb({ app, tx, clock }: Club, sessions: SessionView[]): Promise<void> {
+async function disturb({ app, tx, clock }: Club, sessions: ClassSession[]): Promise<void> {
   const now = clock.now();
   const coming = sessions.filter(
     ({ seriesId, startAt }) =>

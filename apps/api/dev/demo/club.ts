@@ -1,10 +1,10 @@
 import { shiftDate } from '@spotset/core';
-import { Closure } from '../../src/club/closure.entity.js';
-import { Club, THE_CLUB } from '../../src/club/club.entity.js';
+import { ClosureEntity } from '../../src/club/closure.entity.js';
+import { ClubEntity, THE_CLUB } from '../../src/club/club.entity.js';
 import type { Demo } from './demo.js';
 
 export async function loadClub({ tx, clock }: Demo): Promise<void> {
-  await tx.insert(Club, {
+  await tx.insert(ClubEntity, {
     id: THE_CLUB,
     name: 'Riverside Demo Club',
     address: '12 Demo Quay\n75019 Paris',
@@ -20,7 +20,7 @@ export async function loadClub({ tx, clock }: Demo): Promise<void> {
   });
 
   const inDays = (days: number): string => shiftDate(clock.today(), days);
-  await tx.insert(Closure, [
+  await tx.insert(ClosureEntity, [
     { date: inDays(24), lastDate: inDays(24), reason: 'Staff training day' },
     { date: inDays(52), lastDate: inDays(54), reason: 'New floor in the weights room' },
   ]);

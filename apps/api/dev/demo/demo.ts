@@ -1,15 +1,15 @@
 import type { INestApplication } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import type { User } from '../../src/accounts/user.entity.js';
+import type { UserEntity } from '../../src/accounts/user.entity.js';
 import type { Clock } from '../../src/platform/clock.js';
 import type { Dice } from './dice.js';
 import type { DemoLoginName } from './logins.js';
 
-export interface DemoPeople extends Record<DemoLoginName, User> {
+export interface DemoPeople extends Record<DemoLoginName, UserEntity> {
   /** The members without a sign-in button. All have a valid membership. */
-  crowd: User[];
+  crowd: UserEntity[];
   /** Every coach; the first is `coach`. */
-  coaches: User[];
+  coaches: UserEntity[];
 }
 
 /** What each subject's loader gets. The whole demo club loads in one transaction. */

@@ -1,6 +1,6 @@
 import type { INestApplication } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { User } from '../../src/accounts/user.entity.js';
+import { UserEntity } from '../../src/accounts/user.entity.js';
 import { Clock } from '../../src/platform/clock.js';
 import { loadAccounts } from './accounts.js';
 import { Dice } from './dice.js';
@@ -32,7 +32,7 @@ const loaders = [
 export async function loadDemoClub(app: INestApplication): Promise<void> {
   await app.get(DataSource).transaction(async (tx) => {
     const base = { app, tx, clock: app.get(Clock), dice: new Dice() };
-    if (await tx.exists(User)) return catchUpClasses(base);
+    if (await tx.exists(UserEntity)) return catchUpClasses(base);
     const demo = { ...base, people: await loadAccounts(base) };
     for (const load of loaders) await load(demo);
   });

@@ -3,13 +3,13 @@ import { DAY, HOUR } from '@spotset/core';
 import { bookingOpensAt } from '@spotset/core/classes';
 import { MoreThan } from 'typeorm';
 import { BroadcastSender } from '../../src/broadcasts/broadcast-sender.service.js';
-import { Broadcast } from '../../src/broadcasts/broadcast.entity.js';
-import { ClassSession } from '../../src/classes/class-session.entity.js';
-import { ClassType } from '../../src/classes/class-type.entity.js';
+import { BroadcastEntity } from '../../src/broadcasts/broadcast.entity.js';
+import { ClassSessionEntity } from '../../src/classes/class-session.entity.js';
+import { ClassTypeEntity } from '../../src/classes/class-type.entity.js';
 import { ClosuresService } from '../../src/club/closures.service.js';
-import { Follow } from '../../src/follows/follow.entity.js';
-import { OpenedSession } from '../../src/follows/opened-session.entity.js';
-import { Announcement } from '../../src/notices/announcement.entity.js';
+import { FollowEntity } from '../../src/follows/follow.entity.js';
+import { OpenedSessionEntity } from '../../src/follows/opened-session.entity.js';
+import { AnnouncementEntity } from '../../src/notices/announcement.entity.js';
 import { NoticesService } from '../../src/notices/notices.service.js';
 import type { Demo } from './demo.js';
 
@@ -47,7 +47,7 @@ async function age(
   sentAt: Date,
   readByLogins: boolean,
 ): Promise<void> {
-  await tx.update(Announcement, id, { sentAt });
+  await tx.update(AnnouncementEntity, id, { sentAt });
   await tx.query(
     `UPDATE notice_recipients SET "receivedAt" = $2, "readAt" = CASE
        WHEN "userId" <> ALL($3::uuid[]) THEN CASE WHEN $4 THEN $2::timestamptz END
@@ -63,10 +63,16 @@ export async function loadNotices(demo: Demo): Promise<void> {
 
   for (const { inHours, ...text } of broadcasts) {
     const [id, sendAt] = [randomUUID(), fromNow(inHours * HOUR)];
-    await tx.insert(Broadcast, { id, ...text, audience: 'everyone', status: 'scheduled', sendAt });
+    await tx.insert(BroadcastEntity, {
+      id,
+      ...text,
+      audience: 'everyone',
+      status: 'scheduled',
+      sendAt,
+    });
     await app.get(BroadcastSender).sendWhenDue(tx, id);
-    await tx.update(Broadcast, id, { sendAt });
-    const { announcementId } = await tx.findOneByOrFail(Broadcast, { id });
+    await tx.update(BroadcastEntity, id, { sendAt });
+    const { announcementId } = await tx.findOneByOrFail(BroadcastEntity, { id });
     if (announcementId) await age(demo, announcementId, sendAt, text.kind === 'info');
   }
 
@@ -79,14 +85,14 @@ export async function loadNotices(demo: Demo): Promise<void> {
     await age(demo, id, fromNow(-6 * DAY), true);
   }
 
-  const boxing = await tx.findOneByOrFail(ClassType, { name: 'Boxing Basics' });
-  await tx.insert(Follow, { userId: people.member.id, classTypeId: boxing.id });
+  const boxing = await tx.findOneByOrFail(ClassTypeEntity, { name: 'Boxing Basics' });
+  await tx.insert(FollowEntity, { userId: people.member.id, classTypeId: boxing.id });
 
   // None of the demo's past is news, so none of it alerts anyone or fills the mailbox.
-  const coming = await tx.findBy(ClassSession, { startAt: MoreThan(clock.now()) });
+  const coming = await tx.findBy(ClassSessionEntity, { startAt: MoreThan(clock.now()) });
   const opened = coming.filter((session) => bookingOpensAt(session) <= clock.now());
   await tx.insert(
-    OpenedSession,
+    OpenedSessionEntity,
     opened.map(({ id }) => ({ sessionId: id })),
   );
   await tx.query('UPDATE notice_recipients SET "seenAt" = $1', [clock.now()]);

@@ -1,6 +1,6 @@
 import { DAY } from '@spotset/core';
 import type { ReferralStatus } from '@spotset/core/referrals';
-import type { User } from '../../src/accounts/user.entity.js';
+import type { UserEntity } from '../../src/accounts/user.entity.js';
 import { ReferralCodeEntity } from '../../src/referrals/referral-code.entity.js';
 import { ReferralRuleEntity } from '../../src/referrals/referral-rule.entity.js';
 import { ReferralEntity } from '../../src/referrals/referral.entity.js';
@@ -19,7 +19,7 @@ export async function loadReferrals({ tx, clock, people }: Demo): Promise<void> 
   ]);
   await tx.insert(ReferralCodeEntity, { userId: member.id, code: 'DEMOMAYA' });
 
-  const made: [referrer: User, daysAgo: number, status: ReferralStatus][] = [
+  const made: [referrer: UserEntity, daysAgo: number, status: ReferralStatus][] = [
     [expiredMember, 140, 'rewarded'],
     [member, 75, 'rewarded'],
     [member, 16, 'confirmed'],

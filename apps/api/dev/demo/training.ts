@@ -8,7 +8,7 @@ import {
   type SessionItem,
   type UnnumberedSet,
 } from '@spotset/core/training';
-import type { User } from '../../src/accounts/user.entity.js';
+import type { UserEntity } from '../../src/accounts/user.entity.js';
 import { exerciseIdOf, type ExerciseKey } from '../../src/library/content/index.js';
 import { SyncLedger } from '../../src/sync/ledger.service.js';
 import { RecordTypes } from '../../src/sync/record-type.js';
@@ -77,7 +77,7 @@ function setsOf(
 
 async function store(
   { app, tx }: Demo,
-  owner: User,
+  owner: UserEntity,
   typeName: string,
   record: object,
   id: string = randomUUID(),
@@ -89,7 +89,7 @@ async function store(
   return id;
 }
 
-async function loadRoutines(demo: Demo, member: User, weeks: number): Promise<void> {
+async function loadRoutines(demo: Demo, member: UserEntity, weeks: number): Promise<void> {
   const { clock, dice } = demo;
   for (const { name, daysAgo, lifts } of routines) {
     const refId = await store(demo, member, trainingRecordTypes.session, { name, items: lifts });

@@ -2,7 +2,7 @@ import { commonErrors } from '@spotset/core';
 import type { EntityManager } from 'typeorm';
 import { Refusal } from '../platform/errors/refusal.js';
 import type { Actor } from '../platform/http/access.js';
-import { User } from './user.entity.js';
+import { UserEntity } from './user.entity.js';
 
 type Caller = Pick<Actor, 'id' | 'role'>;
 
@@ -13,8 +13,8 @@ export async function mayActFor(
   userId: string,
 ): Promise<boolean> {
   if (caller.id === userId) return true;
-  if (caller.role === 'admin') return manager.existsBy(User, { id: userId });
-  return manager.existsBy(User, { id: userId, membership: { coachId: caller.id } });
+  if (caller.role === 'admin') return manager.existsBy(UserEntity, { id: userId });
+  return manager.existsBy(UserEntity, { id: userId, membership: { coachId: caller.id } });
 }
 
 /** Only an admin learns that there is no such account. */

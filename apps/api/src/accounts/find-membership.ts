@@ -1,11 +1,14 @@
 import { accountFieldErrors, memberNoKey } from '@spotset/core/accounts';
 import { Raw, type EntityManager } from 'typeorm';
 import { Refusal } from '../platform/errors/refusal.js';
-import { Membership } from './membership.entity.js';
+import { MembershipEntity } from './membership.entity.js';
 
-export function findByNumber(manager: EntityManager, memberNo: string): Promise<Membership | null> {
+export function findByNumber(
+  manager: EntityManager,
+  memberNo: string,
+): Promise<MembershipEntity | null> {
   const key = memberNoKey(memberNo);
-  return manager.findOneBy(Membership, {
+  return manager.findOneBy(MembershipEntity, {
     memberNo: Raw((column) => `upper(${column} COLLATE "C") = :key`, { key }),
   });
 }
@@ -14,7 +17,7 @@ export function findByNumber(manager: EntityManager, memberNo: string): Promise<
 export async function typedMembership(
   manager: EntityManager,
   memberNo: string,
-): Promise<Membership> {
+): Promise<MembershipEntity> {
   const membership = await findByNumber(manager, memberNo);
   if (!membership) throw Refusal.onField('memberNo', accountFieldErrors.member_no_unknown);
   return membership;

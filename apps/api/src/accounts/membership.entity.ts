@@ -4,7 +4,7 @@ import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeo
 /** A line of the club's member list, whether or not anyone has claimed it. */
 @Entity('memberships')
 @Index('memberships_number_in_any_case', { synchronize: false })
-export class Membership {
+export class MembershipEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 

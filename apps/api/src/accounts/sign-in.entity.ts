@@ -1,15 +1,15 @@
 import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { User } from './user.entity.js';
+import { UserEntity } from './user.entity.js';
 
 /** One device's sign-in. Deleting it ends its access token at once. */
 @Entity('sign_ins')
-export class SignIn {
+export class SignInEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
   @Index()
   @Column('uuid')
-  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
   userId!: string;
 
   /** Of the stem that all of this sign-in's refresh tokens begin with. */

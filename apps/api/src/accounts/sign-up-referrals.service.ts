@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import type { Membership } from './membership.entity.js';
+import type { MembershipEntity } from './membership.entity.js';
 
 export interface ReferredSignUp {
   /** As she typed it, trimmed. */
   referralCode: string;
-  membership: Membership;
+  membership: MembershipEntity;
 }
 
 export interface ReferralHook {

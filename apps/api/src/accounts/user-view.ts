@@ -1,15 +1,18 @@
-import type { User as UserView } from '@spotset/core/accounts';
+import type { User } from '@spotset/core/accounts';
 import type { EntityManager } from 'typeorm';
 import { found } from '../platform/errors/refusal.js';
-import { User } from './user.entity.js';
+import { UserEntity } from './user.entity.js';
 
 /** An account as its owner sees it. */
 export async function viewUser(
   manager: EntityManager,
   id: string,
   clubTimeZone: string,
-): Promise<UserView> {
-  const [loaded] = await manager.find(User, { where: { id }, relations: { membership: true } });
+): Promise<User> {
+  const [loaded] = await manager.find(UserEntity, {
+    where: { id },
+    relations: { membership: true },
+  });
   const user = found(loaded);
   return {
     id,

@@ -1,11 +1,11 @@
 import type { Language } from '@spotset/core';
 import type { Goal, Role, Sex } from '@spotset/core/accounts';
 import { Column, Entity, Index, JoinColumn, OneToOne, PrimaryGeneratedColumn } from 'typeorm';
-import { Membership } from './membership.entity.js';
+import { MembershipEntity } from './membership.entity.js';
 
 @Entity('users')
 @Index('users_staff_email', ['email'], { unique: true, where: '"membershipId" IS NULL' })
-export class User {
+export class UserEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
@@ -21,9 +21,9 @@ export class User {
   @Column('uuid', { nullable: true })
   membershipId!: string | null;
 
-  @OneToOne(() => Membership)
+  @OneToOne(() => MembershipEntity)
   @JoinColumn()
-  membership?: Membership | null;
+  membership?: MembershipEntity | null;
 
   @Column('text', { nullable: true })
   passwordHash!: string | null;

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@spotset/core';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 
 @Entity('metric_entries')
 @Index('metric_entries_in_order', ['userId', 'date', 'createdAt', 'id'])
@@ -9,7 +9,7 @@ export class MetricEntryEntity {
   id!: string;
 
   @Column('uuid')
-  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
   userId!: string;
 
   @Column('date')
@@ -44,7 +44,7 @@ export class MetricEntryEntity {
 
   @Index()
   @Column('uuid', { nullable: true })
-  @ForeignKey(() => User, { onDelete: 'SET NULL' })
+  @ForeignKey(() => UserEntity, { onDelete: 'SET NULL' })
   authorId!: string | null;
 
   @Column('timestamptz')

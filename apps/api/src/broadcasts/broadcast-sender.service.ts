@@ -9,7 +9,7 @@ import { NoticesService } from '../notices/notices.service.js';
 import { Clock } from '../platform/clock.js';
 import { defineJob, Jobs } from '../platform/jobs/jobs.service.js';
 import { LiveEvents } from '../platform/live/live-events.service.js';
-import { Broadcast } from './broadcast.entity.js';
+import { BroadcastEntity } from './broadcast.entity.js';
 
 const sendBroadcast = defineJob<{ id: string }>('send-broadcast');
 
@@ -33,7 +33,7 @@ export class BroadcastSender {
 
   /** Sends it if its time has come, and else comes back then. Only a scheduled one is ever sent. */
   async sendWhenDue(tx: EntityManager, id: string): Promise<void> {
-    const broadcast = await tx.findOne(Broadcast, {
+    const broadcast = await tx.findOne(BroadcastEntity, {
       where: { id, status: 'scheduled' },
       lock: { mode: 'pessimistic_write' },
     });
@@ -45,7 +45,7 @@ export class BroadcastSender {
       await this.jobs.add(tx, sendBroadcast, { id }, { delayMs });
     } else {
       const announcementId = await this.send(tx, broadcast);
-      await tx.update(Broadcast, id, { status: 'sent', sendAt: now, announcementId });
+      await tx.update(BroadcastEntity, id, { status: 'sent', sendAt: now, announcementId });
     }
     await this.tellAdmins(tx);
   }
@@ -54,7 +54,7 @@ export class BroadcastSender {
     return this.live.publish(tx, { roles: ['admin'] }, { topic: BROADCASTS_TOPIC });
   }
 
-  private async send(tx: EntityManager, broadcast: Broadcast): Promise<string | null> {
+  private async send(tx: EntityManager, broadcast: BroadcastEntity): Promise<string | null> {
     const { kind: type, title, body, audience, sessionId } = broadcast;
     if (audience === 'everyone') return this.notices.announceToAll(tx, { type, title, body });
     const userIds = await this.classMembersOf(tx, broadcast);

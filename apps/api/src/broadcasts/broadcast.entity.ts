@@ -1,17 +1,17 @@
-import type { Broadcast as BroadcastView } from '@spotset/core/notices';
+import type { Broadcast } from '@spotset/core/notices';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { ClassSession } from '../classes/class-session.entity.js';
-import { ClassType } from '../classes/class-type.entity.js';
-import { Announcement } from '../notices/announcement.entity.js';
+import { ClassSessionEntity } from '../classes/class-session.entity.js';
+import { ClassTypeEntity } from '../classes/class-type.entity.js';
+import { AnnouncementEntity } from '../notices/announcement.entity.js';
 
 @Entity('broadcasts')
 @Index(['sendAt', 'id'])
-export class Broadcast {
+export class BroadcastEntity {
   @PrimaryColumn('uuid')
   id!: string;
 
   @Column('text')
-  kind!: BroadcastView['kind'];
+  kind!: Broadcast['kind'];
 
   @Column('text')
   title!: string;
@@ -20,25 +20,25 @@ export class Broadcast {
   body!: string;
 
   @Column('text')
-  audience!: BroadcastView['audience'];
+  audience!: Broadcast['audience'];
 
-  @ForeignKey(() => ClassSession, { onDelete: 'SET NULL' })
+  @ForeignKey(() => ClassSessionEntity, { onDelete: 'SET NULL' })
   @Column('uuid', { nullable: true })
   sessionId!: string | null;
 
-  @ForeignKey(() => ClassType, { onDelete: 'SET NULL' })
+  @ForeignKey(() => ClassTypeEntity, { onDelete: 'SET NULL' })
   @Column('uuid', { nullable: true })
   classTypeId!: string | null;
 
   @Column('text')
-  status!: BroadcastView['status'];
+  status!: Broadcast['status'];
 
   @Column('timestamptz')
   sendAt!: Date;
 
   /** Set once it is sent. It is kept for as long as the inboxes keep it. */
   @Index()
-  @ForeignKey(() => Announcement, { onDelete: 'CASCADE' })
+  @ForeignKey(() => AnnouncementEntity, { onDelete: 'CASCADE' })
   @Column('uuid', { nullable: true })
   announcementId!: string | null;
 }

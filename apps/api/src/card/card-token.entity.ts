@@ -4,7 +4,7 @@ import { Column, Entity, ForeignKey, PrimaryColumn, Unique } from 'typeorm';
 /** A member's token for one of the club's days. */
 @Entity('card_tokens')
 @Unique(['userId', 'date'])
-export class CardToken {
+export class CardTokenEntity {
   @PrimaryColumn('text')
   cardToken!: string;
 

@@ -7,7 +7,7 @@ import { statement } from '../platform/database/statement.js';
 import type { Actor } from '../platform/http/access.js';
 import { LiveEvents } from '../platform/live/live-events.service.js';
 import { Settings } from '../platform/settings.js';
-import { CardToken } from './card-token.entity.js';
+import { CardTokenEntity } from './card-token.entity.js';
 import { Holders } from './holders.service.js';
 import { randomToken } from './random-token.js';
 
@@ -37,7 +37,7 @@ export class CardsService {
 
     let tokens = await readTokens(manager, userId, dates);
     if (tokens.length < dates.length) {
-      await manager.delete(CardToken, { userId, date: LessThan(shiftDate(today, -1)) });
+      await manager.delete(CardTokenEntity, { userId, date: LessThan(shiftDate(today, -1)) });
       await addMissingTokens(manager, userId, dates, dates.map(randomToken));
       tokens = await readTokens(manager, userId, dates);
     }
@@ -57,7 +57,7 @@ export class CardsService {
   reset(userId: string): Promise<void> {
     return this.database.transaction(async (tx) => {
       await this.holders.withId(tx, userId);
-      await tx.delete(CardToken, { userId });
+      await tx.delete(CardTokenEntity, { userId });
       await this.live.publish(tx, { userIds: [userId] }, { topic: cardTopics.reset });
     });
   }

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { BookingPolicy as Policy } from '@spotset/core/classes';
 import { DataSource } from 'typeorm';
-import { BookingPolicy } from './booking-policy.entity.js';
+import { BookingPolicyEntity } from './booking-policy.entity.js';
 import { ClassFeed } from './class-feed.service.js';
 
 @Injectable()
@@ -12,13 +12,13 @@ export class BookingPolicyService {
   ) {}
 
   async read(): Promise<Policy> {
-    const policy = await this.database.manager.findOneBy(BookingPolicy, { id: true });
+    const policy = await this.database.manager.findOneBy(BookingPolicyEntity, { id: true });
     return { maxUpcomingBookings: policy?.maxUpcomingBookings ?? null };
   }
 
   replace(policy: Policy): Promise<Policy> {
     return this.database.transaction(async (tx) => {
-      await tx.upsert(BookingPolicy, { id: true, ...policy }, ['id']);
+      await tx.upsert(BookingPolicyEntity, { id: true, ...policy }, ['id']);
       await this.feed.timetableChanged(tx);
       return policy;
     });

@@ -2,15 +2,15 @@ import {
   changeRefusal,
   classErrors,
   type ChangeScope,
-  type ClassSession as SessionView,
+  type ClassSession,
 } from '@spotset/core/classes';
 import { MoreThanOrEqual, type EntityManager } from 'typeorm';
 import { found, Refusal } from '../platform/errors/refusal.js';
-import { ClassSeries } from './class-series.entity.js';
-import { ClassSession } from './class-session.entity.js';
+import { ClassSeriesEntity } from './class-series.entity.js';
+import { ClassSessionEntity } from './class-session.entity.js';
 import { lockSessions } from './session.queries.js';
 
-export interface ScopedSession extends SessionView {
+export interface ScopedSession extends ClassSession {
   /** Its week in its series; 0 outside any. */
   week: number;
 }
@@ -21,7 +21,7 @@ export interface Scope {
   /** The chosen session, and those after it that can still be changed. */
   sessions: ScopedSession[];
   /** Set when the weeks that are not on the timetable yet change too. */
-  series: ClassSeries | null;
+  series: ClassSeriesEntity | null;
 }
 
 export async function lockScope(
@@ -30,16 +30,16 @@ export async function lockScope(
   scope: ChangeScope,
   now: Date,
 ): Promise<Scope> {
-  const row = found(await tx.findOneBy(ClassSession, { id }));
+  const row = found(await tx.findOneBy(ClassSessionEntity, { id }));
   const series =
     scope === 'following' && row.seriesId !== null
-      ? await tx.findOne(ClassSeries, {
+      ? await tx.findOne(ClassSeriesEntity, {
           where: { id: row.seriesId },
           lock: { mode: 'for_no_key_update' },
         })
       : null;
   const rows = series
-    ? await tx.findBy(ClassSession, {
+    ? await tx.findBy(ClassSessionEntity, {
         seriesId: series.id,
         seriesWeek: MoreThanOrEqual(row.seriesWeek ?? 0),
       })

@@ -3,7 +3,7 @@ import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 import { SessionSetupColumns } from './session-setup.columns.js';
 
 @Entity('class_series')
-export class ClassSeries extends SessionSetupColumns {
+export class ClassSeriesEntity extends SessionSetupColumns {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 

@@ -1,6 +1,6 @@
 import type { SessionStatus } from '@spotset/core/classes';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn, Unique } from 'typeorm';
-import { ClassSeries } from './class-series.entity.js';
+import { ClassSeriesEntity } from './class-series.entity.js';
 import { SessionSetupColumns } from './session-setup.columns.js';
 
 @Entity('class_sessions')
@@ -9,12 +9,12 @@ import { SessionSetupColumns } from './session-setup.columns.js';
 @Unique('class_sessions_series_week', ['seriesId', 'seriesWeek'])
 @Index('class_sessions_type_start', ['classTypeId', 'startAt'])
 @Index('class_sessions_coach_start', ['coachId', 'startAt'])
-export class ClassSession extends SessionSetupColumns {
+export class ClassSessionEntity extends SessionSetupColumns {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
   @Column('uuid', { nullable: true })
-  @ForeignKey(() => ClassSeries)
+  @ForeignKey(() => ClassSeriesEntity)
   seriesId!: string | null;
 
   @Column('int', { nullable: true })

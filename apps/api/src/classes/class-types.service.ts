@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { idSchema, shiftDate, textSchema, type Page, type PageQuery } from '@spotset/core';
 import {
   classErrors,
-  type ClassType as ClassTypeView,
+  type ClassType,
   type ClassTypeChange,
   type NewClassType,
 } from '@spotset/core/classes';
@@ -12,9 +12,9 @@ import { Clock } from '../platform/clock.js';
 import { readCursor, toPage } from '../platform/database/paging.js';
 import { found, Refusal } from '../platform/errors/refusal.js';
 import { ClassFeed } from './class-feed.service.js';
-import { ClassSeries } from './class-series.entity.js';
-import { ClassSession } from './class-session.entity.js';
-import { ClassType } from './class-type.entity.js';
+import { ClassSeriesEntity } from './class-series.entity.js';
+import { ClassSessionEntity } from './class-session.entity.js';
+import { ClassTypeEntity } from './class-type.entity.js';
 
 const cursorSchema = z.object({ name: textSchema(200), id: idSchema });
 
@@ -26,9 +26,9 @@ export class ClassTypesService {
     private readonly feed: ClassFeed,
   ) {}
 
-  async list({ cursor, limit }: PageQuery): Promise<Page<ClassTypeView>> {
+  async list({ cursor, limit }: PageQuery): Promise<Page<ClassType>> {
     const after = readCursor(cursor, cursorSchema);
-    const query = this.database.createQueryBuilder(ClassType, 't').where({ retired: false });
+    const query = this.database.createQueryBuilder(ClassTypeEntity, 't').where({ retired: false });
     if (after) query.andWhere('(t.name, t.id) > (:name, :id)', after);
     const rows = await query
       .orderBy({ 't.name': 'ASC', 't.id': 'ASC' })
@@ -37,32 +37,34 @@ export class ClassTypesService {
     return toPage(rows, limit, ({ name, id }) => ({ name, id }));
   }
 
-  async read(id: string): Promise<ClassTypeView> {
-    return found(await this.database.manager.findOneBy(ClassType, { id }));
+  async read(id: string): Promise<ClassType> {
+    return found(await this.database.manager.findOneBy(ClassTypeEntity, { id }));
   }
 
-  async create(fields: NewClassType): Promise<ClassTypeView> {
-    const { id } = await this.write((tx) => tx.save(tx.create(ClassType, fields)));
+  async create(fields: NewClassType): Promise<ClassType> {
+    const { id } = await this.write((tx) => tx.save(tx.create(ClassTypeEntity, fields)));
     return { id, ...fields };
   }
 
-  async change(id: string, change: ClassTypeChange): Promise<ClassTypeView> {
-    await this.write((tx) => tx.update(ClassType, id, { id, ...change }));
+  async change(id: string, change: ClassTypeChange): Promise<ClassType> {
+    await this.write((tx) => tx.update(ClassTypeEntity, id, { id, ...change }));
     return this.read(id);
   }
 
   async retire(id: string): Promise<void> {
     await this.write(async (tx) => {
-      found(await tx.findOne(ClassType, { where: { id }, lock: { mode: 'for_no_key_update' } }));
-      const onTimetable = await tx.existsBy(ClassSession, {
+      found(
+        await tx.findOne(ClassTypeEntity, { where: { id }, lock: { mode: 'for_no_key_update' } }),
+      );
+      const onTimetable = await tx.existsBy(ClassSessionEntity, {
         classTypeId: id,
         startAt: MoreThan(this.clock.now()),
         status: Not('cancelled'),
       });
       if (onTimetable) throw new Refusal(classErrors.class_type_in_use);
-      await tx.update(ClassType, id, { retired: true });
+      await tx.update(ClassTypeEntity, id, { retired: true });
       await tx.update(
-        ClassSeries,
+        ClassSeriesEntity,
         { classTypeId: id },
         { endDate: shiftDate(this.clock.today(), -1) },
       );

@@ -4,7 +4,7 @@ import type { EntityManager } from 'typeorm';
 import { Clock } from '../platform/clock.js';
 import { statement } from '../platform/database/statement.js';
 import { AttendanceHooks } from './attendance-hooks.service.js';
-import { Booking } from './booking.entity.js';
+import { BookingEntity } from './booking.entity.js';
 import { insertBookings, membersOf, type Place } from './booking.queries.js';
 import { ClassFeed } from './class-feed.service.js';
 import { ClassNotices } from './class-notices.service.js';
@@ -54,7 +54,7 @@ export class Places {
   async mark(tx: EntityManager, place: Place, status: AttendanceMark): Promise<Place> {
     const marked = { ...place, status, position: null };
     if (place.status === status) return marked;
-    await tx.update(Booking, place.id, { status, position: null });
+    await tx.update(BookingEntity, place.id, { status, position: null });
     await this.reportAttendance(tx, [place], false);
     await this.reportAttendance(tx, [marked], true);
     this.feed.bookingsChanged(tx, [place.session.id], [place.userId]);

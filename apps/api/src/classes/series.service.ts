@@ -14,7 +14,7 @@ import { statement } from '../platform/database/statement.js';
 import { Refusal } from '../platform/errors/refusal.js';
 import { Jobs } from '../platform/jobs/jobs.service.js';
 import { ClassFeed } from './class-feed.service.js';
-import { ClassSeries } from './class-series.entity.js';
+import { ClassSeriesEntity } from './class-series.entity.js';
 import { momentOf } from './club-time.js';
 import { checkedSetup } from './session-setup.js';
 
@@ -52,8 +52,14 @@ export class SeriesService implements OnApplicationBootstrap {
         throw Refusal.onField('endDate', classFieldErrors.in_the_past);
       }
       const row = { ...checked, id };
-      await tx.createQueryBuilder().insert().into(ClassSeries).values(row).orIgnore().execute();
-      const series = await tx.findOneOrFail(ClassSeries, {
+      await tx
+        .createQueryBuilder()
+        .insert()
+        .into(ClassSeriesEntity)
+        .values(row)
+        .orIgnore()
+        .execute();
+      const series = await tx.findOneOrFail(ClassSeriesEntity, {
         where: { id },
         lock: { mode: 'for_no_key_update' },
       });
@@ -69,8 +75,8 @@ export class SeriesService implements OnApplicationBootstrap {
   }
 
   /** No series gains a session until the transaction ends. */
-  lockRunning(tx: EntityManager): Promise<ClassSeries[]> {
-    return tx.find(ClassSeries, {
+  lockRunning(tx: EntityManager): Promise<ClassSeriesEntity[]> {
+    return tx.find(ClassSeriesEntity, {
       where: { endDate: Or(IsNull(), MoreThanOrEqual(this.clock.today())) },
       order: { id: 'ASC' },
       lock: { mode: 'for_no_key_update' },
@@ -81,7 +87,7 @@ export class SeriesService implements OnApplicationBootstrap {
     return this.database.transaction((tx) => this.extendAll(tx));
   }
 
-  private async extend(tx: EntityManager, running: readonly ClassSeries[]): Promise<void> {
+  private async extend(tx: EntityManager, running: readonly ClassSeriesEntity[]): Promise<void> {
     const closures = await this.closures.between(tx, this.clock.today());
     const due = running.flatMap((series) =>
       upcomingOccurrences(series, momentOf(this.clock))

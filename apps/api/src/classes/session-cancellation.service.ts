@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { shiftDate, type CalendarDate } from '@spotset/core';
-import { hasStarted, occurrenceOf, type ClassSession as SessionView } from '@spotset/core/classes';
+import { hasStarted, occurrenceOf, type ClassSession } from '@spotset/core/classes';
 import { In, type EntityManager } from 'typeorm';
 import { Clock } from '../platform/clock.js';
 import { statement } from '../platform/database/statement.js';
@@ -8,8 +8,8 @@ import { bookingsOfSessions, type Place } from './booking.queries.js';
 import type { Scope } from './change-scope.js';
 import { ClassFeed } from './class-feed.service.js';
 import { ClassNotices } from './class-notices.service.js';
-import { ClassSeries } from './class-series.entity.js';
-import { ClassSession } from './class-session.entity.js';
+import { ClassSeriesEntity } from './class-series.entity.js';
+import { ClassSessionEntity } from './class-session.entity.js';
 import { spanOf } from './club-time.js';
 import { Places } from './places.service.js';
 import { SeriesService } from './series.service.js';
@@ -17,11 +17,11 @@ import { idsOf, lockSessions, SELECT_SESSIONS } from './session.queries.js';
 
 /** Sessions with their places and queue places, each the earliest first. */
 export interface Cancellation {
-  sessions: SessionView[];
+  sessions: ClassSession[];
   bookings: Place[];
 }
 
-const selectRunningBetween = statement<SessionView>(`${SELECT_SESSIONS}
+const selectRunningBetween = statement<ClassSession>(`${SELECT_SESSIONS}
   WHERE s."startAt" >= $1 AND s."startAt" < $2 AND s.status <> 'cancelled'
   ORDER BY s."startAt", s.id`);
 
@@ -65,16 +65,16 @@ export class SessionCancellation {
     if (!series) return;
 
     const { date } = occurrenceOf(series, chosen.week, this.clock.timeZone);
-    await tx.update(ClassSeries, series.id, { endDate: shiftDate(date, -1) });
+    await tx.update(ClassSeriesEntity, series.id, { endDate: shiftDate(date, -1) });
     // Weeks that nobody booked leave the timetable, rather than stand there as cancelled for months.
     await deleteNeverBooked(tx, idsOf(sessions.filter((session) => session !== chosen)));
   }
 
   private async cancelQuietly(
     tx: EntityManager,
-    sessions: readonly SessionView[],
+    sessions: readonly ClassSession[],
   ): Promise<Place[]> {
-    await tx.update(ClassSession, { id: In(idsOf(sessions)) }, { status: 'cancelled' });
+    await tx.update(ClassSessionEntity, { id: In(idsOf(sessions)) }, { status: 'cancelled' });
     const bookings = await bookingsOfSessions(tx, sessions);
     await this.places.release(tx, bookings, 'session_cancelled');
     await this.feed.timetableChanged(tx);
@@ -85,7 +85,7 @@ export class SessionCancellation {
     tx: EntityManager,
     from: CalendarDate,
     to: CalendarDate,
-  ): Promise<SessionView[]> {
+  ): Promise<ClassSession[]> {
     const sessions = await selectRunningBetween(tx, ...spanOf(from, to, this.clock.timeZone));
     return sessions.filter((session) => !hasStarted(session, this.clock.now()));
   }

@@ -17,8 +17,8 @@ import { bookingsOfSessions, membersOf } from './booking.queries.js';
 import type { Scope, ScopedSession } from './change-scope.js';
 import { ClassFeed } from './class-feed.service.js';
 import { ClassNotices } from './class-notices.service.js';
-import { ClassSeries } from './class-series.entity.js';
-import { ClassSession } from './class-session.entity.js';
+import { ClassSeriesEntity } from './class-series.entity.js';
+import { ClassSessionEntity } from './class-session.entity.js';
 import { Places } from './places.service.js';
 import { SessionCancellation } from './session-cancellation.service.js';
 import { checkedCoach } from './session-setup.js';
@@ -63,8 +63,8 @@ export class SessionEditing {
       throw Refusal.onField('capacity', { ...classFieldErrors.below_booked, params: { min } });
     }
     const fields = { ...setup, ...(await checkedCoach(tx, setup)) };
-    await tx.update(ClassSession, idsOf(sessions), fields);
-    if (series) await tx.update(ClassSeries, series.id, fields);
+    await tx.update(ClassSessionEntity, idsOf(sessions), fields);
+    if (series) await tx.update(ClassSeriesEntity, series.id, fields);
   }
 
   private async move(
@@ -80,7 +80,7 @@ export class SessionEditing {
     if (!series) return this.moveOne(tx, chosen, startAt);
 
     const schedule = movedSeries(series, chosen.week, startAt, timeZone);
-    await tx.update(ClassSeries, series.id, { ...schedule, fromWeek: chosen.week });
+    await tx.update(ClassSeriesEntity, series.id, { ...schedule, fromWeek: chosen.week });
     const closures = await this.closures.between(tx, this.clock.today());
     for (const session of sessions) {
       const occurrence = occurrenceOf(schedule, session.week, timeZone);
@@ -93,6 +93,6 @@ export class SessionEditing {
   }
 
   private async moveOne(tx: EntityManager, session: ScopedSession, startAt: Date): Promise<void> {
-    await tx.update(ClassSession, session.id, movedSession(session, startAt));
+    await tx.update(ClassSessionEntity, session.id, movedSession(session, startAt));
   }
 }

@@ -1,18 +1,18 @@
 import { Column, ForeignKey } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
-import { ClassType } from './class-type.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
+import { ClassTypeEntity } from './class-type.entity.js';
 
 /** What a weekly series hands down to each of its sessions. */
 export abstract class SessionSetupColumns {
   @Column('uuid')
-  @ForeignKey(() => ClassType)
+  @ForeignKey(() => ClassTypeEntity)
   classTypeId!: string;
 
   @Column('text')
   room!: string;
 
   @Column('uuid', { nullable: true })
-  @ForeignKey(() => User, { onDelete: 'SET NULL' })
+  @ForeignKey(() => UserEntity, { onDelete: 'SET NULL' })
   coachId!: string | null;
 
   /** A guest's name. Empty when `coachId` names an account. */

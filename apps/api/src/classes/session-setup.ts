@@ -1,8 +1,8 @@
 import { classFieldErrors, type SessionSetup } from '@spotset/core/classes';
 import { Not, type EntityManager } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 import { Refusal } from '../platform/errors/refusal.js';
-import { ClassType } from './class-type.entity.js';
+import { ClassTypeEntity } from './class-type.entity.js';
 
 type Coach = Pick<SessionSetup, 'coachId' | 'coachName'>;
 
@@ -13,7 +13,7 @@ export async function checkedCoach(
 ): Promise<Partial<Coach>> {
   if (coachId === undefined && coachName === undefined) return {};
   if (!coachId) return { coachId: null, coachName: coachName ?? '' };
-  if (!(await tx.existsBy(User, { id: coachId, role: Not('member') }))) {
+  if (!(await tx.existsBy(UserEntity, { id: coachId, role: Not('member') }))) {
     throw Refusal.onField('coachId', classFieldErrors.not_staff);
   }
   return { coachId, coachName: '' };
@@ -24,7 +24,7 @@ export async function checkedSetup<Setup extends SessionSetup>(
   tx: EntityManager,
   setup: Setup,
 ): Promise<Setup> {
-  const classType = await tx.findOne(ClassType, {
+  const classType = await tx.findOne(ClassTypeEntity, {
     where: { id: setup.classTypeId, retired: false },
     lock: { mode: 'pessimistic_read' },
   });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type {
   ChangeScope,
-  ClassSession as SessionView,
+  ClassSession,
   Impact,
   NewSession,
   SessionChange,
@@ -12,7 +12,7 @@ import { Clock } from '../platform/clock.js';
 import { bookingsOfSessions, membersOf } from './booking.queries.js';
 import { lockScope } from './change-scope.js';
 import { ClassFeed } from './class-feed.service.js';
-import { ClassSession } from './class-session.entity.js';
+import { ClassSessionEntity } from './class-session.entity.js';
 import { SessionCancellation } from './session-cancellation.service.js';
 import { SessionEditing } from './session-editing.service.js';
 import { checkedSetup } from './session-setup.js';
@@ -29,10 +29,16 @@ export class SessionsService {
     private readonly feed: ClassFeed,
   ) {}
 
-  create({ id = randomUUID(), ...fields }: NewSession): Promise<SessionView> {
+  create({ id = randomUUID(), ...fields }: NewSession): Promise<ClassSession> {
     return this.database.transaction(async (tx) => {
       const row = { ...(await checkedSetup(tx, fields)), id };
-      await tx.createQueryBuilder().insert().into(ClassSession).values(row).orIgnore().execute();
+      await tx
+        .createQueryBuilder()
+        .insert()
+        .into(ClassSessionEntity)
+        .values(row)
+        .orIgnore()
+        .execute();
       await this.feed.timetableChanged(tx);
       return readSession(tx, id);
     });
@@ -55,7 +61,7 @@ export class SessionsService {
   change(
     id: string,
     { scope = 'one', status, reason, ...edit }: SessionChange,
-  ): Promise<SessionView> {
+  ): Promise<ClassSession> {
     return this.database.transaction(async (tx) => {
       const locked = await lockScope(tx, id, scope, this.clock.now());
       if (status === 'cancelled') await this.cancellation.cancel(tx, locked, reason);

@@ -4,7 +4,7 @@ import { Check, Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 /** The club is closed from `date` to `lastDate`, both included. */
 @Entity('closures')
 @Check('date <= "lastDate"')
-export class Closure {
+export class ClosureEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 

@@ -6,7 +6,7 @@ export const THE_CLUB = 1;
 /** One row, written when an admin first describes the club. */
 @Entity('clubs')
 @Check(`id = ${THE_CLUB}`)
-export class Club {
+export class ClubEntity {
   @PrimaryColumn('smallint')
   id!: number;
 

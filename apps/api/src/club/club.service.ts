@@ -13,12 +13,12 @@ import { statement } from '../platform/database/statement.js';
 import { LiveEvents } from '../platform/live/live-events.service.js';
 import type { Letterhead } from '../platform/mail/letterhead.js';
 import { ClosuresService } from './closures.service.js';
-import { Club, THE_CLUB } from './club.entity.js';
+import { ClubEntity, THE_CLUB } from './club.entity.js';
 
 const UNDESCRIBED = { name: '', address: '', phone: '', email: '', hours: [] };
 const NAME_UNTIL_NAMED = 'Spotset';
 
-const readClub = statement<Omit<Club, 'id'>>(
+const readClub = statement<Omit<ClubEntity, 'id'>>(
   'SELECT name, address, phone, email, hours FROM clubs',
 );
 
@@ -48,7 +48,7 @@ export class ClubService implements Letterhead {
 
   change(change: ClubChange): Promise<ClubInfo> {
     return this.database.transaction(async (tx) => {
-      await tx.upsert(Club, { ...change, id: THE_CLUB }, ['id']);
+      await tx.upsert(ClubEntity, { ...change, id: THE_CLUB }, ['id']);
       await this.live.publish(tx, 'everyone', { topic: clubTopics.info });
       return this.info(tx);
     });

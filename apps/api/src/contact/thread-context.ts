@@ -1,6 +1,6 @@
 import type { NewThread, ThreadContext } from '@spotset/core/contact';
 import type { EntityManager } from 'typeorm';
-import type { Membership } from '../accounts/membership.entity.js';
+import type { MembershipEntity } from '../accounts/membership.entity.js';
 import { MachineEntity } from '../library/machine.entity.js';
 import { statement } from '../platform/database/statement.js';
 
@@ -12,7 +12,7 @@ const sessionWithId = statement<{ sessionId: string; name: string; startAt: Date
 export async function contextOf(
   tx: EntityManager,
   { sessionId, machineId, topic }: Pick<NewThread, 'sessionId' | 'machineId' | 'topic'>,
-  { validUntil }: Membership,
+  { validUntil }: MembershipEntity,
 ): Promise<ThreadContext | null> {
   const [session] = sessionId ? await sessionWithId(tx, sessionId) : [];
   if (session) return { type: 'class', ...session, startAt: session.startAt.toISOString() };

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { contactTopics, type Message, type ThreadEvent } from '@spotset/core/contact';
 import { IsNull, type EntityManager } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 import { NoticesService } from '../notices/notices.service.js';
 import { LiveEvents, type Audience } from '../platform/live/live-events.service.js';
 import type { ThreadRow } from './thread.queries.js';
@@ -65,6 +65,6 @@ export class ThreadNews {
 
   private async admins(tx: EntityManager): Promise<string[]> {
     const where = { role: 'admin', membershipId: IsNull() } as const;
-    return (await tx.find(User, { select: { id: true }, where })).map(({ id }) => id);
+    return (await tx.find(UserEntity, { select: { id: true }, where })).map(({ id }) => id);
   }
 }

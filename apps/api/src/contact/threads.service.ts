@@ -11,7 +11,7 @@ import {
   type ThreadSummary,
 } from '@spotset/core/contact';
 import { DataSource, LessThan, type EntityManager } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 import { Clock } from '../platform/clock.js';
 import { found, Refusal } from '../platform/errors/refusal.js';
 import type { Actor } from '../platform/http/access.js';
@@ -99,7 +99,10 @@ export class ThreadsService {
     thread: ThreadRow,
     assigneeId: string | null,
   ): Promise<void> {
-    if (assigneeId && !(await tx.existsBy(User, { id: assigneeId, role: 'admin', active: true }))) {
+    if (
+      assigneeId &&
+      !(await tx.existsBy(UserEntity, { id: assigneeId, role: 'admin', active: true }))
+    ) {
       throw new Refusal(contactErrors.not_an_admin);
     }
     if (assigneeId === thread.assigneeId) return;

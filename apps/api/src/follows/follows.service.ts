@@ -1,17 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import type { Follow as FollowView } from '@spotset/core/notices';
+import type { Follow } from '@spotset/core/notices';
 import { DataSource } from 'typeorm';
 import { PersonalData } from '../accounts/personal-data.service.js';
-import { ClassSeries } from '../classes/class-series.entity.js';
-import { ClassType } from '../classes/class-type.entity.js';
+import { ClassSeriesEntity } from '../classes/class-series.entity.js';
+import { ClassTypeEntity } from '../classes/class-type.entity.js';
 import { Clock } from '../platform/clock.js';
 import { statement } from '../platform/database/statement.js';
 import { found } from '../platform/errors/refusal.js';
-import { Follow } from './follow.entity.js';
+import { FollowEntity } from './follow.entity.js';
 
 type Followed = { classTypeId: string } | { seriesId: string };
 
-const readRunning = statement<FollowView>(`
+const readRunning = statement<Follow>(`
   SELECT coalesce(s.id, t.id) AS id, t.name AS "className",
     CASE WHEN s.id IS NOT NULL THEN
       json_build_object('weekday', extract(isodow FROM s."startDate"), 'time', s.time)
@@ -32,7 +32,7 @@ export class FollowsService {
     personalData.register('follows', { export: (manager, userId) => this.of(userId, manager) });
   }
 
-  of(userId: string, manager = this.database.manager): Promise<FollowView[]> {
+  of(userId: string, manager = this.database.manager): Promise<Follow[]> {
     return readRunning(manager, userId, this.clock.today());
   }
 
@@ -40,14 +40,20 @@ export class FollowsService {
     const { manager } = this.database;
     found(
       'seriesId' in followed
-        ? await manager.findOneBy(ClassSeries, { id: followed.seriesId })
-        : await manager.findOneBy(ClassType, { id: followed.classTypeId, retired: false }),
+        ? await manager.findOneBy(ClassSeriesEntity, { id: followed.seriesId })
+        : await manager.findOneBy(ClassTypeEntity, { id: followed.classTypeId, retired: false }),
     );
     const follow = { userId, ...followed };
-    await manager.createQueryBuilder().insert().into(Follow).values(follow).orIgnore().execute();
+    await manager
+      .createQueryBuilder()
+      .insert()
+      .into(FollowEntity)
+      .values(follow)
+      .orIgnore()
+      .execute();
   }
 
   async unfollow(userId: string, followed: Followed): Promise<void> {
-    await this.database.manager.delete(Follow, { userId, ...followed });
+    await this.database.manager.delete(FollowEntity, { userId, ...followed });
   }
 }

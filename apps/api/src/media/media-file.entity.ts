@@ -2,7 +2,7 @@ import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 /** An upload in `MEDIA_DIR`. */
 @Entity('media_files')
-export class MediaFile {
+export class MediaFileEntity {
   @PrimaryColumn('uuid')
   id!: string;
 

@@ -18,7 +18,7 @@ import { Refusal } from '../platform/errors/refusal.js';
 import { Settings } from '../platform/settings.js';
 import { eraseVideoLocation } from './erase-video-location.js';
 import { Intake, type IntakeRules } from './intake.service.js';
-import { MediaFile } from './media-file.entity.js';
+import { MediaFileEntity } from './media-file.entity.js';
 import { scalePicture } from './scale-picture.js';
 import type { Upload } from './upload.js';
 
@@ -49,7 +49,7 @@ export class MediaService {
       const name = `${id}.${ext}`;
       const target = join(this.settings.mediaDir, name);
       const media = { id, url: `/media/${name}`, contentType: mime };
-      await this.database.manager.insert(MediaFile, { id, name, usedAt: this.clock.now() });
+      await this.database.manager.insert(MediaFileEntity, { id, name, usedAt: this.clock.now() });
       if (videoTypes.includes(mime)) {
         if (ext !== 'webm') await eraseVideoLocation(path, size);
         await rename(path, target);

@@ -2,7 +2,7 @@ import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeo
 
 /** Small once it is scaled, so it lives in the database and is erased with its owner's account. */
 @Entity('private_pictures')
-export class PrivatePicture {
+export class PrivatePictureEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 

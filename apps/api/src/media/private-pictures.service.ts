@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
 import { found } from '../platform/errors/refusal.js';
 import { Intake, type IntakeRules } from './intake.service.js';
-import { PrivatePicture } from './private-picture.entity.js';
+import { PrivatePictureEntity } from './private-picture.entity.js';
 import { scalePicture, type Picture } from './scale-picture.js';
 import type { Upload } from './upload.js';
 
@@ -32,11 +32,11 @@ export class PrivatePictures {
     { content, contentType }: Picture,
   ): Promise<string> {
     const id = randomUUID();
-    await tx.insert(PrivatePicture, { id, ownerId, content, contentType });
+    await tx.insert(PrivatePictureEntity, { id, ownerId, content, contentType });
     return id;
   }
 
-  async read(tx: EntityManager, id: string): Promise<PrivatePicture> {
-    return found(await tx.findOneBy(PrivatePicture, { id }));
+  async read(tx: EntityManager, id: string): Promise<PrivatePictureEntity> {
+    return found(await tx.findOneBy(PrivatePictureEntity, { id }));
   }
 }

@@ -6,7 +6,7 @@ import { DataSource, LessThan } from 'typeorm';
 import { Clock } from '../platform/clock.js';
 import { Jobs } from '../platform/jobs/jobs.service.js';
 import { Settings } from '../platform/settings.js';
-import { MediaFile } from './media-file.entity.js';
+import { MediaFileEntity } from './media-file.entity.js';
 
 /** Long enough for an older backup of the database to find its files. */
 const KEPT_UNUSED = 30 * DAY;
@@ -36,9 +36,9 @@ export class UnusedMedia {
       [now],
     );
     const usedAt = LessThan(new Date(now.getTime() - KEPT_UNUSED));
-    for (const { id, name } of await manager.findBy(MediaFile, { usedAt })) {
+    for (const { id, name } of await manager.findBy(MediaFileEntity, { usedAt })) {
       await rm(join(this.settings.mediaDir, name), { force: true });
-      await manager.delete(MediaFile, { id });
+      await manager.delete(MediaFileEntity, { id });
     }
   }
 

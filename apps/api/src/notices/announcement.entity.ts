@@ -1,10 +1,10 @@
 import type { Notice } from '@spotset/core/notices';
 import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 
 @Entity('announcements')
 @Index(['sentAt', 'id'], { where: '"clubWide"' })
-export class Announcement {
+export class AnnouncementEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
@@ -25,7 +25,7 @@ export class Announcement {
 
   /** The member whose personal data it holds. */
   @Index({ where: '"aboutUserId" IS NOT NULL' })
-  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
   @Column('uuid', { nullable: true })
   aboutUserId!: string | null;
 }

@@ -14,7 +14,7 @@ import { readCursor, toPage, writeCursor } from '../platform/database/paging.js'
 import { found } from '../platform/errors/refusal.js';
 import type { Actor } from '../platform/http/access.js';
 import { Jobs } from '../platform/jobs/jobs.service.js';
-import { Announcement } from './announcement.entity.js';
+import { AnnouncementEntity } from './announcement.entity.js';
 import {
   checkpointSchema,
   markReceipts,
@@ -72,6 +72,6 @@ export class InboxService {
 
   private async forgetOld(): Promise<void> {
     const oldest = new Date(this.clock.now().getTime() - INBOX_KEEPS_DAYS * DAY);
-    await this.database.manager.delete(Announcement, { sentAt: LessThan(oldest) });
+    await this.database.manager.delete(AnnouncementEntity, { sentAt: LessThan(oldest) });
   }
 }

@@ -1,11 +1,11 @@
 import type { NoticeSettingsChange } from '@spotset/core/notices';
 import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 
 /** The notification settings that a user has set herself. The others have their defaults. */
 @Entity('notice_choices')
-export class NoticeChoices {
-  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+export class NoticeChoicesEntity {
+  @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
   @PrimaryColumn('uuid')
   userId!: string;
 

@@ -6,9 +6,9 @@ import {
 } from '@spotset/core/notices';
 import { DataSource } from 'typeorm';
 import { statement } from '../platform/database/statement.js';
-import { NoticeChoices } from './notice-choices.entity.js';
+import { NoticeChoicesEntity } from './notice-choices.entity.js';
 
-const choose = statement<Pick<NoticeChoices, 'chosen'>>(`
+const choose = statement<Pick<NoticeChoicesEntity, 'chosen'>>(`
   INSERT INTO notice_choices AS kept ("userId", chosen) SELECT id, $2 FROM users WHERE id = $1
   ON CONFLICT ("userId") DO UPDATE SET chosen = kept.chosen || excluded.chosen
   RETURNING chosen`);
@@ -22,7 +22,7 @@ export class NoticeSettingsService {
   constructor(private readonly database: DataSource) {}
 
   async of(userId: string, manager = this.database.manager): Promise<NoticeSettings> {
-    return settingsFrom((await manager.findOneBy(NoticeChoices, { userId }))?.chosen);
+    return settingsFrom((await manager.findOneBy(NoticeChoicesEntity, { userId }))?.chosen);
   }
 
   async change(userId: string, change: NoticeSettingsChange): Promise<NoticeSettings> {

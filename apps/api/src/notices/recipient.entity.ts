@@ -1,17 +1,17 @@
 import type { Notice } from '@spotset/core/notices';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
-import { Announcement } from './announcement.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
+import { AnnouncementEntity } from './announcement.entity.js';
 
 /** Someone whom an announcement concerns, and how far it has got on its way to her. */
 @Entity('notice_recipients')
-export class Recipient {
-  @ForeignKey(() => Announcement, { onDelete: 'CASCADE' })
+export class RecipientEntity {
+  @ForeignKey(() => AnnouncementEntity, { onDelete: 'CASCADE' })
   @PrimaryColumn('uuid')
   announcementId!: string;
 
   @Index()
-  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
   @PrimaryColumn('uuid')
   userId!: string;
 

@@ -8,7 +8,7 @@ import {
   ManyToOne,
   PrimaryGeneratedColumn,
 } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 import { ProgramEntity } from './program.entity.js';
 
 /** Its `currentIndex` is not stored: it is read from the history entries that refer to it. */
@@ -27,8 +27,8 @@ export class EnrolmentEntity {
   @Column('uuid')
   userId!: string;
 
-  @ManyToOne(() => User, { onDelete: 'CASCADE' })
-  user?: User;
+  @ManyToOne(() => UserEntity, { onDelete: 'CASCADE' })
+  user?: UserEntity;
 
   @Column('uuid')
   programId!: string;
@@ -42,9 +42,9 @@ export class EnrolmentEntity {
   @Column('uuid', { nullable: true })
   assignedBy!: string | null;
 
-  @ManyToOne(() => User, { onDelete: 'SET NULL' })
+  @ManyToOne(() => UserEntity, { onDelete: 'SET NULL' })
   @JoinColumn({ name: 'assignedBy' })
-  assigner?: User | null;
+  assigner?: UserEntity | null;
 
   @Column('boolean', { default: true })
   active!: boolean;

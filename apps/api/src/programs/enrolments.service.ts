@@ -11,7 +11,7 @@ import {
 import { DataSource, type EntityManager } from 'typeorm';
 import { checkActsFor } from '../accounts/act-for.js';
 import { PersonalData } from '../accounts/personal-data.service.js';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 import { NoticesService } from '../notices/notices.service.js';
 import { Clock } from '../platform/clock.js';
 import { readCursor, toPage } from '../platform/database/paging.js';
@@ -49,7 +49,12 @@ export class EnrolmentsService {
   enrol(actor: Actor, { programId, userId = actor.id }: NewEnrolment): Promise<Enrolment> {
     return this.database.transaction(async (tx) => {
       await checkActsFor(tx, actor, userId);
-      found(await tx.findOne(User, { where: { id: userId }, lock: { mode: 'for_no_key_update' } }));
+      found(
+        await tx.findOne(UserEntity, {
+          where: { id: userId },
+          lock: { mode: 'for_no_key_update' },
+        }),
+      );
       const program = found(await tx.findOneBy(ProgramEntity, { id: programId }));
       const followed = await this.followedBy(tx, userId);
       if (followed?.programId === programId && plannedSession(program, followed.currentIndex))
@@ -89,7 +94,7 @@ export class EnrolmentsService {
     program: ProgramEntity,
     coachId: string,
   ): Promise<void> {
-    const coach = await tx.findOneByOrFail(User, { id: coachId });
+    const coach = await tx.findOneByOrFail(UserEntity, { id: coachId });
     await this.notices.tell(tx, [userId], {
       type: 'program_assigned',
       programId: program.id,

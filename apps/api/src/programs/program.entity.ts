@@ -1,7 +1,7 @@
 import type { Goal } from '@spotset/core/accounts';
 import type { Program, ProgramSex } from '@spotset/core/programs';
 import { Column, Entity, JoinColumn, ManyToOne } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 import { CatalogueRecord } from '../library/catalogue.js';
 
 @Entity('programs')
@@ -27,7 +27,7 @@ export class ProgramEntity extends CatalogueRecord implements Program {
   @Column('uuid', { nullable: true })
   createdBy!: string | null;
 
-  @ManyToOne(() => User, { onDelete: 'SET NULL' })
+  @ManyToOne(() => UserEntity, { onDelete: 'SET NULL' })
   @JoinColumn({ name: 'createdBy' })
-  creator?: User | null;
+  creator?: UserEntity | null;
 }

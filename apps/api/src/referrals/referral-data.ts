@@ -1,12 +1,12 @@
 import type { EntityManager } from 'typeorm';
 import type { PersonalDataPart } from '../accounts/personal-data.service.js';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 import { ReferralCodeEntity } from './referral-code.entity.js';
 import { ReferralEntity } from './referral.entity.js';
 import { findReferrals, viewReferral } from './referrals.queries.js';
 
 async function referralOf(manager: EntityManager, id: string): Promise<ReferralEntity | null> {
-  const { membershipId } = await manager.findOneByOrFail(User, { id });
+  const { membershipId } = await manager.findOneByOrFail(UserEntity, { id });
   return membershipId ? manager.findOneBy(ReferralEntity, { membershipId }) : null;
 }
 

@@ -1,7 +1,7 @@
 import type { ReferralStatus } from '@spotset/core/referrals';
 import { Column, Entity, ForeignKey, Generated, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { Membership } from '../accounts/membership.entity.js';
-import { User } from '../accounts/user.entity.js';
+import { MembershipEntity } from '../accounts/membership.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 
 /** It outlives both accounts, so that deleting one lets nobody be referred a second time. */
 @Entity('referrals')
@@ -17,12 +17,12 @@ export class ReferralEntity {
 
   @Index()
   @Column('uuid', { nullable: true })
-  @ForeignKey(() => User, { onDelete: 'SET NULL' })
+  @ForeignKey(() => UserEntity, { onDelete: 'SET NULL' })
   referrerId!: string | null;
 
   /** The referee's. */
   @Column('uuid', { unique: true })
-  @ForeignKey(() => Membership, { onDelete: 'CASCADE' })
+  @ForeignKey(() => MembershipEntity, { onDelete: 'CASCADE' })
   membershipId!: string;
 
   /** The referee has deleted her account, so the referrer no longer sees her name. */

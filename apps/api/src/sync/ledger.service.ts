@@ -5,7 +5,7 @@ import { Clock } from '../platform/clock.js';
 import { statement } from '../platform/database/statement.js';
 import { LiveEvents } from '../platform/live/live-events.service.js';
 import type { RecordKey } from './record-type.js';
-import type { SyncVersion } from './sync-version.entity.js';
+import type { SyncVersionEntity } from './sync-version.entity.js';
 
 export type LedgerKey = RecordKey & { type: string };
 
@@ -15,11 +15,11 @@ const advanceHead = statement<{ seq: string }>(`
   ON CONFLICT ("ownerId") DO UPDATE SET seq = greatest(sync_heads.seq + 1, excluded.seq)
   RETURNING seq`);
 
-const selectVersion = statement<SyncVersion>(
+const selectVersion = statement<SyncVersionEntity>(
   'SELECT * FROM sync_versions WHERE type = $1 AND id = $2',
 );
 
-const selectAfter = statement<SyncVersion>(
+const selectAfter = statement<SyncVersionEntity>(
   'SELECT * FROM sync_versions WHERE "ownerId" = $1 AND seq > $2 ORDER BY seq LIMIT $3',
 );
 
@@ -82,7 +82,7 @@ export class SyncLedger {
     ownerId: string,
     cursor: string,
     limit: number,
-  ): Promise<SyncVersion[]> {
+  ): Promise<SyncVersionEntity[]> {
     return selectAfter(manager, ownerId, cursor, limit);
   }
 }

@@ -1,10 +1,10 @@
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 
 /** Whose a synced record is and when it last changed. It outlives the record's deletion. */
 @Entity('sync_versions')
 @Index('sync_versions_in_order', ['ownerId', 'seq'], { unique: true })
-export class SyncVersion {
+export class SyncVersionEntity {
   @PrimaryColumn('text')
   type!: string;
 
@@ -12,7 +12,7 @@ export class SyncVersion {
   id!: string;
 
   @Column('uuid')
-  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
   ownerId!: string;
 
   @Column('bigint')

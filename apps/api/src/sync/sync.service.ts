@@ -11,7 +11,7 @@ import type { Actor } from '../platform/http/access.js';
 import { IncomingChanges } from './incoming-changes.service.js';
 import { SyncLedger } from './ledger.service.js';
 import { RecordTypes } from './record-type.js';
-import type { SyncVersion } from './sync-version.entity.js';
+import type { SyncVersionEntity } from './sync-version.entity.js';
 
 @Injectable()
 export class SyncService {
@@ -43,7 +43,7 @@ export class SyncService {
   }
 
   /** A record that changes between the two reads has a later number by then, and comes again. */
-  private async withRecords(versions: SyncVersion[]): Promise<Change[]> {
+  private async withRecords(versions: SyncVersionEntity[]): Promise<Change[]> {
     const records = new Map<string, unknown>();
     for (const [name, type] of this.types.byName) {
       const ids = versions

@@ -1,6 +1,6 @@
 import type { HistoryKind, SessionItem } from '@spotset/core/training';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 
 /** It holds copies of its title and plan, so nothing that happens to their source changes it. */
 @Entity('history_entries')
@@ -11,7 +11,7 @@ export class HistoryEntryEntity {
   id!: string;
 
   @Column('uuid')
-  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
   userId!: string;
 
   @Column('text')

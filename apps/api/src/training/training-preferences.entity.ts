@@ -1,12 +1,12 @@
 import type { WeightUnit } from '@spotset/core/training';
 import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 
 @Entity('training_preferences')
 export class TrainingPreferencesEntity {
   /** The user's own id. */
   @PrimaryColumn('uuid')
-  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
   id!: string;
 
   @Column('text')

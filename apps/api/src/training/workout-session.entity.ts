@@ -1,6 +1,6 @@
 import type { SessionItem } from '@spotset/core/training';
 import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
+import { UserEntity } from '../accounts/user.entity.js';
 
 @Entity('workout_sessions')
 @Index('workout_sessions_of_owner', ['ownerId', 'name', 'id'])
@@ -10,7 +10,7 @@ export class WorkoutSessionEntity {
 
   /** Null for a club session. */
   @Column('uuid', { nullable: true })
-  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
   ownerId!: string | null;
 
   @Column('text')

@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { DataSource } from 'typeorm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { PersonalData } from '../../src/accounts/personal-data.service.js';
-import { Redemption } from '../../src/card/redemptions/redemption.entity.js';
+import { RedemptionEntity } from '../../src/card/redemptions/redemption.entity.js';
 import { openClub } from '../support/club.js';
 import type { Person } from '../support/people.js';
 import { addPartner, formsOf, headingOf, tillBrowser } from './till-browser.js';
@@ -70,7 +70,7 @@ describe('redeeming', () => {
     await ana.delete('/me').send({ currentPassword: ana.password }).expect(204);
     const { manager } = club.app.get(DataSource);
     const { membershipId } = ana;
-    const kept = await manager.findBy(Redemption, { membershipId });
+    const kept = await manager.findBy(RedemptionEntity, { membershipId });
     expect(kept.map(({ offerTitle }) => offerTitle).sort()).toEqual(['Once', 'Weekly']);
 
     const again = await club.member();

@@ -6,10 +6,10 @@ import { Letterhead } from '../../platform/mail/letterhead.js';
 import { Mailer } from '../../platform/mail/mailer.service.js';
 import { Settings } from '../../platform/settings.js';
 import { accountTexts } from '../accounts.texts.js';
-import type { User } from '../user.entity.js';
+import type { UserEntity } from '../user.entity.js';
 import { codeLifetimes, type IssuedCode } from './one-time-codes.service.js';
 
-type Recipient = Pick<User, 'email' | 'firstName' | 'language'>;
+type Recipient = Pick<UserEntity, 'email' | 'firstName' | 'language'>;
 
 @Injectable()
 export class AccountMails {

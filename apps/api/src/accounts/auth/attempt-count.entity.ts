@@ -2,7 +2,7 @@ import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 /** How often something was tried for one account, within one limit's period. */
 @Entity('attempt_counts')
-export class AttemptCount {
+export class AttemptCountEntity {
   /** A hash of the limit's name and the account, so that no typed address is kept. */
   @PrimaryColumn('text')
   key!: string;

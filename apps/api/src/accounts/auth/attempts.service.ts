@@ -5,7 +5,7 @@ import { Clock } from '../../platform/clock.js';
 import { statement } from '../../platform/database/statement.js';
 import { Refusal } from '../../platform/errors/refusal.js';
 import { Jobs } from '../../platform/jobs/jobs.service.js';
-import { AttemptCount } from './attempt-count.entity.js';
+import { AttemptCountEntity } from './attempt-count.entity.js';
 import { digest } from './secrets.service.js';
 
 const limits = {
@@ -15,7 +15,7 @@ const limits = {
 };
 type Limit = keyof typeof limits;
 
-const countAttempt = statement<AttemptCount>(`
+const countAttempt = statement<AttemptCountEntity>(`
   INSERT INTO attempt_counts AS a (key, count, "endsAt") VALUES ($1, 1, $3)
   ON CONFLICT (key) DO UPDATE SET
     count = CASE WHEN a."endsAt" > $2 THEN a.count + 1 ELSE 1 END,
@@ -36,7 +36,7 @@ export class Attempts {
     jobs: Jobs,
   ) {
     jobs.repeat('forget-attempts', '7 * * * *', () =>
-      database.manager.delete(AttemptCount, { endsAt: LessThan(clock.now()) }),
+      database.manager.delete(AttemptCountEntity, { endsAt: LessThan(clock.now()) }),
     );
   }
 
@@ -55,7 +55,7 @@ export class Attempts {
   }
 
   async forgivePasswords(account: string): Promise<void> {
-    await this.database.manager.delete(AttemptCount, { key: keyOf('password', account) });
+    await this.database.manager.delete(AttemptCountEntity, { key: keyOf('password', account) });
   }
 
   private async count(limit: Limit, account: string): Promise<void> {

@@ -10,10 +10,10 @@ import {
 import { DataSource, IsNull } from 'typeorm';
 import { Refusal } from '../../platform/errors/refusal.js';
 import { typedMembership } from '../find-membership.js';
-import { User } from '../user.entity.js';
+import { UserEntity } from '../user.entity.js';
 import { AccountMails } from './account-mails.service.js';
 import { Attempts } from './attempts.service.js';
-import type { OneTimeCode } from './one-time-code.entity.js';
+import type { OneTimeCodeEntity } from './one-time-code.entity.js';
 import { OneTimeCodes } from './one-time-codes.service.js';
 import { isPassword } from './passwords.js';
 import { SignIns } from './sign-ins.service.js';
@@ -45,7 +45,7 @@ export class LogInService {
     const { email, memberNo } = identity;
     const { user: named } = await this.identify(identity);
     const user =
-      named ?? (memberNo ? null : await this.database.manager.findOneBy(User, { email }));
+      named ?? (memberNo ? null : await this.database.manager.findOneBy(UserEntity, { email }));
     // A member's guesses count in one place, with her number or without it.
     const right = await this.attempts.tryPassword(user?.id ?? accountName(identity), () =>
       isPassword(user?.passwordHash, password),
@@ -55,7 +55,7 @@ export class LogInService {
 
     return this.database.transaction(async (tx) => {
       // A change of password that commits meanwhile must not leave this device signed in.
-      const current = await tx.findOne(User, {
+      const current = await tx.findOne(UserEntity, {
         where: { id: user.id },
         lock: { mode: 'for_no_key_update' },
       });
@@ -91,7 +91,7 @@ export class LogInService {
     );
   }
 
-  withLink(code: OneTimeCode): Promise<SignedIn> {
+  withLink(code: OneTimeCodeEntity): Promise<SignedIn> {
     return this.database.transaction(async (tx) =>
       this.signIns.start(tx, await this.codes.spendForUser(tx, code)),
     );
@@ -100,15 +100,15 @@ export class LogInService {
   private async identify({
     email,
     memberNo,
-  }: Identity): Promise<{ user: User | null; numberToClaim?: string }> {
+  }: Identity): Promise<{ user: UserEntity | null; numberToClaim?: string }> {
     const { manager } = this.database;
     if (!memberNo) {
       return {
-        user: await manager.findOneBy(User, { email, membershipId: IsNull() }),
+        user: await manager.findOneBy(UserEntity, { email, membershipId: IsNull() }),
       };
     }
     const membership = await typedMembership(manager, memberNo);
-    const owner = await manager.findOneBy(User, { membershipId: membership.id });
+    const owner = await manager.findOneBy(UserEntity, { membershipId: membership.id });
     return {
       user: owner?.email === email ? owner : null,
       numberToClaim: !owner && membership.email === email ? memberNo : undefined,

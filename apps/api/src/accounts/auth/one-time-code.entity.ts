@@ -1,12 +1,12 @@
 import type { Language } from '@spotset/core';
 import type { LinkPurpose } from '@spotset/core/accounts';
 import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { Membership } from '../membership.entity.js';
-import { User } from '../user.entity.js';
+import { MembershipEntity } from '../membership.entity.js';
+import { UserEntity } from '../user.entity.js';
 
 /** A code to type and a link to open, which do the same. Using either spends both. */
 @Entity('one_time_codes')
-export class OneTimeCode {
+export class OneTimeCodeEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
@@ -16,13 +16,13 @@ export class OneTimeCode {
   /** The membership that a sign-up claims. */
   @Index()
   @Column('uuid', { nullable: true })
-  @ForeignKey(() => Membership, { onDelete: 'CASCADE' })
+  @ForeignKey(() => MembershipEntity, { onDelete: 'CASCADE' })
   membershipId!: string | null;
 
   /** The account, for every other purpose. */
   @Index()
   @Column('uuid', { nullable: true })
-  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
   userId!: string | null;
 
   /** Null for a code issued at the desk. */

@@ -5,8 +5,8 @@ import { DataSource, LessThan, MoreThan, type EntityManager, type FindOptionsWhe
 import { Clock } from '../../platform/clock.js';
 import { Refusal } from '../../platform/errors/refusal.js';
 import { Jobs } from '../../platform/jobs/jobs.service.js';
-import { User } from '../user.entity.js';
-import { OneTimeCode } from './one-time-code.entity.js';
+import { UserEntity } from '../user.entity.js';
+import { OneTimeCodeEntity } from './one-time-code.entity.js';
 import { digest, randomCode, randomToken, Secrets } from './secrets.service.js';
 
 export const codeLifetimes = { mailed: 15 * MINUTE, desk: DAY, invitation: 7 * DAY };
@@ -17,8 +17,8 @@ export interface IssuedCode extends MailedLink {
   expiresAt: Date;
 }
 
-type CodeFacts = Pick<OneTimeCode, 'purpose' | 'sentTo'> &
-  Partial<Pick<OneTimeCode, 'membershipId' | 'userId' | 'language' | 'referralCode'>>;
+type CodeFacts = Pick<OneTimeCodeEntity, 'purpose' | 'sentTo'> &
+  Partial<Pick<OneTimeCodeEntity, 'membershipId' | 'userId' | 'language' | 'referralCode'>>;
 
 function lifetimeOf({ purpose, sentTo }: CodeFacts): number {
   if (purpose === 'invite') return codeLifetimes.invitation;
@@ -34,7 +34,7 @@ export class OneTimeCodes {
     jobs: Jobs,
   ) {
     jobs.repeat('forget-expired-codes', '11 * * * *', () =>
-      database.manager.delete(OneTimeCode, { expiresAt: LessThan(clock.now()) }),
+      database.manager.delete(OneTimeCodeEntity, { expiresAt: LessThan(clock.now()) }),
     );
   }
 
@@ -42,7 +42,7 @@ export class OneTimeCodes {
   async issue(tx: EntityManager, facts: CodeFacts): Promise<IssuedCode> {
     const [code, token] = [randomCode(), randomToken()];
     const expiresAt = new Date(this.clock.now().getTime() + lifetimeOf(facts));
-    await tx.insert(OneTimeCode, {
+    await tx.insert(OneTimeCodeEntity, {
       ...facts,
       codeHash: this.secrets.derive('code', code),
       tokenHash: digest(token),
@@ -53,14 +53,17 @@ export class OneTimeCodes {
   }
 
   /** Costs each of these codes a try, so call it outside any transaction. */
-  async findByCode(among: FindOptionsWhere<OneTimeCode>, typed: string): Promise<OneTimeCode> {
+  async findByCode(
+    among: FindOptionsWhere<OneTimeCodeEntity>,
+    typed: string,
+  ): Promise<OneTimeCodeEntity> {
     const { raw } = await this.database
       .createQueryBuilder()
-      .update(OneTimeCode, { triesLeft: () => '"triesLeft" - 1' })
+      .update(OneTimeCodeEntity, { triesLeft: () => '"triesLeft" - 1' })
       .where({ ...among, triesLeft: MoreThan(0), expiresAt: MoreThan(this.clock.now()) })
       .returning('*')
       .execute();
-    const tried = raw as OneTimeCode[];
+    const tried = raw as OneTimeCodeEntity[];
     const typedHash = this.secrets.derive('code', typed);
     const match = tried.find((code) => code.codeHash === typedHash);
     if (match) return match;
@@ -69,8 +72,8 @@ export class OneTimeCodes {
     throw Refusal.onField('code', accountFieldErrors[expired ? 'code_expired' : 'code_wrong']);
   }
 
-  async findByLink(token: string): Promise<OneTimeCode> {
-    const code = await this.database.manager.findOneBy(OneTimeCode, {
+  async findByLink(token: string): Promise<OneTimeCodeEntity> {
+    const code = await this.database.manager.findOneBy(OneTimeCodeEntity, {
       tokenHash: digest(token),
       expiresAt: MoreThan(this.clock.now()),
     });
@@ -79,8 +82,11 @@ export class OneTimeCodes {
   }
 
   /** Also spends the others that were asked for to the same end. Of two calls at once, one wins. */
-  async spend(tx: EntityManager, { purpose, membershipId, userId }: OneTimeCode): Promise<void> {
-    const { affected } = await tx.delete(OneTimeCode, {
+  async spend(
+    tx: EntityManager,
+    { purpose, membershipId, userId }: OneTimeCodeEntity,
+  ): Promise<void> {
+    const { affected } = await tx.delete(OneTimeCodeEntity, {
       purpose,
       ...(userId ? { userId } : { membershipId }),
     });
@@ -88,15 +94,16 @@ export class OneTimeCodes {
   }
 
   /** Spends an account's code, and answers that account, locked. */
-  async spendForUser(tx: EntityManager, code: OneTimeCode): Promise<User> {
+  async spendForUser(tx: EntityManager, code: OneTimeCodeEntity): Promise<UserEntity> {
     const lock = { mode: 'for_no_key_update' } as const;
-    const user = code.userId && (await tx.findOne(User, { where: { id: code.userId }, lock }));
+    const user =
+      code.userId && (await tx.findOne(UserEntity, { where: { id: code.userId }, lock }));
     if (!user) throw new Refusal(accountErrors.link_expired);
     await this.spend(tx, code);
     return user;
   }
 
-  async voidFor(tx: EntityManager, where: FindOptionsWhere<OneTimeCode>): Promise<void> {
-    await tx.delete(OneTimeCode, where);
+  async voidFor(tx: EntityManager, where: FindOptionsWhere<OneTimeCodeEntity>): Promise<void> {
+    await tx.delete(OneTimeCodeEntity, where);
   }
 }

@@ -10,11 +10,11 @@ import { DataSource, In, type EntityManager } from 'typeorm';
 import { statement } from '../../platform/database/statement.js';
 import { found, Refusal } from '../../platform/errors/refusal.js';
 import type { Actor } from '../../platform/http/access.js';
-import type { Membership } from '../membership.entity.js';
-import { User } from '../user.entity.js';
+import type { MembershipEntity } from '../membership.entity.js';
+import { UserEntity } from '../user.entity.js';
 import { AccountMails } from './account-mails.service.js';
 import { Attempts } from './attempts.service.js';
-import type { OneTimeCode } from './one-time-code.entity.js';
+import type { OneTimeCodeEntity } from './one-time-code.entity.js';
 import { OneTimeCodes } from './one-time-codes.service.js';
 import { hashPassword, isPassword } from './passwords.js';
 import { SignIns } from './sign-ins.service.js';
@@ -24,7 +24,7 @@ const MOST_SHARING_AN_ADDRESS = 10;
 
 const required = { code: 'required', message: 'A password is needed.' };
 
-const unclaimedWithEmail = statement<Pick<Membership, 'memberNo' | 'firstName'>>(`
+const unclaimedWithEmail = statement<Pick<MembershipEntity, 'memberNo' | 'firstName'>>(`
   SELECT "memberNo", "firstName" FROM memberships m
   WHERE email = $1 AND NOT EXISTS (SELECT FROM users WHERE "membershipId" = m.id)
   LIMIT ${MOST_SHARING_AN_ADDRESS}`);
@@ -43,7 +43,7 @@ export class PasswordService {
   async forgot({ email, language = 'en' }: Forgot): Promise<void> {
     await this.attempts.countMail(email);
     await this.database.transaction(async (tx) => {
-      const users = await tx.find(User, {
+      const users = await tx.find(UserEntity, {
         where: { email, active: true },
         relations: { membership: true },
         take: MOST_SHARING_AN_ADDRESS,
@@ -70,7 +70,7 @@ export class PasswordService {
     return this.resetWithLink(code, password);
   }
 
-  async resetWithLink(code: OneTimeCode, password: string | undefined): Promise<SignedIn> {
+  async resetWithLink(code: OneTimeCodeEntity, password: string | undefined): Promise<SignedIn> {
     if (!password) throw Refusal.onField('password', required);
     const passwordHash = await hashPassword(password);
     const signedIn = await this.database.transaction(async (tx) => {
@@ -92,7 +92,7 @@ export class PasswordService {
 
   /** Before a step that cannot be undone: a phone left unlocked is not enough. */
   async confirm({ id }: Actor, given: string | undefined): Promise<void> {
-    const { passwordHash } = found(await this.database.manager.findOneBy(User, { id }));
+    const { passwordHash } = found(await this.database.manager.findOneBy(UserEntity, { id }));
     if (!passwordHash) return;
     if (!given) throw Refusal.onField('currentPassword', required);
     if (!(await this.attempts.tryPassword(id, () => isPassword(passwordHash, given)))) {
@@ -106,7 +106,7 @@ export class PasswordService {
     passwordHash: string,
     keptSignInId?: string,
   ): Promise<void> {
-    await tx.update(User, userId, { passwordHash });
+    await tx.update(UserEntity, userId, { passwordHash });
     await this.codes.voidFor(tx, { userId });
     await this.signIns.endAllOf(tx, userId, keptSignInId);
   }

@@ -15,9 +15,9 @@ import { Refusal } from '../../platform/errors/refusal.js';
 import { Jobs } from '../../platform/jobs/jobs.service.js';
 import { LiveEvents } from '../../platform/live/live-events.service.js';
 import { AccessTokens } from '../access-tokens.js';
-import { SignIn } from '../sign-in.entity.js';
+import { SignInEntity } from '../sign-in.entity.js';
 import { viewUser } from '../user-view.js';
-import { User } from '../user.entity.js';
+import { UserEntity } from '../user.entity.js';
 import { digest, randomToken, Secrets } from './secrets.service.js';
 
 const IDLE_LIFETIME = 180 * DAY;
@@ -40,10 +40,10 @@ export class SignIns {
     );
   }
 
-  async start(tx: EntityManager, user: User): Promise<SignedIn> {
+  async start(tx: EntityManager, user: UserEntity): Promise<SignedIn> {
     if (!user.active) throw new Refusal(accountErrors.account_deactivated);
     if (user.invited) {
-      await tx.update(User, user.id, { invited: false });
+      await tx.update(UserEntity, user.id, { invited: false });
       await this.live.publish(tx, { roles: ['admin'] }, { topic: accountTopics.staff });
     }
     const refreshToken = `${randomToken()}.${randomToken()}`;
@@ -54,7 +54,7 @@ export class SignIns {
       tokenHashes: [digest(refreshToken)],
       refreshedAt: this.clock.now(),
     };
-    await tx.insert(SignIn, signIn);
+    await tx.insert(SignInEntity, signIn);
     return this.answer(tx, signIn, refreshToken);
   }
 
@@ -64,7 +64,7 @@ export class SignIns {
    */
   async refresh(token: string): Promise<SignedIn> {
     const signedIn = await this.database.transaction(async (tx) => {
-      const signIn = await tx.findOne(SignIn, {
+      const signIn = await tx.findOne(SignInEntity, {
         where: { stemHash: digest(stemOf(token)), refreshedAt: MoreThan(this.idleSince()) },
         lock: { mode: 'for_no_key_update' },
       });
@@ -74,7 +74,7 @@ export class SignIns {
         return null;
       }
       const next = `${stemOf(token)}.${this.secrets.derive('refresh', token)}`;
-      await tx.update(SignIn, signIn.id, {
+      await tx.update(SignInEntity, signIn.id, {
         tokenHashes: [digest(token), digest(next)],
         refreshedAt: this.clock.now(),
       });
@@ -93,25 +93,29 @@ export class SignIns {
   /** A device that is signed out gets no more pushes. One that stays registers for them again. */
   async endAllOf(tx: EntityManager, userId: string, exceptId?: string): Promise<void> {
     await this.end(tx, exceptId ? { userId, id: Not(exceptId) } : { userId });
-    await tx.update(User, userId, { pushTokens: [] });
+    await tx.update(UserEntity, userId, { pushTokens: [] });
     await this.live.publish(tx, { userIds: [userId] }, { topic: accountTopics.account });
   }
 
-  private async end(tx: EntityManager, where: FindOptionsWhere<SignIn>): Promise<void> {
+  private async end(tx: EntityManager, where: FindOptionsWhere<SignInEntity>): Promise<void> {
     const { raw } = await tx
       .createQueryBuilder()
       .delete()
-      .from(SignIn)
+      .from(SignInEntity)
       .where(where)
       .returning('id')
       .execute();
     await this.live.disconnect(
       tx,
-      (raw as Pick<SignIn, 'id'>[]).map(({ id }) => id),
+      (raw as Pick<SignInEntity, 'id'>[]).map(({ id }) => id),
     );
   }
 
-  private async answer(tx: EntityManager, signIn: SignIn, refreshToken: string): Promise<SignedIn> {
+  private async answer(
+    tx: EntityManager,
+    signIn: SignInEntity,
+    refreshToken: string,
+  ): Promise<SignedIn> {
     return {
       accessToken: this.accessTokens.sign(signIn.id, this.clock.now()),
       refreshToken,

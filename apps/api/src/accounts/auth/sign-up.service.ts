@@ -12,12 +12,12 @@ import { Clock } from '../../platform/clock.js';
 import { Refusal } from '../../platform/errors/refusal.js';
 import { LiveEvents } from '../../platform/live/live-events.service.js';
 import { typedMembership } from '../find-membership.js';
-import { Membership } from '../membership.entity.js';
+import { MembershipEntity } from '../membership.entity.js';
 import { SignUpReferrals } from '../sign-up-referrals.service.js';
-import { User } from '../user.entity.js';
+import { UserEntity } from '../user.entity.js';
 import { AccountMails } from './account-mails.service.js';
 import { Attempts } from './attempts.service.js';
-import type { OneTimeCode } from './one-time-code.entity.js';
+import type { OneTimeCodeEntity } from './one-time-code.entity.js';
 import { OneTimeCodes } from './one-time-codes.service.js';
 import { hashPassword } from './passwords.js';
 import { SignIns } from './sign-ins.service.js';
@@ -68,9 +68,9 @@ export class SignUpService {
     return this.claim(membership, code, facts);
   }
 
-  async finishWithLink(code: OneTimeCode, password: string | undefined): Promise<SignedIn> {
+  async finishWithLink(code: OneTimeCodeEntity, password: string | undefined): Promise<SignedIn> {
     const { membershipId: id, sentTo, language, referralCode } = code;
-    const membership = id && (await this.database.manager.findOneBy(Membership, { id }));
+    const membership = id && (await this.database.manager.findOneBy(MembershipEntity, { id }));
     if (!membership || !sentTo) throw new Refusal(accountErrors.link_expired);
     return this.claim(membership, code, {
       email: sentTo,
@@ -80,21 +80,21 @@ export class SignUpService {
     });
   }
 
-  private async unclaimed(memberNo: string): Promise<Membership> {
+  private async unclaimed(memberNo: string): Promise<MembershipEntity> {
     const membership = await typedMembership(this.database.manager, memberNo);
     await this.refuseClaimed(this.database.manager, membership);
     return membership;
   }
 
-  private async refuseClaimed(manager: EntityManager, membership: Membership): Promise<void> {
-    if (await manager.existsBy(User, { membershipId: membership.id })) {
+  private async refuseClaimed(manager: EntityManager, membership: MembershipEntity): Promise<void> {
+    if (await manager.existsBy(UserEntity, { membershipId: membership.id })) {
       throw Refusal.onField('memberNo', accountFieldErrors.member_no_claimed);
     }
   }
 
   private async claim(
-    membership: Membership,
-    code: OneTimeCode,
+    membership: MembershipEntity,
+    code: OneTimeCodeEntity,
     facts: AccountFacts,
   ): Promise<SignedIn> {
     const { email, password, language, referralCode } = facts;
@@ -103,7 +103,7 @@ export class SignUpService {
       await this.codes.spend(tx, code);
       await this.refuseClaimed(tx, membership);
       const user = await tx.save(
-        tx.create(User, {
+        tx.create(UserEntity, {
           role: 'member',
           membershipId: membership.id,
           firstName: membership.firstName,

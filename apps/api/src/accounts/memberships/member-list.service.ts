@@ -6,14 +6,14 @@ import { found } from '../../platform/errors/refusal.js';
 import { LiveEvents } from '../../platform/live/live-events.service.js';
 import { OneTimeCodes } from '../auth/one-time-codes.service.js';
 import { lockUsers } from '../lock-users.js';
-import type { Membership } from '../membership.entity.js';
+import type { MembershipEntity } from '../membership.entity.js';
 
 export type ListEntry = Pick<
-  Membership,
+  MembershipEntity,
   'memberNo' | 'email' | 'firstName' | 'lastName' | 'validUntil'
 >;
 export type ListedMember = ListEntry &
-  Pick<Membership, 'id' | 'coachId'> & { userId: string | null };
+  Pick<MembershipEntity, 'id' | 'coachId'> & { userId: string | null };
 
 export interface ListUpdate {
   before: ListedMember;

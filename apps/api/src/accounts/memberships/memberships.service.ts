@@ -4,15 +4,15 @@ import {
   membershipErrors,
   type DeskCode,
   type MembershipChange,
-  type Membership as MembershipView,
+  type Membership,
   type NewMembership,
 } from '@spotset/core/accounts';
 import { DataSource, IsNull, Not, type EntityManager } from 'typeorm';
 import { found, Refusal } from '../../platform/errors/refusal.js';
 import { OneTimeCodes } from '../auth/one-time-codes.service.js';
 import { findByNumber } from '../find-membership.js';
-import { Membership } from '../membership.entity.js';
-import { User } from '../user.entity.js';
+import { MembershipEntity } from '../membership.entity.js';
+import { UserEntity } from '../user.entity.js';
 import { Directory } from './directory.service.js';
 import { MemberList, type ListUpdate } from './member-list.service.js';
 
@@ -26,7 +26,7 @@ export class MembershipsService {
     private readonly codes: OneTimeCodes,
   ) {}
 
-  add({ email = null, ...entry }: NewMembership): Promise<MembershipView> {
+  add({ email = null, ...entry }: NewMembership): Promise<Membership> {
     return this.database.transaction(async (tx) => {
       await this.list.open(tx);
       await this.refuseTakenNumber(tx, entry.memberNo);
@@ -56,7 +56,7 @@ export class MembershipsService {
     return this.database.transaction(async (tx) => {
       await this.list.open(tx);
       await this.refuseClaimed(tx, id);
-      await tx.delete(Membership, id);
+      await tx.delete(MembershipEntity, id);
     });
   }
 
@@ -74,7 +74,7 @@ export class MembershipsService {
   }
 
   private async moveAccount(tx: EntityManager, userId: string, email: string): Promise<void> {
-    await tx.update(User, userId, { email });
+    await tx.update(UserEntity, userId, { email });
     await this.codes.voidFor(tx, { userId, sentTo: Not(email) });
   }
 
@@ -94,7 +94,7 @@ export class MembershipsService {
   }
 
   private async refuseUnknownCoach(tx: EntityManager, id: string): Promise<void> {
-    if (!(await tx.existsBy(User, { id, membershipId: IsNull(), active: true }))) {
+    if (!(await tx.existsBy(UserEntity, { id, membershipId: IsNull(), active: true }))) {
       throw Refusal.onField('coachId', accountFieldErrors.coach_unknown);
     }
   }

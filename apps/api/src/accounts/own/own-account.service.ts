@@ -4,7 +4,7 @@ import {
   accountTopics,
   birthYearSchema,
   type ProfileChange,
-  type User as UserView,
+  type User,
 } from '@spotset/core/accounts';
 import { DataSource, type EntityManager } from 'typeorm';
 import { z } from 'zod';
@@ -13,11 +13,11 @@ import { found, Refusal } from '../../platform/errors/refusal.js';
 import type { Actor } from '../../platform/http/access.js';
 import { LiveEvents } from '../../platform/live/live-events.service.js';
 import { lockUsers } from '../lock-users.js';
-import { Membership } from '../membership.entity.js';
+import { MembershipEntity } from '../membership.entity.js';
 import { PersonalData } from '../personal-data.service.js';
 import { keepAnAdminBesides } from '../staff/last-admin.js';
 import { viewUser } from '../user-view.js';
-import { User } from '../user.entity.js';
+import { UserEntity } from '../user.entity.js';
 
 @Injectable()
 export class OwnAccount {
@@ -28,11 +28,11 @@ export class OwnAccount {
     private readonly live: LiveEvents,
   ) {}
 
-  view(actor: Actor, manager = this.database.manager): Promise<UserView> {
+  view(actor: Actor, manager = this.database.manager): Promise<User> {
     return viewUser(manager, actor.id, this.clock.timeZone);
   }
 
-  async change(actor: Actor, { lastName, ...change }: ProfileChange): Promise<UserView> {
+  async change(actor: Actor, { lastName, ...change }: ProfileChange): Promise<User> {
     const born = z
       .object({ birthYear: birthYearSchema(this.clock.now()).optional() })
       .safeParse(change);
@@ -41,8 +41,8 @@ export class OwnAccount {
 
     return this.database.transaction(async (tx) => {
       await lockUsers(tx, [actor.id]);
-      const user = found(await tx.findOneBy(User, { id: actor.id }));
-      tx.merge(User, user, change, actor.role === 'member' ? {} : { lastName });
+      const user = found(await tx.findOneBy(UserEntity, { id: actor.id }));
+      tx.merge(UserEntity, user, change, actor.role === 'member' ? {} : { lastName });
       user.profileComplete ||= [user.sex, user.birthYear, user.goal].every(Boolean);
       await tx.save(user);
       await this.live.publish(tx, { userIds: [actor.id] }, { topic: accountTopics.account });
@@ -53,12 +53,12 @@ export class OwnAccount {
   /** All that the club's server holds about her, as of one moment. */
   export(actor: Actor): Promise<Record<string, unknown>> {
     return this.database.transaction('REPEATABLE READ', async (tx) => {
-      const { membershipId, createdAt } = found(await tx.findOneBy(User, { id: actor.id }));
+      const { membershipId, createdAt } = found(await tx.findOneBy(UserEntity, { id: actor.id }));
       return {
         version: 1,
         exportedAt: this.clock.now(),
         account: { ...(await this.view(actor, tx)), createdAt },
-        membership: membershipId && (await tx.findOneBy(Membership, { id: membershipId })),
+        membership: membershipId && (await tx.findOneBy(MembershipEntity, { id: membershipId })),
         ...(await this.personalData.export(tx, actor.id)),
       };
     });
@@ -73,7 +73,7 @@ export class OwnAccount {
   /** Her line on the member list is the club's record: it stays, and can be claimed again. */
   async erase(tx: EntityManager, actor: Actor): Promise<void> {
     await this.personalData.erase(tx, actor.id);
-    await tx.delete(User, actor.id);
+    await tx.delete(UserEntity, actor.id);
     await this.live.disconnect(tx, [actor.id]);
     const topic = actor.role === 'member' ? accountTopics.memberships : accountTopics.staff;
     await this.live.publish(tx, { roles: ['admin'] }, { topic });

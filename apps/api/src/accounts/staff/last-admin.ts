@@ -1,7 +1,7 @@
 import { accountErrors } from '@spotset/core/accounts';
 import { IsNull, type EntityManager } from 'typeorm';
 import { Refusal } from '../../platform/errors/refusal.js';
-import { User } from '../user.entity.js';
+import { UserEntity } from '../user.entity.js';
 
 /**
  * Refuses if this person is the only admin who can sign in. Callers take turns, so two admins
@@ -9,7 +9,7 @@ import { User } from '../user.entity.js';
  */
 export async function keepAnAdminBesides(tx: EntityManager, leavingId: string): Promise<void> {
   await tx.query(`SELECT pg_advisory_xact_lock(hashtext('spotset admins'))`);
-  const admins = await tx.findBy(User, {
+  const admins = await tx.findBy(UserEntity, {
     membershipId: IsNull(),
     role: 'admin',
     active: true,

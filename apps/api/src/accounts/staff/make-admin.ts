@@ -1,8 +1,8 @@
 import { IsNull, type DataSource } from 'typeorm';
-import { OneTimeCode } from '../auth/one-time-code.entity.js';
+import { OneTimeCodeEntity } from '../auth/one-time-code.entity.js';
 import { hashPassword } from '../auth/passwords.js';
-import { SignIn } from '../sign-in.entity.js';
-import { User } from '../user.entity.js';
+import { SignInEntity } from '../sign-in.entity.js';
+import { UserEntity } from '../user.entity.js';
 
 /** For an address that is on the staff already, it is the way back into a club that is locked out. */
 export async function makeAdmin(
@@ -19,14 +19,14 @@ export async function makeAdmin(
     passwordHash,
   } as const;
   return database.transaction(async (tx) => {
-    const known = await tx.findOneBy(User, { email, membershipId: IsNull() });
+    const known = await tx.findOneBy(UserEntity, { email, membershipId: IsNull() });
     if (!known) {
-      await tx.insert(User, { ...admin, email, firstName: 'Admin' });
+      await tx.insert(UserEntity, { ...admin, email, firstName: 'Admin' });
       return 'created';
     }
-    await tx.update(User, known.id, admin);
-    await tx.delete(SignIn, { userId: known.id });
-    await tx.delete(OneTimeCode, { userId: known.id });
+    await tx.update(UserEntity, known.id, admin);
+    await tx.delete(SignInEntity, { userId: known.id });
+    await tx.delete(OneTimeCodeEntity, { userId: known.id });
     return 'reset';
   });
 }

@@ -22,7 +22,7 @@ import { Attempts } from '../auth/attempts.service.js';
 import { OneTimeCodes } from '../auth/one-time-codes.service.js';
 import { SignIns } from '../auth/sign-ins.service.js';
 import { MemberList } from '../memberships/member-list.service.js';
-import { User } from '../user.entity.js';
+import { UserEntity } from '../user.entity.js';
 import { keepAnAdminBesides } from './last-admin.js';
 
 const STAFF = `
@@ -68,11 +68,11 @@ export class StaffService {
 
   invite(actor: Actor, invitation: StaffInvitation): Promise<StaffMember> {
     return this.database.transaction(async (tx) => {
-      if (await tx.existsBy(User, { email: invitation.email, membershipId: IsNull() })) {
+      if (await tx.existsBy(UserEntity, { email: invitation.email, membershipId: IsNull() })) {
         throw Refusal.onField('email', accountFieldErrors.staff_email_taken);
       }
       const user = await tx.save(
-        tx.create(User, {
+        tx.create(UserEntity, {
           ...invitation,
           language: invitation.language ?? actor.language,
           invited: true,
@@ -90,7 +90,7 @@ export class StaffService {
       throw new Refusal(membershipErrors.invitation_closed);
     await this.attempts.countMail(id);
     await this.database.transaction(async (tx) =>
-      this.mailInvitation(tx, found(await tx.findOneBy(User, { id }))),
+      this.mailInvitation(tx, found(await tx.findOneBy(UserEntity, { id }))),
     );
   }
 
@@ -99,7 +99,7 @@ export class StaffService {
       const before = await this.one(id, tx);
       if (role === undefined && active === undefined) return before;
       if (role === 'coach' || active === false) await keepAnAdminBesides(tx, id);
-      await tx.update(User, id, { role, active });
+      await tx.update(UserEntity, id, { role, active });
       if (active === false) await this.shutOut(tx, id);
       await this.live.publish(tx, { userIds: [id] }, { topic: accountTopics.account });
       // A live connection hears what its role may hear, so it has to be made afresh.
@@ -114,7 +114,7 @@ export class StaffService {
     await this.memberList.unassignCoach(tx, userId);
   }
 
-  private async mailInvitation(tx: EntityManager, user: User): Promise<void> {
+  private async mailInvitation(tx: EntityManager, user: UserEntity): Promise<void> {
     const issued = await this.codes.issue(tx, {
       purpose: 'invite',
       userId: user.id,

@@ -1,16 +1,16 @@
 import type { CalendarDate } from '@spotset/core';
 import type { LimitPeriod } from '@spotset/core/card';
 import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { Partner } from './partner.entity.js';
+import { PartnerEntity } from './partner.entity.js';
 
 @Entity('offers')
-export class Offer {
+export class OfferEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
   @Column('uuid')
   @Index()
-  @ForeignKey(() => Partner)
+  @ForeignKey(() => PartnerEntity)
   partnerId!: string;
 
   /** Keeps offers in the order in which they were added. */

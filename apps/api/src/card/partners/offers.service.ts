@@ -7,7 +7,7 @@ import {
 } from '@spotset/core/card';
 import { DataSource } from 'typeorm';
 import { found, Refusal } from '../../platform/errors/refusal.js';
-import { Offer } from './offer.entity.js';
+import { OfferEntity } from './offer.entity.js';
 import { PartnersService } from './partners.service.js';
 
 @Injectable()
@@ -19,28 +19,31 @@ export class OffersService {
 
   add(partnerId: string, offer: OfferInput): Promise<Partner> {
     return this.partners.edit(partnerId, async (tx) => {
-      if ((await tx.countBy(Offer, { partnerId, removed: false })) >= MAX_OFFERS_A_PARTNER) {
+      if ((await tx.countBy(OfferEntity, { partnerId, removed: false })) >= MAX_OFFERS_A_PARTNER) {
         throw new Refusal(cardErrors.too_many_offers, { details: { max: MAX_OFFERS_A_PARTNER } });
       }
-      await tx.insert(Offer, { ...offer, partnerId });
+      await tx.insert(OfferEntity, { ...offer, partnerId });
     });
   }
 
   async replace(id: string, offer: OfferInput): Promise<Partner> {
-    return this.partners.edit(await this.partnerOf(id), (tx) => tx.update(Offer, { id }, offer));
+    return this.partners.edit(await this.partnerOf(id), (tx) =>
+      tx.update(OfferEntity, { id }, offer),
+    );
   }
 
   async remove(id: string): Promise<void> {
     const partnerId = await this.partnerOf(id);
     await this.partners.edit(partnerId, async (tx) => {
-      await tx.update(Offer, { id }, { removed: true });
-      if (!(await tx.existsBy(Offer, { partnerId, removed: false }))) {
+      await tx.update(OfferEntity, { id }, { removed: true });
+      if (!(await tx.existsBy(OfferEntity, { partnerId, removed: false }))) {
         throw new Refusal(cardErrors.last_offer);
       }
     });
   }
 
   private async partnerOf(id: string): Promise<string> {
-    return found(await this.database.manager.findOneBy(Offer, { id, removed: false })).partnerId;
+    return found(await this.database.manager.findOneBy(OfferEntity, { id, removed: false }))
+      .partnerId;
   }
 }

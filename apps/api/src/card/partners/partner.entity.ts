@@ -2,7 +2,7 @@ import type { PartnerCategory } from '@spotset/core/card';
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 
 @Entity('partners')
-export class Partner {
+export class PartnerEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 

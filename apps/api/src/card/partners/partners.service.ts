@@ -5,8 +5,8 @@ import {
   hasOfferEnded,
   leadingOffer,
   type NewPartner,
-  type Offer as OfferView,
-  type Partner as PartnerView,
+  type Offer,
+  type Partner,
   type PartnerChange,
 } from '@spotset/core/card';
 import { DataSource, type EntityManager } from 'typeorm';
@@ -18,14 +18,14 @@ import { found } from '../../platform/errors/refusal.js';
 import type { Actor } from '../../platform/http/access.js';
 import { LiveEvents } from '../../platform/live/live-events.service.js';
 import { randomToken } from '../random-token.js';
-import { Till } from '../till/till.entity.js';
-import { Offer } from './offer.entity.js';
-import { Partner } from './partner.entity.js';
+import { TillEntity } from '../till/till.entity.js';
+import { OfferEntity } from './offer.entity.js';
+import { PartnerEntity } from './partner.entity.js';
 import { offersOf, readOffers } from './read-offers.js';
 
 const cursorSchema = z.tuple([textSchema(2000, 0), idSchema]);
 
-const readPage = statement<Partner>(`
+const readPage = statement<PartnerEntity>(`
   SELECT id, name, "sortName", category, "logoUrl", address, phone, website, active, removed
   FROM partners
   WHERE NOT removed AND (active OR $1) AND ($3::text IS NULL OR ("sortName", id) > ($3, $4::uuid))
@@ -40,7 +40,7 @@ export class PartnersService {
   ) {}
 
   /** Admins get all. Others get the active partners, with the offers that have not ended. */
-  async list(actor: Actor, { cursor, limit }: PageQuery): Promise<Page<PartnerView>> {
+  async list(actor: Actor, { cursor, limit }: PageQuery): Promise<Page<Partner>> {
     const { manager } = this.database;
     const seesAll = actor.role === 'admin';
     const today = this.clock.today();
@@ -62,41 +62,41 @@ export class PartnersService {
     return { ...page, items };
   }
 
-  add({ offers, ...details }: NewPartner): Promise<PartnerView> {
+  add({ offers, ...details }: NewPartner): Promise<Partner> {
     return this.database.transaction(async (tx) => {
-      const { id: partnerId } = await tx.save(Partner, {
+      const { id: partnerId } = await tx.save(PartnerEntity, {
         ...details,
         sortName: foldText(details.name),
       });
       await tx.insert(
-        Offer,
+        OfferEntity,
         offers.map((offer) => ({ ...offer, partnerId })),
       );
-      await tx.insert(Till, { partnerId, key: randomToken() });
+      await tx.insert(TillEntity, { partnerId, key: randomToken() });
       return this.announce(tx, partnerId);
     });
   }
 
-  change(id: string, change: PartnerChange): Promise<PartnerView> {
+  change(id: string, change: PartnerChange): Promise<Partner> {
     return this.edit(id, (tx, { name }) =>
-      tx.update(Partner, { id }, { ...change, sortName: foldText(change.name ?? name) }),
+      tx.update(PartnerEntity, { id }, { ...change, sortName: foldText(change.name ?? name) }),
     );
   }
 
   async remove(id: string): Promise<void> {
     await this.edit(id, async (tx) => {
-      await tx.update(Partner, { id }, { removed: true });
-      await tx.delete(Till, { partnerId: id });
+      await tx.update(PartnerEntity, { id }, { removed: true });
+      await tx.delete(TillEntity, { partnerId: id });
     });
   }
 
   /** Changes a partner or its offers under its lock, and tells open apps. */
   edit(
     id: string,
-    work: (tx: EntityManager, partner: Partner) => Promise<unknown>,
-  ): Promise<PartnerView> {
+    work: (tx: EntityManager, partner: PartnerEntity) => Promise<unknown>,
+  ): Promise<Partner> {
     return this.database.transaction(async (tx) => {
-      const partner = await tx.findOne(Partner, {
+      const partner = await tx.findOne(PartnerEntity, {
         where: { id, removed: false },
         lock: { mode: 'for_no_key_update' },
       });
@@ -105,12 +105,12 @@ export class PartnersService {
     });
   }
 
-  private async announce(tx: EntityManager, id: string): Promise<PartnerView> {
+  private async announce(tx: EntityManager, id: string): Promise<Partner> {
     await this.live.publish(tx, 'everyone', { topic: cardTopics.partners });
-    return this.view(await tx.findOneByOrFail(Partner, { id }), await offersOf(tx, id));
+    return this.view(await tx.findOneByOrFail(PartnerEntity, { id }), await offersOf(tx, id));
   }
 
-  private view({ sortName, removed, ...details }: Partner, offers: OfferView[]): PartnerView {
+  private view({ sortName, removed, ...details }: PartnerEntity, offers: Offer[]): Partner {
     return { ...details, offer: leadingOffer(offers, this.clock.today())?.title ?? '', offers };
   }
 }

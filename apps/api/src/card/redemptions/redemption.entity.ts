@@ -1,17 +1,17 @@
 import type { CalendarDate } from '@spotset/core';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { Offer } from '../partners/offer.entity.js';
+import { OfferEntity } from '../partners/offer.entity.js';
 
 @Entity('redemptions')
 @Index(['userId', 'redeemedAt'])
 @Index(['membershipId', 'offerId', 'redeemedAt'])
-export class Redemption {
+export class RedemptionEntity {
   /** Chosen by the till's page, so that a form sent twice redeems once. */
   @PrimaryColumn('uuid')
   id!: string;
 
   @Column('uuid')
-  @ForeignKey(() => Offer)
+  @ForeignKey(() => OfferEntity)
   offerId!: string;
 
   /** Null once she has deleted her account. */

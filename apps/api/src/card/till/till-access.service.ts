@@ -15,8 +15,8 @@ import { found } from '../../platform/errors/refusal.js';
 import { Settings } from '../../platform/settings.js';
 import { randomText } from '../../platform/random-text.js';
 import { randomToken } from '../random-token.js';
-import { TillBrowser } from './till-browser.entity.js';
-import { Till } from './till.entity.js';
+import { TillBrowserEntity } from './till-browser.entity.js';
+import { TillEntity } from './till.entity.js';
 
 export const TILL_PATH = '/till';
 
@@ -52,11 +52,11 @@ export class TillAccessService {
     partnerId: string,
     manager: EntityManager = this.database.manager,
   ): Promise<TillAccess> {
-    const { key, pinMadeAt } = found(await manager.findOneBy(Till, { partnerId }));
+    const { key, pinMadeAt } = found(await manager.findOneBy(TillEntity, { partnerId }));
     return {
       link: `${this.settings.publicUrl}${TILL_PATH}/${key}`,
       pinMadeAt: pinMadeAt?.toISOString() ?? null,
-      signedInBrowsers: await manager.countBy(TillBrowser, { partnerId }),
+      signedInBrowsers: await manager.countBy(TillBrowserEntity, { partnerId }),
     };
   }
 
@@ -65,8 +65,12 @@ export class TillAccessService {
     const pin = randomText('0123456789', TILL_PIN_DIGITS);
     const pinHash = await argon2.hash(pin);
     return this.database.transaction(async (tx) => {
-      await tx.update(Till, { partnerId }, { pinHash, pinMadeAt: this.clock.now(), ...UNPAUSED });
-      await tx.delete(TillBrowser, { partnerId });
+      await tx.update(
+        TillEntity,
+        { partnerId },
+        { pinHash, pinMadeAt: this.clock.now(), ...UNPAUSED },
+      );
+      await tx.delete(TillBrowserEntity, { partnerId });
       return { ...(await this.describe(partnerId, tx)), pin };
     });
   }
@@ -83,7 +87,7 @@ export class TillAccessService {
   signIn(partnerId: string, pin: string): Promise<{ secret: string } | PinRefusal> {
     return this.database.transaction(async (tx) => {
       const till = found(
-        await tx.findOne(Till, { where: { partnerId }, lock: { mode: 'for_no_key_update' } }),
+        await tx.findOne(TillEntity, { where: { partnerId }, lock: { mode: 'for_no_key_update' } }),
       );
       const pauseLeft = (till.pausedUntil?.getTime() ?? 0) - this.clock.now().getTime();
       if (pauseLeft > 0) return { refused: 'paused', minutes: Math.ceil(pauseLeft / MINUTE) };
@@ -92,22 +96,23 @@ export class TillAccessService {
       }
 
       const secret = randomToken();
-      await tx.update(Till, { partnerId }, UNPAUSED);
-      await tx.insert(TillBrowser, { partnerId, secretHash: hashOf(secret) });
+      await tx.update(TillEntity, { partnerId }, UNPAUSED);
+      await tx.insert(TillBrowserEntity, { partnerId, secretHash: hashOf(secret) });
       return { secret };
     });
   }
 
   async signOut(secret: string | undefined): Promise<void> {
-    if (secret) await this.database.manager.delete(TillBrowser, { secretHash: hashOf(secret) });
+    if (secret)
+      await this.database.manager.delete(TillBrowserEntity, { secretHash: hashOf(secret) });
   }
 
-  private async countWrongTry(tx: EntityManager, till: Till): Promise<PinRefusal> {
+  private async countWrongTry(tx: EntityManager, till: TillEntity): Promise<PinRefusal> {
     const wrongTries = till.wrongTries + 1;
     const minutes = pinPauseMinutes(wrongTries);
     const pausedUntil =
       minutes > 0 ? new Date(this.clock.now().getTime() + minutes * MINUTE) : null;
-    await tx.update(Till, { partnerId: till.partnerId }, { wrongTries, pausedUntil });
+    await tx.update(TillEntity, { partnerId: till.partnerId }, { wrongTries, pausedUntil });
     return pausedUntil ? { refused: 'paused', minutes } : { refused: 'wrong' };
   }
 }

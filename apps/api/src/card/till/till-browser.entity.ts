@@ -1,15 +1,15 @@
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { Till } from './till.entity.js';
+import { TillEntity } from './till.entity.js';
 
 /** A browser that is signed in as a partner. */
 @Entity('till_browsers')
-export class TillBrowser {
+export class TillBrowserEntity {
   /** Of the secret in its cookie. */
   @PrimaryColumn('text')
   secretHash!: string;
 
   @Column('uuid')
   @Index()
-  @ForeignKey(() => Till, { onDelete: 'CASCADE' })
+  @ForeignKey(() => TillEntity, { onDelete: 'CASCADE' })
   partnerId!: string;
 }

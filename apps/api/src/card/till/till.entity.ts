@@ -1,11 +1,11 @@
 import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
-import { Partner } from '../partners/partner.entity.js';
+import { PartnerEntity } from '../partners/partner.entity.js';
 
 /** What a partner signs its browsers in with. */
 @Entity('tills')
-export class Till {
+export class TillEntity {
   @PrimaryColumn('uuid')
-  @ForeignKey(() => Partner)
+  @ForeignKey(() => PartnerEntity)
   partnerId!: string;
 
   /** The secret in its link. */

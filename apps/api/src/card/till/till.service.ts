@@ -7,7 +7,7 @@ import {
   tillName,
   type Offer,
   type OfferAvailability,
-  type Redemption as RedemptionView,
+  type Redemption,
 } from '@spotset/core/card';
 import { DataSource, MoreThan, type EntityManager } from 'typeorm';
 import { Clock } from '../../platform/clock.js';
@@ -15,7 +15,7 @@ import { statement } from '../../platform/database/statement.js';
 import { LiveEvents } from '../../platform/live/live-events.service.js';
 import { Holders, type Holder } from '../holders.service.js';
 import { offersOf } from '../partners/read-offers.js';
-import { Redemption } from '../redemptions/redemption.entity.js';
+import { RedemptionEntity } from '../redemptions/redemption.entity.js';
 import type { TillPartner } from './till-access.service.js';
 
 export type TillOffer = Offer & { availability: OfferAvailability };
@@ -23,7 +23,7 @@ export type TillOffer = Offer & { availability: OfferAvailability };
 /** All that a till may learn from a card. */
 export type CardCheck =
   | { verdict: 'unknown' | 'expired' }
-  | { verdict: 'valid'; name: string; offers: TillOffer[]; redeemed?: Redemption };
+  | { verdict: 'valid'; name: string; offers: TillOffer[]; redeemed?: RedemptionEntity };
 
 export interface RedeemRequest {
   id: string;
@@ -59,7 +59,7 @@ export class TillService {
     const redeemedAt = MoreThan(new Date(now.getTime() - CONFIRMED_FOR));
     const named =
       redemptionId &&
-      (await manager.findOneBy(Redemption, {
+      (await manager.findOneBy(RedemptionEntity, {
         id: redemptionId,
         userId: holder.userId,
         redeemedAt,
@@ -85,19 +85,19 @@ export class TillService {
         (each) => each.id === offerId,
       );
       if (!offer) return false;
-      const earlier = await tx.findOneBy(Redemption, { id });
+      const earlier = await tx.findOneBy(RedemptionEntity, { id });
       if (earlier) return earlier.userId === userId && earlier.offerId === offerId;
       if (offer.availability.status !== 'available') return false;
 
       const use = { id, offerId, offerTitle: offer.title };
-      await tx.insert(Redemption, {
+      await tx.insert(RedemptionEntity, {
         ...use,
         userId,
         membershipId,
         redeemedAt: now,
         date: dateInZone(now, this.clock.timeZone),
       });
-      const data: RedemptionView = {
+      const data: Redemption = {
         ...use,
         partnerId: partner.id,
         partnerName: partner.name,

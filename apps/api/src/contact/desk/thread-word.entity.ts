@@ -4,7 +4,7 @@ import { ThreadEntity } from '../thread.entity.js';
 /** The search's index: each word of a thread's subject, messages, notes and member, once. */
 @Entity('thread_words')
 @Index('thread_words_in_order', ['word', 'rank', 'threadId'])
-export class ThreadWord {
+export class ThreadWordEntity {
   @PrimaryColumn('uuid')
   @ForeignKey(() => ThreadEntity, { onDelete: 'CASCADE' })
   threadId!: string;

@@ -1,11 +1,11 @@
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { PrivatePicture } from '../../media/private-picture.entity.js';
+import { PrivatePictureEntity } from '../../media/private-picture.entity.js';
 
 @Entity('thread_photos')
 @Index(['uploaderId', 'at'])
 export class PhotoEntity {
   @PrimaryColumn('uuid')
-  @ForeignKey(() => PrivatePicture, { onDelete: 'CASCADE' })
+  @ForeignKey(() => PrivatePictureEntity, { onDelete: 'CASCADE' })
   id!: string;
 
   @Column('uuid', { nullable: true })

@@ -3,7 +3,7 @@ import { DAY } from '@spotset/core';
 import { contactErrors, type ThreadPhoto } from '@spotset/core/contact';
 import { DataSource, type EntityManager } from 'typeorm';
 import { lockUsers } from '../../accounts/lock-users.js';
-import { PrivatePicture } from '../../media/private-picture.entity.js';
+import { PrivatePictureEntity } from '../../media/private-picture.entity.js';
 import { PrivatePictures } from '../../media/private-pictures.service.js';
 import type { Upload } from '../../media/upload.js';
 import { Clock } from '../../platform/clock.js';
@@ -53,7 +53,7 @@ export class ThreadPhotos {
     });
   }
 
-  async read(actor: Actor, id: string): Promise<PrivatePicture> {
+  async read(actor: Actor, id: string): Promise<PrivatePictureEntity> {
     const { manager } = this.database;
     found((await visiblePhoto(manager, id, actor.id, actor.role === 'admin'))[0]);
     return this.pictures.read(manager, id);
@@ -65,7 +65,7 @@ export class ThreadPhotos {
     if (!own || (await tx.existsBy(MessageEntity, { photoId: id }))) {
       throw new Refusal(contactErrors.photo_gone);
     }
-    await tx.update(PrivatePicture, { id }, { ownerId: memberId });
+    await tx.update(PrivatePictureEntity, { id }, { ownerId: memberId });
   }
 
   async removeUnsent(): Promise<void> {
