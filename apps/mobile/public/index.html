@@ -21,6 +21,10 @@
         display: flex;
         flex: 1;
       }
+      /* Grows and shrinks with its text, as a phone's multiline input does. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

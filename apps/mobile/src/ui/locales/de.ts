@@ -29,6 +29,10 @@ export const de: typeof en = {
     title: 'Du bist offline',
     message: 'Das ist noch nicht auf deinem Gerät gespeichert. Geh online, um es zu sehen.',
   },
+  stale: {
+    failed: 'Das ist vielleicht nicht aktuell',
+    age: 'Zuletzt aktualisiert: {{when}}',
+  },
   discard: {
     title: 'Änderungen verwerfen?',
     message: 'Deine Eingaben wurden nicht gespeichert.',

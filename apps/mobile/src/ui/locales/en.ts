@@ -27,6 +27,10 @@ export const en = {
     title: "You're offline",
     message: "This isn't saved on your device yet. Connect to see it.",
   },
+  stale: {
+    failed: 'This may be out of date',
+    age: 'Last updated {{when}}',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',

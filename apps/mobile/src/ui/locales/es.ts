@@ -29,6 +29,10 @@ export const es: typeof en = {
     title: 'Estás sin conexión',
     message: 'Esto aún no está guardado en tu dispositivo. Conéctate para verlo.',
   },
+  stale: {
+    failed: 'Puede que esto no esté al día',
+    age: 'Última actualización: {{when}}',
+  },
   discard: {
     title: '¿Descartar los cambios?',
     message: 'Lo que has escrito no se ha guardado.',

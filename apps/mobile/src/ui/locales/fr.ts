@@ -30,6 +30,10 @@ export const fr: typeof en = {
     message:
       'Ce contenu n’est pas encore sur votre appareil. Connectez-vous au réseau pour le voir.',
   },
+  stale: {
+    failed: 'Ces données sont peut-être anciennes',
+    age: 'Dernière mise à jour {{when}}',
+  },
   discard: {
     title: 'Abandonner vos modifications ?',
     message: 'Votre saisie n’a pas été enregistrée.',

@@ -2,7 +2,7 @@ import { classIcons, newClassTypeSchema, type ClassType } from '@spotset/core/cl
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../shell';
-import { FormFrame, QueryScreen } from '../../../ui';
+import { FormFrame, RecordScreen } from '../../../ui';
 import { MediaField } from '../../media/media-field';
 import { classTypeCalls } from '../calls';
 import { useT } from '../locales';
@@ -88,8 +88,8 @@ export function ClassTypeForm({ type }: { type?: ClassType }): ReactElement {
 export function ClassTypeFormScreen({ route }: ScreenProps<'ClassTypeForm'>): ReactElement {
   const t = useT();
   return (
-    <QueryScreen title={t('types.title')} query={useQuery(classTypesQuery)}>
-      {(types) => <ClassTypeForm type={types.find(({ id }) => id === route.params?.id)} />}
-    </QueryScreen>
+    <RecordScreen title={t('types.title')} query={useQuery(classTypesQuery)} id={route.params?.id}>
+      {(type) => <ClassTypeForm type={type} />}
+    </RecordScreen>
   );
 }

@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useFormat } from '../../../i18n';
+import { joined, useFormat } from '../../../i18n';
 import { navigate } from '../../../shell';
 import { ListFrame } from '../../../ui';
 import { useT } from '../locales';
 import { ClassCover } from '../parts/class-cover';
-import { joined } from '../parts/session-words';
 import { classTypesQuery } from '../queries';
 import { ClassTypeForm } from './class-type-form';
 

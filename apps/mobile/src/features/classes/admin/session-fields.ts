@@ -3,12 +3,11 @@ import { fullName } from '@spotset/core/accounts';
 import { changeScopes, type Impact } from '@spotset/core/classes';
 import { closureOn } from '@spotset/core/club';
 import { useToday } from '../../../data';
-import { useFormat } from '../../../i18n';
+import { joined, useFormat } from '../../../i18n';
 import type { Draft, Option, StockFieldSpec } from '../../../ui';
 import { useClub } from '../../club/club-calls';
 import { useCoaches } from '../../members/staff-calls';
 import { t, useT } from '../locales';
-import { joined } from '../parts/session-words';
 import type { EditSessionForm } from './session-form';
 
 type Shared = Omit<EditSessionForm, 'scope'>;

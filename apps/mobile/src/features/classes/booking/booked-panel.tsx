@@ -1,10 +1,10 @@
 import type { BookingState, SessionDetail } from '@spotset/core/classes';
 import type { ReactElement } from 'react';
 import { useNow } from '../../../data';
-import { useFormat } from '../../../i18n';
+import { joined, useFormat } from '../../../i18n';
 import { Card, SuccessPanel, Text } from '../../../ui';
 import { useT } from '../locales';
-import { deadlineText, joined } from '../parts/session-words';
+import { deadlineText } from '../parts/session-words';
 import { CalendarButton } from './calendar-button';
 import { ChanceNote } from './chance-note';
 

@@ -26,11 +26,11 @@ import {
   whereText,
 } from '../parts/session-words';
 import { useClassType } from '../parts/use-class-type';
+import { useSession } from '../parts/use-session';
 import { classKeys } from '../queries';
 import { BookingBar } from './booking-bar';
 import { OtherSessions } from './other-sessions';
 import { Standing } from './standing';
-import { useSession } from './use-session';
 
 function ClassDetail({ session }: { session: SessionDetail }): ReactElement {
   const t = useT();

@@ -4,11 +4,11 @@ import type {
   ClassSession,
   UnavailableReason,
 } from '@spotset/core/classes';
-import { errorCodeText, type Format } from '../../../i18n';
+import { errorCodeText, joined, type Format } from '../../../i18n';
 import type { ButtonProps } from '../../../ui';
 import { namesOf } from '../booking/book';
 import { t } from '../locales';
-import { deadlineText, joined, opensText } from '../parts/session-words';
+import { deadlineText, opensText } from '../parts/session-words';
 
 type Description = Pick<ButtonProps, 'label' | 'kind' | 'icon' | 'disabled'> & { note?: string };
 

@@ -1,11 +1,11 @@
 import { hasStarted, type ClassSession } from '@spotset/core/classes';
 import type { ReactNode } from 'react';
 import { useNow, useToday } from '../../../data';
-import { useFormat } from '../../../i18n';
+import { joined, useFormat } from '../../../i18n';
 import { replace } from '../../../shell';
 import { Badge, Row, Section } from '../../../ui';
 import { useT } from '../locales';
-import { joined, memberBadge, whereText } from '../parts/session-words';
+import { memberBadge, whereText } from '../parts/session-words';
 import { useFortnight } from '../timetable/use-fortnight';
 
 /** The same class on other days, up to the end of next week. */

@@ -19,10 +19,6 @@ export const de: typeof en = {
     goTo: '{{day}} ansehen',
     later: 'Eine Woche später ansehen',
   },
-  stale: {
-    failed: 'Das ist vielleicht nicht aktuell',
-    age: 'Zuletzt aktualisiert: {{when}}',
-  },
   session: {
     left_one: '{{count}} Platz frei',
     left_other: '{{count}} Plätze frei',

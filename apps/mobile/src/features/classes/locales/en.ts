@@ -17,10 +17,6 @@ export const en = {
     goTo: 'See {{day}}',
     later: 'Look a week later',
   },
-  stale: {
-    failed: 'This may be out of date',
-    age: 'Last updated {{when}}',
-  },
   session: {
     left_one: '{{count}} place left',
     left_other: '{{count}} places left',

@@ -19,10 +19,6 @@ export const es: typeof en = {
     goTo: 'Ver el {{day}}',
     later: 'Ver una semana después',
   },
-  stale: {
-    failed: 'Puede que esto no esté al día',
-    age: 'Última actualización: {{when}}',
-  },
   session: {
     left_one: '{{count}} plaza libre',
     left_other: '{{count}} plazas libres',

@@ -19,10 +19,6 @@ export const fr: typeof en = {
     goTo: 'Voir {{day}}',
     later: 'Voir une semaine plus tard',
   },
-  stale: {
-    failed: 'Ces données sont peut-être anciennes',
-    age: 'Dernière mise à jour {{when}}',
-  },
   session: {
     left_one: '{{count}} place libre',
     left_other: '{{count}} places libres',

@@ -3,10 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useNow, usePagedList } from '../../../data';
 import { openTab } from '../../../shell';
-import { Chip, ChipRow, List } from '../../../ui';
+import { Chip, ChipRow, List, useStaleNotice } from '../../../ui';
 import { ClashPrompt } from '../booking/clash-prompt';
 import { useT } from '../locales';
-import { useStaleNotice } from '../parts/use-stale-notice';
 import { classKeys, upcomingBookingsQuery } from '../queries';
 import { PastBookingCard, UpcomingBookingCard } from './booking-card';
 

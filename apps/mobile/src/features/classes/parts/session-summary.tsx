@@ -2,10 +2,10 @@ import type { ClassSession } from '@spotset/core/classes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../../data';
-import { useFormat } from '../../../i18n';
+import { joined, useFormat } from '../../../i18n';
 import { Badge, Inline, motion, space, Stack, Text, type BadgeProps } from '../../../ui';
 import { ClassCover } from './class-cover';
-import { joined, movedText, whereText } from './session-words';
+import { movedText, whereText } from './session-words';
 import { useClassType } from './use-class-type';
 
 interface SessionSummaryProps {

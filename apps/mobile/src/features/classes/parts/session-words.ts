@@ -12,16 +12,12 @@ import {
   type ClassSession,
   type TimetableSession,
 } from '@spotset/core/classes';
-import type { Format } from '../../../i18n';
+import { joined, type Format } from '../../../i18n';
 import type { BadgeProps } from '../../../ui';
 import { t } from '../locales';
 
 const FEW_PLACES = 3;
 const NO_BREAK_SPACE = '\u00a0';
-
-export function joined(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** "Tomorrow · 18:30 – 19:15" */
 export function whenText(session: ClassSession, format: Format): string {

@@ -13,11 +13,11 @@ import {
   ListScreen,
   QueryScreen,
   Tabs,
+  useStaleNotice,
 } from '../../../ui';
 import { CancelSessionSheet } from '../admin/cancel-session-sheet';
 import { useT } from '../locales';
 import { movedText, whenText, whereText } from '../parts/session-words';
-import { useStaleNotice } from '../parts/use-stale-notice';
 import { rosterQuery } from '../queries';
 import { RosterRow } from './roster-row';
 import { WalkInButton } from './walk-in-button';

@@ -2,11 +2,11 @@ import { fullName } from '@spotset/core/accounts';
 import { placesLeft, walkInRefusal, type ClassSession } from '@spotset/core/classes';
 import { useState, type ReactElement } from 'react';
 import { useUser } from '../../../data';
+import { joined } from '../../../i18n';
 import { Button, PickerSheet, toast, useAction, type Option } from '../../../ui';
 import { searchMembers } from '../../members/membership-calls';
 import { rosterCalls } from '../calls';
 import { useT } from '../locales';
-import { joined } from '../parts/session-words';
 import { thenRefresh } from '../queries';
 
 export function WalkInButton({ session }: { session: ClassSession }): ReactElement {

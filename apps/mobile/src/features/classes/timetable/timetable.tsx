@@ -12,6 +12,7 @@ import {
   Scroll,
   Stack,
   useColumn,
+  useStaleNotice,
   type Action,
   type EmptyProps,
 } from '../../../ui';
@@ -19,7 +20,6 @@ import { useClub } from '../../club/club-calls';
 import { useT } from '../locales';
 import { SessionCard, type SessionCardProps } from '../parts/session-card';
 import { useFoldedPast } from '../parts/use-folded-past';
-import { useStaleNotice } from '../parts/use-stale-notice';
 import { weekQuery } from '../queries';
 import { ClassFilter, clearClassFilter, useClassFilter } from './class-filter';
 import { DayChooser } from './day-chooser';

@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api, refresh } from '../../../data';
 import { readAll } from '../../../data/read-all';
 
-export interface AnswerCalls<Answer> {
+interface AnswerCalls<Answer> {
   useAll: () => UseQueryResult<Answer[]>;
   reread: () => Promise<void>;
   /** Without an id, it adds one. */

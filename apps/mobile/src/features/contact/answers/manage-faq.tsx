@@ -1,10 +1,9 @@
 import { faqInputSchema, type FaqEntry } from '@spotset/core/contact';
 import type { ReactElement } from 'react';
 import { navigate, type ScreenProps } from '../../../shell';
-import { FormFrame, ListFrame } from '../../../ui';
+import { FormFrame, ListFrame, RecordScreen } from '../../../ui';
 import { useT } from '../locales';
 import { faq } from './answer-calls';
-import { WithAnswer } from './with-answer';
 
 function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
   const t = useT();
@@ -32,9 +31,9 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
 export function FaqFormScreen({ route }: ScreenProps<'FaqForm'>): ReactElement {
   const t = useT();
   return (
-    <WithAnswer calls={faq} id={route.params?.id} title={t('faq.edit')}>
+    <RecordScreen query={faq.useAll()} id={route.params?.id} title={t('faq.edit')}>
       {(entry) => <FaqForm entry={entry} />}
-    </WithAnswer>
+    </RecordScreen>
   );
 }
 

@@ -1,10 +1,9 @@
 import { NAME_MARK, savedReplyInputSchema, type SavedReply } from '@spotset/core/contact';
 import type { ReactElement } from 'react';
 import { navigate, type ScreenProps } from '../../../shell';
-import { FormFrame, ListFrame } from '../../../ui';
+import { FormFrame, ListFrame, RecordScreen } from '../../../ui';
 import { useT } from '../locales';
 import { savedReplies } from './answer-calls';
-import { WithAnswer } from './with-answer';
 
 function SavedReplyForm({ reply }: { reply?: SavedReply }): ReactElement {
   const t = useT();
@@ -33,9 +32,9 @@ function SavedReplyForm({ reply }: { reply?: SavedReply }): ReactElement {
 export function SavedReplyFormScreen({ route }: ScreenProps<'SavedReplyForm'>): ReactElement {
   const t = useT();
   return (
-    <WithAnswer calls={savedReplies} id={route.params?.id} title={t('replies.edit')}>
+    <RecordScreen query={savedReplies.useAll()} id={route.params?.id} title={t('replies.edit')}>
       {(reply) => <SavedReplyForm reply={reply} />}
-    </WithAnswer>
+    </RecordScreen>
   );
 }
 

@@ -1,22 +1,12 @@
 import { MAX_MESSAGE_LENGTH, type Thread } from '@spotset/core/contact';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { errorText, fieldErrorText } from '../../../i18n';
-import { Banner, IconButton, Inline, space, Text, TextField, typography } from '../../../ui';
+import { Banner, IconButton, Inline, Text, TextField } from '../../../ui';
 import { useT } from '../locales';
 import { AttachedPhoto } from '../photos/attached-photo';
 import { usePhotoPicker } from '../photos/use-photo-picker';
 import { draftOf, editDraft, isBlank } from './drafts';
 import { useSending } from './outbox';
-
-const MOST_LINES = 5;
-const LINE_HEIGHT = typography.input.fontSize * 1.2;
-
-function linesOf(contentHeight: number): number {
-  return Math.min(
-    Math.max(Math.round((contentHeight - 2 * space.md) / LINE_HEIGHT), 1),
-    MOST_LINES,
-  );
-}
 
 interface ComposerProps {
   thread: Thread;
@@ -30,7 +20,6 @@ export function Composer({ thread, label, note, onSend }: ComposerProps): ReactE
   const draft = draftOf(thread.id, note).useValue();
   const { refusal } = useSending(thread.id);
   const picker = usePhotoPicker((photo) => editDraft(thread, { photo }, note));
-  const [lines, setLines] = useState(1);
 
   const tooLong = draft.body.trim().length > MAX_MESSAGE_LENGTH;
   const error = tooLong
@@ -67,10 +56,6 @@ export function Composer({ thread, label, note, onSend }: ComposerProps): ReactE
           placeholder={label}
           value={draft.body}
           onChange={(body) => editDraft(thread, { body }, note)}
-          numberOfLines={draft.body === '' ? 1 : lines}
-          onContentSizeChange={({ nativeEvent }) =>
-            setLines(linesOf(nativeEvent.contentSize.height))
-          }
         />
         <IconButton
           kind="primary"

@@ -9,9 +9,9 @@ import {
   Tabs,
   useDebounced,
   useSplit,
+  useStaleNotice,
   type EmptyProps,
 } from '../../../ui';
-import { useStaleNotice } from '../../classes/parts/use-stale-notice';
 import { useT } from '../locales';
 import { RecipientPicker } from '../new-thread/recipient-picker';
 import { useThreads } from '../thread-calls';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { navigate } from '../../../shell';
-import { Badge, Button, ListScreen } from '../../../ui';
-import { useStaleNotice } from '../../classes/parts/use-stale-notice';
+import { Badge, Button, ListScreen, useStaleNotice } from '../../../ui';
 import { useT } from '../locales';
 import { useThreads } from '../thread-calls';
 import { statusBadge, topicIcons } from '../thread-looks';

@@ -1,7 +1,7 @@
 import type { ThreadTopic } from '@spotset/core/contact';
 import type { ReactNode } from 'react';
 import { useUser } from '../../../data';
-import { useSession } from '../../classes/detail/use-session';
+import { useSession } from '../../classes/parts/use-session';
 import { useMachines } from '../../library/use-machines';
 import { ContextCard } from '../context-card';
 import type { Occasion } from './new-thread-draft';

@@ -1,8 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { isOffline, useNow, useOnline } from '../../../data';
-import { errorCodeText, useFormat } from '../../../i18n';
-import { Banner } from '../../../ui';
+import { isOffline } from '../../data/api-error';
+import { useNow } from '../../data/clock';
+import { useOnline } from '../../data/connection';
+import { errorCodeText, useFormat } from '../../i18n';
+import { Banner } from '../content/banner';
 import { useT } from '../locales';
 
 type Read = Pick<UseQueryResult, 'data' | 'error' | 'dataUpdatedAt'>;
