@@ -5,6 +5,7 @@ export * from './base/field-errors.ts';
 export * from './base/fields.ts';
 export * from './base/language.ts';
 export * from './base/live.ts';
+export * from './base/own-word.ts';
 export * from './base/paging.ts';
 export * from './base/typed-text.ts';
 export * from './base/weeks.ts';
