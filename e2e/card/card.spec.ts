@@ -180,7 +180,8 @@ test('an admin adds a partner, prints its instructions and exports the redemptio
   const page = await open(club, demoPerson('admin'), '/manage/partners');
   await button(page, 'Add partner').click();
   await page.getByLabel('Name', { exact: true }).fill('Bike <b>Shed</b>');
-  await page.getByRole('radio', { name: 'Sport' }).click();
+  await page.getByRole('radio', { name: 'Other' }).click();
+  await page.getByLabel('Your own category').fill('Cycling');
   const upload = async (buffer: Buffer) => {
     const [chooser] = await Promise.all([
       page.waitForEvent('filechooser'),
@@ -211,6 +212,7 @@ test('an admin adds a partner, prints its instructions and exports the redemptio
   await expect(button(page, 'Remove: Logo')).toBeVisible();
   await button(page, 'Save').click();
 
+  await expect(shown(page, 'Cycling')).toBeVisible();
   await button(page, 'Make a PIN').click();
   const [pin] = /\d{6}/.exec(await page.getByRole('status', { name: 'PIN' }).innerText());
   await look(page, 'card/manage-partner');

@@ -1,4 +1,4 @@
-import type { NewPartner, OfferInput } from '@spotset/core/card';
+import type { Partner, OfferInput } from '@spotset/core/card';
 
 export interface DemoOffer extends Partial<OfferInput> {
   /** Days from today. */
@@ -6,7 +6,7 @@ export interface DemoOffer extends Partial<OfferInput> {
   endsIn?: number;
 }
 
-interface DemoPartner extends Pick<NewPartner, 'name' | 'category'> {
+interface DemoPartner extends Pick<Partner, 'name' | 'category'> {
   logo?: string;
   offers: DemoOffer[];
 }

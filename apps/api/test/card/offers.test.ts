@@ -180,6 +180,35 @@ describe('signing a till in', () => {
 });
 
 describe('the admin', () => {
+  test('adds a partner with one `offer`, and changes it by that field', async () => {
+    const bare = { name: 'Bike Shed', category: 'Sport' };
+    expect((await admin.post('/partners', bare).expect(422)).body.fields.offers.code).toBe(
+      'required',
+    );
+    const { body } = await admin.post('/partners', { ...bare, offer: 'A free check' }).expect(201);
+    expect(body).toMatchObject({ category: 'sport', offer: 'A free check' });
+    const offersAfter = async (offer: string) =>
+      (await admin.patch(`/partners/${body.id}`, { offer }).expect(200)).body.offers;
+
+    expect(await offersAfter('5% off')).toEqual([{ ...body.offers[0], title: '5% off' }]);
+    await admin.put(`/offers/${body.offers[0].id}`, { title: 'Gone', endsOn: '2027-01-12' });
+    expect(await offersAfter('')).toMatchObject([{ title: 'Gone' }]);
+    expect(await offersAfter('A bell')).toMatchObject([{ title: 'Gone' }, { title: 'A bell' }]);
+  });
+
+  test("gives a category of the club's own, which an older app reads and saves as `other`", async () => {
+    const { id } = await addPartner(admin, [{ title: 'A bell' }], { category: 'Bike repair' });
+    const after = async (change: object) => {
+      await admin.patch(`/partners/${id}`, change).expect(200);
+      const { category, categoryName } = await partnerAs(admin, id);
+      return [category, categoryName];
+    };
+    expect(await after({ category: 'other' })).toEqual(['other', 'Bike repair']);
+    expect(await after({ categoryName: 'Bikes' })).toEqual(['other', 'Bikes']);
+    expect(await after({ category: 'sport' })).toEqual(['sport', '']);
+    expect(await after({ category: 'Cycling' })).toEqual(['other', 'Cycling']);
+  });
+
   test('switches a partner off and on', async () => {
     const { partner, ana, redeem } = await shop([{ title: 'A free juice' }], {
       website: 'juice.example',

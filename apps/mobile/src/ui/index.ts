@@ -2,6 +2,7 @@ export * from './tokens';
 
 export { Icon, IconDisc, type IconName } from './base/icon';
 export { Divider, Inline, Stack, useIsWide } from './base/layout';
+export { matchesSearch } from './base/matches-search';
 export { Pressable } from './base/pressable';
 export { Text } from './base/text';
 export { useDebounced } from './base/use-debounced';
@@ -33,7 +34,6 @@ export { MultiPickerField, PickerField } from './fields/picker-field';
 export { PickerSheet } from './fields/picker-sheet';
 export { SwitchField } from './fields/switch-field';
 export { SearchField, TextField } from './fields/text-field';
-export { matchesSearch } from './fields/use-option-search';
 
 export * from './form/bound-fields';
 export { FormSheet } from './form/form-sheet';

@@ -5,6 +5,7 @@ export * from './desk.ts';
 export * from './errors.ts';
 export * from './offer-rules.ts';
 export * from './offer.ts';
+export * from './partner-category.ts';
 export * from './partner.ts';
 export * from './redemption.ts';
 export * from './till.ts';

@@ -12,8 +12,10 @@ import {
 export const limitPeriods = ['ever', 'day', 'week', 'month'] as const;
 export type LimitPeriod = (typeof limitPeriods)[number];
 
+export const MAX_OFFER_TITLE = 120;
+
 const fields = {
-  title: textSchema(120),
+  title: textSchema(MAX_OFFER_TITLE),
   terms: textSchema(1000, 0),
   /** The first and the last day on which it can be used. */
   startsOn: calendarDateSchema.nullable(),

@@ -20,8 +20,17 @@ export const closureSchema = z.object({
 export type Closure = z.infer<typeof closureSchema>;
 export type ClosedDays = Pick<Closure, 'date' | 'lastDate'>;
 
+/** Without a last day, it is a closure of one day. */
+export function withLastDay<Days extends { date?: string | null; lastDate?: string | null }>(
+  days: Days,
+): Days & { lastDate: Days['date'] } {
+  return { ...days, lastDate: days.lastDate ?? days.date };
+}
+
 export const newClosureSchema = closureSchema
   .omit({ id: true })
+  .extend({ lastDate: calendarDateSchema.nullish() })
+  .transform(withLastDay)
   .refine(
     ({ date, lastDate }) => date <= lastDate,
     failsAs(

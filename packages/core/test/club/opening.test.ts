@@ -114,6 +114,11 @@ describe('what an admin may enter', () => {
     expect(fieldErrorsOf(error!.issues).body?.code).toBe('hours_overlap');
   });
 
+  it('reads a closure without a last day as one day', () => {
+    const closure = { date: '2027-01-08', reason: 'Works' };
+    expect(newClosureSchema.parse(closure)).toEqual({ ...closure, lastDate: '2027-01-08' });
+  });
+
   it.each([
     ['2027-01-07', 'closure_ends_before_start'],
     ['2028-01-09', 'closure_too_long'],

@@ -1,12 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import {
-  cardErrors,
-  MAX_OFFERS_A_PARTNER,
-  type OfferInput,
-  type Partner,
-} from '@spotset/core/card';
+import { cardErrors, type OfferInput, type Partner } from '@spotset/core/card';
 import { DataSource } from 'typeorm';
 import { found, Refusal } from '../../platform/errors/refusal.js';
+import { addOffer } from './add-offer.js';
 import { OfferEntity } from './offer.entity.js';
 import { PartnersService } from './partners.service.js';
 
@@ -18,12 +14,7 @@ export class OffersService {
   ) {}
 
   add(partnerId: string, offer: OfferInput): Promise<Partner> {
-    return this.partners.edit(partnerId, async (tx) => {
-      if ((await tx.countBy(OfferEntity, { partnerId, removed: false })) >= MAX_OFFERS_A_PARTNER) {
-        throw new Refusal(cardErrors.too_many_offers, { details: { max: MAX_OFFERS_A_PARTNER } });
-      }
-      await tx.insert(OfferEntity, { ...offer, partnerId });
-    });
+    return this.partners.edit(partnerId, (tx) => addOffer(tx, partnerId, offer));
   }
 
   async replace(id: string, offer: OfferInput): Promise<Partner> {

@@ -16,6 +16,9 @@ export class PartnerEntity {
   @Column('text')
   category!: PartnerCategory;
 
+  @Column('text', { default: '' })
+  categoryName!: string;
+
   @Column('text', { nullable: true })
   logoUrl!: string | null;
 

@@ -2,8 +2,10 @@ import { Injectable } from '@nestjs/common';
 import { foldText, idSchema, textSchema, type Page, type PageQuery } from '@spotset/core';
 import {
   cardTopics,
+  categoryAfter,
   hasOfferEnded,
   leadingOffer,
+  offerInputSchema,
   type NewPartner,
   type Offer,
   type Partner,
@@ -19,6 +21,7 @@ import type { Actor } from '../../platform/http/access.js';
 import { LiveEvents } from '../../platform/live/live-events.service.js';
 import { randomToken } from '../random-token.js';
 import { TillEntity } from '../till/till.entity.js';
+import { addOffer } from './add-offer.js';
 import { OfferEntity } from './offer.entity.js';
 import { PartnerEntity } from './partner.entity.js';
 import { offersOf, readOffers } from './read-offers.js';
@@ -26,7 +29,8 @@ import { offersOf, readOffers } from './read-offers.js';
 const cursorSchema = z.tuple([textSchema(2000, 0), idSchema]);
 
 const readPage = statement<PartnerEntity>(`
-  SELECT id, name, "sortName", category, "logoUrl", address, phone, website, active, removed
+  SELECT id, name, "sortName", category, "categoryName", "logoUrl", address, phone, website,
+    active, removed
   FROM partners
   WHERE NOT removed AND (active OR $1) AND ($3::text IS NULL OR ("sortName", id) > ($3, $4::uuid))
   ORDER BY "sortName", id LIMIT $2`);
@@ -62,25 +66,28 @@ export class PartnersService {
     return { ...page, items };
   }
 
-  add({ offers, ...details }: NewPartner): Promise<Partner> {
+  add({ offer: title, offers, ...details }: NewPartner): Promise<Partner> {
     return this.database.transaction(async (tx) => {
       const { id: partnerId } = await tx.save(PartnerEntity, {
         ...details,
+        ...categoryAfter(details),
         sortName: foldText(details.name),
       });
       await tx.insert(
         OfferEntity,
-        offers.map((offer) => ({ ...offer, partnerId })),
+        (offers ?? [offerInputSchema.parse({ title })]).map((offer) => ({ ...offer, partnerId })),
       );
       await tx.insert(TillEntity, { partnerId, key: randomToken() });
       return this.announce(tx, partnerId);
     });
   }
 
-  change(id: string, change: PartnerChange): Promise<Partner> {
-    return this.edit(id, (tx, { name }) =>
-      tx.update(PartnerEntity, { id }, { ...change, sortName: foldText(change.name ?? name) }),
-    );
+  change(id: string, { offer, ...change }: PartnerChange): Promise<Partner> {
+    return this.edit(id, async (tx, before) => {
+      const sortName = foldText(change.name ?? before.name);
+      await tx.update(PartnerEntity, id, { ...change, ...categoryAfter(change, before), sortName });
+      if (offer) await this.setLeadingOffer(tx, id, offer);
+    });
   }
 
   async remove(id: string): Promise<void> {
@@ -103,6 +110,16 @@ export class PartnersService {
       await work(tx, found(partner));
       return this.announce(tx, id);
     });
+  }
+
+  private async setLeadingOffer(
+    tx: EntityManager,
+    partnerId: string,
+    title: string,
+  ): Promise<void> {
+    const leading = leadingOffer(await offersOf(tx, partnerId), this.clock.today());
+    if (leading) await tx.update(OfferEntity, { id: leading.id }, { title });
+    else await addOffer(tx, partnerId, offerInputSchema.parse({ title }));
   }
 
   private async announce(tx: EntityManager, id: string): Promise<Partner> {

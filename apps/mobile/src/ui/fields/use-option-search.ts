@@ -1,5 +1,5 @@
-import { foldText } from '@spotset/core';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { matchesSearch } from '../base/matches-search';
 import { useDebounced } from '../base/use-debounced';
 import type { QueryLike } from '../states/query-state';
 import type { Option, OptionValue } from './choice-field';
@@ -9,14 +9,6 @@ export interface OptionSource<Value extends OptionValue> {
   options?: readonly Option<Value>[];
   /** Asks the server for the options that match, starting with the empty text. */
   search?: (text: string) => Promise<readonly Option<Value>[]>;
-}
-
-/** Whether each typed word is somewhere in the texts, whatever the case and accents. */
-export function matchesSearch(typed: string, ...texts: (string | null | undefined)[]): boolean {
-  const haystack = foldText(texts.join(' '));
-  return foldText(typed)
-    .split(/[\s-]+/)
-    .every((word) => haystack.includes(word));
 }
 
 export function useOptionSearch<Value extends OptionValue>(

@@ -3,7 +3,7 @@ import { Stack } from '../base/layout';
 import { Row, type RowProps } from '../content/row';
 import { Button, type Action } from '../controls/button';
 import { SearchField } from '../fields/text-field';
-import { matchesSearch } from '../fields/use-option-search';
+import { matchesSearch } from '../base/matches-search';
 import { useT } from '../locales';
 import { ListScreen, type ListProps } from '../screen/list';
 import type { FrameProps } from '../screen/screen-frame';

@@ -6,7 +6,7 @@ import {
 } from '@spotset/core/card';
 import { useRef, type ReactElement } from 'react';
 import { replace, type ScreenProps } from '../../../shell';
-import { FormFrame } from '../../../ui';
+import { FormFrame, type Draft } from '../../../ui';
 import { useT as useClubT } from '../../club/locales';
 import { MediaField } from '../../media/media-field';
 import { useT } from '../locales';
@@ -14,16 +14,22 @@ import { partnerCalls } from '../offers/partner-calls';
 import { WithPartner } from '../offers/with-partner';
 import { blankOffer, offerFormSchema, useOfferFields, type FieldSet } from './offer-fields';
 
-const detailsSchema = partnerDetailsSchema.omit({ active: true });
-const withFirstOfferSchema = detailsSchema.and(offerFormSchema);
+const withFirstOfferSchema = partnerDetailsSchema.and(offerFormSchema);
 
-function usePartnerFields(): FieldSet<Omit<PartnerDetails, 'active'>> {
+function usePartnerFields(): (partner: Draft<PartnerDetails>) => FieldSet<PartnerDetails> {
   const t = useT();
   const clubT = useClubT();
   const categories = partnerCategories.map((value) => ({ value, label: t(`category.${value}`) }));
-  return [
+  return ({ category }) => [
     { type: 'text', name: 'name', label: t('fields.name') },
     { type: 'choice', name: 'category', label: t('fields.category'), options: categories },
+    category === 'other' && {
+      type: 'text',
+      name: 'categoryName',
+      label: t('fields.categoryName'),
+      hint: t('fields.categoryNameHint'),
+      optional: true,
+    },
     {
       type: 'custom',
       name: 'logoUrl',
@@ -45,16 +51,24 @@ export function NewPartnerScreen(): ReactElement {
     <FormFrame
       title={t('admin.newPartner')}
       schema={withFirstOfferSchema}
-      defaults={{ name: '', logoUrl: null, address: '', phone: '', website: '', ...blankOffer }}
+      defaults={{
+        name: '',
+        categoryName: '',
+        logoUrl: null,
+        address: '',
+        phone: '',
+        website: '',
+        ...blankOffer,
+      }}
       fields={(values) => [
-        ...partnerFields,
+        ...partnerFields(values),
         { type: 'section', title: t('admin.firstOffer') },
         ...offerFields(values),
       ]}
       onSubmit={async (values) => {
         const offers = [offerInputSchema.parse(values)];
         const added = await partnerCalls.add({
-          ...detailsSchema.parse(values),
+          ...partnerDetailsSchema.parse(values),
           active: true,
           offers,
         });
@@ -73,7 +87,7 @@ export function EditPartnerScreen({ route }: ScreenProps<'EditPartner'>): ReactE
       {({ id, active, offer, offers, ...details }) => (
         <FormFrame
           title={t('admin.editPartner')}
-          schema={detailsSchema}
+          schema={partnerDetailsSchema}
           defaults={details}
           fields={fields}
           onSubmit={(change) => partnerCalls.change(id, change)}

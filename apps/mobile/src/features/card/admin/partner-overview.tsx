@@ -14,6 +14,7 @@ import {
   useClose,
 } from '../../../ui';
 import { useT } from '../locales';
+import { categoryLabel } from '../offers/category-label';
 import { partnerCalls } from '../offers/partner-calls';
 import { useOfferWords } from '../offers/use-offer-words';
 import { WithPartner } from '../offers/with-partner';
@@ -39,7 +40,7 @@ export function PartnerOverview({ partner }: { partner: Partner }): ReactElement
   return (
     <Screen
       title={partner.name}
-      subtitle={t(`category.${partner.category}`)}
+      subtitle={categoryLabel(partner)}
       actions={
         <Button
           small

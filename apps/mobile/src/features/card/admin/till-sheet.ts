@@ -1,5 +1,5 @@
 import { escapeHtml } from '../../../device/escape-html';
-import { currentLanguage } from '../../../i18n';
+import { currentLanguage, joined } from '../../../i18n';
 import { t } from '../locales';
 
 interface TillSheet {
@@ -39,7 +39,7 @@ export function tillSheetHtml(sheet: TillSheet): string {
 <html lang="${currentLanguage()}">
 <head><meta charset="utf-8"><title>${escapeHtml(sheet.partnerName)}</title><style>${STYLE}</style></head>
 <body>
-  <p>${escapeHtml([sheet.clubName, sheet.partnerName].filter(Boolean).join(' · '))}</p>
+  <p>${escapeHtml(joined(sheet.clubName, sheet.partnerName))}</p>
   <h1>${escapeHtml(t('sheet.title'))}</h1>
   <h2>${escapeHtml(t('sheet.once'))}</h2>
   <section>

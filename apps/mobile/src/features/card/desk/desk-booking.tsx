@@ -2,7 +2,7 @@ import { managesRoster, markRefusal, type Booking } from '@spotset/core/classes'
 import type { ReactElement } from 'react';
 import { refresh, useNow, useUser } from '../../../data';
 import { haptics } from '../../../device/haptics';
-import { useFormat } from '../../../i18n';
+import { joined, useFormat } from '../../../i18n';
 import { Badge, Banner, Button, Card, Inline, Stack, Text, useAction } from '../../../ui';
 import { rosterCalls } from '../../classes/calls';
 import { bookingBadge } from '../../classes/parts/session-words';
@@ -28,9 +28,7 @@ export function DeskBooking({ booking }: { booking: Booking }): ReactElement {
       <Inline justify="between" align="start" wrap={!attended}>
         <Stack gap="xxs" grow={attended}>
           <Text variant="row">{session.className}</Text>
-          <Text color="muted">
-            {[useFormat().clubTime(session.startAt), session.room].filter(Boolean).join(' · ')}
-          </Text>
+          <Text color="muted">{joined(useFormat().clubTime(session.startAt), session.room)}</Text>
         </Stack>
         {!attended && <Badge {...badge} />}
         {/* Away from "Mark attended", so that a double tap does not undo it. */}

@@ -138,6 +138,8 @@ export const de: typeof en = {
   fields: {
     name: 'Name',
     category: 'Kategorie',
+    categoryName: 'Eigene Kategorie',
+    categoryNameHint: 'Mitglieder sehen sie anstelle von „Sonstiges“.',
     logo: 'Logo',
     active: 'Aktiv',
     activeHint: 'Mitglieder sehen die Angebote, und die Kassen können sie einlösen.',

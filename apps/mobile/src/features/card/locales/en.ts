@@ -135,6 +135,8 @@ export const en = {
   fields: {
     name: 'Name',
     category: 'Category',
+    categoryName: 'Your own category',
+    categoryNameHint: 'Members see it in place of "Other".',
     logo: 'Logo',
     active: 'Active',
     activeHint: 'Members see its offers, and its tills can redeem them.',

@@ -138,6 +138,8 @@ export const es: typeof en = {
   fields: {
     name: 'Nombre',
     category: 'Categoría',
+    categoryName: 'Categoría propia',
+    categoryNameHint: 'Los socios la ven en lugar de «Otros».',
     logo: 'Logotipo',
     active: 'Activo',
     activeHint: 'Los socios ven sus ofertas y sus cajas pueden canjearlas.',

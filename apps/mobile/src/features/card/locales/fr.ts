@@ -139,6 +139,8 @@ export const fr: typeof en = {
   fields: {
     name: 'Nom',
     category: 'Catégorie',
+    categoryName: 'Votre propre catégorie',
+    categoryNameHint: 'Les membres la voient à la place de « Autres ».',
     logo: 'Logo',
     active: 'Actif',
     activeHint: 'Les membres voient ses offres et ses caisses peuvent les valider.',

@@ -4,6 +4,7 @@ import { useToday } from '../../../data';
 import { navigate } from '../../../shell';
 import { Row, Text } from '../../../ui';
 import { useT } from '../locales';
+import { categoryLabel } from './category-label';
 import { PartnerLogo } from './partner-logo';
 
 export function PartnerRow({ partner }: { partner: Partner }): ReactElement {
@@ -19,7 +20,7 @@ export function PartnerRow({ partner }: { partner: Partner }): ReactElement {
     >
       {offer && <Text color="secondary">{offer.title}</Text>}
       <Text variant="caption" color="muted">
-        {t(`category.${partner.category}`)}
+        {categoryLabel(partner)}
         {others.length > 0 && ` · ${t('partners.more', { count: others.length })}`}
       </Text>
     </Row>

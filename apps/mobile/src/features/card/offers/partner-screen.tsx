@@ -4,6 +4,7 @@ import { navigate, type ScreenProps } from '../../../shell';
 import { Badge, Card, Icon, Inline, Screen, Stack, Text } from '../../../ui';
 import { ContactRows } from '../../club/contact-rows';
 import { useT } from '../locales';
+import { categoryLabel } from './category-label';
 import { PartnerLogo } from './partner-logo';
 import { useOfferStanding } from './use-offer-standing';
 import { useOfferWords } from './use-offer-words';
@@ -33,7 +34,7 @@ export function PartnerScreen({ route }: ScreenProps<'Partner'>): ReactElement {
         <Screen
           hero={<PartnerLogo partner={partner} />}
           title={partner.name}
-          subtitle={t(`category.${partner.category}`)}
+          subtitle={categoryLabel(partner)}
         >
           {partner.offers.map((offer) => (
             <OfferCard key={offer.id} offer={offer} partnerId={partner.id} />

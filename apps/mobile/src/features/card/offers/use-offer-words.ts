@@ -1,5 +1,5 @@
 import type { Offer } from '@spotset/core/card';
-import { useFormat } from '../../../i18n';
+import { joined, useFormat } from '../../../i18n';
 import { useT } from '../locales';
 
 interface OfferWords {
@@ -20,5 +20,5 @@ export function useOfferWords(): OfferWords {
     if (endsOn) return t('offer.until', { date: format.date(endsOn) });
     return startsOn && t('offer.from', { date: format.date(startsOn) });
   };
-  return { limit, conditions: (offer) => [limit(offer), dates(offer)].filter(Boolean).join(' · ') };
+  return { limit, conditions: (offer) => joined(limit(offer), dates(offer)) };
 }

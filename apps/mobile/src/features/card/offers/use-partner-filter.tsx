@@ -1,12 +1,9 @@
-import {
-  partnerCategories,
-  partnerMatches,
-  type Partner,
-  type PartnerCategory,
-} from '@spotset/core/card';
+import { foldText } from '@spotset/core';
+import type { Partner } from '@spotset/core/card';
 import { useState, type ReactNode } from 'react';
-import { Chip, ChipRow, SearchField, type EmptyProps } from '../../../ui';
+import { Chip, ChipRow, matchesSearch, SearchField, type EmptyProps } from '../../../ui';
 import { useT } from '../locales';
+import { categoriesOf, categoryLabel } from './category-label';
 
 interface PartnerFilter {
   controls: ReactNode;
@@ -18,7 +15,7 @@ interface PartnerFilter {
 export function usePartnerFilter(partners: Partner[] | undefined): PartnerFilter {
   const t = useT();
   const [typed, setTyped] = useState('');
-  const [chosen, setChosen] = useState<PartnerCategory | 'all'>('all');
+  const [picked, setPicked] = useState<string>();
 
   if (!partners?.length) {
     return {
@@ -32,35 +29,39 @@ export function usePartnerFilter(partners: Partner[] | undefined): PartnerFilter
     };
   }
 
-  const categories = partnerCategories.filter(
-    (category) => category === chosen || partners.some((partner) => partner.category === category),
-  );
+  const categories = categoriesOf(partners);
+  // The last partner of the chosen category may have left meanwhile.
+  const chosen = categories.find((label) => label === picked);
+  const isShown = (partner: Partner): boolean => {
+    const label = categoryLabel(partner);
+    const titles = partner.offers.map(({ title }) => title);
+    return (
+      (!chosen || foldText(label) === foldText(chosen)) &&
+      matchesSearch(typed, partner.name, label, partner.address, ...titles)
+    );
+  };
   const showAll = (): void => {
     setTyped('');
-    setChosen('all');
+    setPicked(undefined);
   };
   return {
     controls: (
       <>
         <SearchField label={t('partners.search')} value={typed} onChange={setTyped} />
         <ChipRow exclusive label={t('fields.category')}>
-          {(['all', ...categories] as const).map((category) => (
+          {[undefined, ...categories].map((label) => (
             <Chip
-              key={category}
+              key={label ?? ''}
               exclusive
-              label={t(`category.${category}`)}
-              selected={category === chosen}
-              onPress={() => setChosen(category)}
+              label={label ?? t('category.all')}
+              selected={label === chosen}
+              onPress={() => setPicked(label)}
             />
           ))}
         </ChipRow>
       </>
     ),
-    shown: partners.filter(
-      (partner) =>
-        (chosen === 'all' || partner.category === chosen) &&
-        partnerMatches(partner, typed, t(`category.${partner.category}`)),
-    ),
+    shown: partners.filter(isShown),
     empty: {
       icon: 'search',
       title: t('partners.noMatch'),

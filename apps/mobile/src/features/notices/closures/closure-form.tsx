@@ -1,19 +1,11 @@
-import { newClosureSchema, type NewClosure } from '@spotset/core/club';
+import { newClosureSchema, withLastDay, type NewClosure } from '@spotset/core/club';
 import { closedDaysSchema } from '@spotset/core/notices';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { queryClient, useToday } from '../../../data';
-import { confirm, FormFrame, type Draft } from '../../../ui';
+import { confirm, FormFrame } from '../../../ui';
 import { useT } from '../locales';
 import { addClosure, closureImpactQuery } from './closure-calls';
 import { ImpactSection, impactText } from './closure-impact';
-
-/** Without a last day, it is a closure of one day. */
-function withLastDay(draft: Draft<NewClosure>): Draft<NewClosure> {
-  return { ...draft, lastDate: draft.lastDate || draft.date };
-}
-
-const formSchema = z.preprocess(withLastDay, newClosureSchema);
 
 export function ClosureForm(): ReactElement {
   const t = useT();
@@ -33,7 +25,7 @@ export function ClosureForm(): ReactElement {
   return (
     <FormFrame
       title={t('closures.new')}
-      schema={formSchema}
+      schema={newClosureSchema}
       defaults={{}}
       onSubmit={close}
       submitLabel={t('closures.close')}

@@ -1,7 +1,7 @@
 import { referralRuleInputSchema, type ReferralRule } from '@spotset/core/referrals';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../shell';
-import { FormFrame, GoneScreen, QueryScreen } from '../../../ui';
+import { FormFrame, RecordScreen } from '../../../ui';
 import { useT } from '../locales';
 import { removeRule, saveRule, useRules } from '../rule-calls';
 
@@ -36,15 +36,9 @@ export function RuleForm({ rule }: { rule?: ReferralRule }): ReactElement {
 
 export function RuleFormScreen({ route }: ScreenProps<'ReferralRuleForm'>): ReactElement {
   const t = useT();
-  const query = useRules();
-  const id = route.params?.id;
-  if (!id) return <RuleForm />;
   return (
-    <QueryScreen title={t('rules.edit')} query={query}>
-      {(rules) => {
-        const rule = rules.find((each) => each.id === id);
-        return rule ? <RuleForm rule={rule} /> : <GoneScreen title={t('rules.edit')} />;
-      }}
-    </QueryScreen>
+    <RecordScreen title={t('rules.edit')} query={useRules()} id={route.params?.id}>
+      {(rule) => <RuleForm rule={rule} />}
+    </RecordScreen>
   );
 }
