@@ -8,7 +8,7 @@ export const messageDraftSchema = z.object({
   /** The thread's newest message when she began to write. */
   afterId: z.string().optional(),
 });
-export type MessageDraft = z.infer<typeof messageDraftSchema>;
+type MessageDraft = z.infer<typeof messageDraftSchema>;
 
 const drafts = defineStored('contact.draft', messageDraftSchema, { body: '', photo: null });
 
@@ -19,19 +19,6 @@ export function draftOf(threadId: string, note = false): Stored<MessageDraft> {
 
 export function isBlank({ body, photo }: MessageDraft): boolean {
   return body.trim() === '' && !photo;
-}
-
-/** Puts what could not be sent back, ahead of whatever she has typed since. */
-export function giveBack(
-  draft: Stored<MessageDraft>,
-  { body, photo, afterId }: MessageDraft,
-): void {
-  const since = draft.get();
-  draft.set({
-    body: [body, since.body].filter(Boolean).join('\n'),
-    photo: photo ?? since.photo,
-    afterId,
-  });
 }
 
 export function editDraft(

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { defineStored, isApiError } from '../../../data';
 import { postMessage } from '../thread-calls';
-import { draftOf, giveBack, isBlank, messageDraftSchema } from './drafts';
+import { draftOf, isBlank, messageDraftSchema } from './drafts';
 
 const unsentSchema = messageDraftSchema.extend({ id: z.string(), note: z.boolean() });
 export type Unsent = z.infer<typeof unsentSchema>;
@@ -13,7 +13,7 @@ export type Unsent = z.infer<typeof unsentSchema>;
 /** By thread. A message keeps its id here until the server has it, so no retry posts twice. */
 const outboxes = defineStored('contact.outbox', z.array(unsentSchema), []);
 
-export interface Sending {
+interface Sending {
   running?: boolean;
   /** Why the outbox is still full. */
   failure?: unknown;
@@ -32,11 +32,32 @@ export function forgetSendings(): void {
   useSendings.setState({}, true);
 }
 
+function setOutbox(threadId: string, unsent: Unsent[]): void {
+  if (unsent.length > 0) outboxes.of(threadId).set(unsent);
+  else outboxes.of(threadId).clear();
+}
+
 export function dropUnsent(threadId: string, id: string): void {
-  const outbox = outboxes.of(threadId);
-  const rest = outbox.get().filter((unsent) => unsent.id !== id);
-  if (rest.length > 0) outbox.set(rest);
-  else outbox.clear();
+  const outbox = outboxes.of(threadId).get();
+  setOutbox(
+    threadId,
+    outbox.filter((unsent) => unsent.id !== id),
+  );
+}
+
+/**
+ * Returns a refused message to the draft, and with it those behind it, which would otherwise
+ * overtake it. A draft holds one photo, so any further one waits in the outbox by itself.
+ */
+function takeBack(threadId: string, { note, afterId }: Unsent): void {
+  const [draft, outbox] = [draftOf(threadId, note), outboxes.of(threadId).get()];
+  const parts = [...outbox.filter((unsent) => unsent.note === note), draft.get()];
+  const [photo = null, ...further] = parts.flatMap((part) => part.photo ?? []);
+  draft.set({ body: parts.flatMap(({ body }) => body || []).join('\n'), photo, afterId });
+  setOutbox(threadId, [
+    ...outbox.filter((unsent) => unsent.note !== note),
+    ...further.map((photo) => ({ id: randomUUID(), body: '', photo, note })),
+  ]);
 }
 
 /** Only then is it certain that nothing was stored. */
@@ -52,8 +73,7 @@ async function sendInOrder(threadId: string): Promise<Sending> {
     await postMessage(threadId, { ...message, photoId: photo?.id });
   } catch (error) {
     if (!wasRefused(error)) return { failure: error };
-    giveBack(draftOf(threadId, unsent.note), unsent);
-    dropUnsent(threadId, unsent.id);
+    takeBack(threadId, unsent);
     return { refusal: error };
   }
   dropUnsent(threadId, unsent.id);
