@@ -37,11 +37,17 @@ module.exports = {
     package: appId,
     versionCode: buildNumber,
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: BLACK },
+    adaptiveIcon: {
+      foregroundImage: asset('adaptive-icon.png'),
+      monochromeImage: asset('adaptive-icon.png'),
+      backgroundColor: BLACK,
+    },
     permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM'],
     // Libraries declare these for parts of themselves that Spotset does not use.
     blockedPermissions: [
       'ACCESS_NOTIFICATION_POLICY',
+      'ACCESS_WIFI_STATE',
+      'FOREGROUND_SERVICE',
       'READ_CALENDAR',
       'WRITE_CALENDAR',
       'READ_EXTERNAL_STORAGE',
