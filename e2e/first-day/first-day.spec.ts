@@ -66,6 +66,8 @@ test('the owner sets the club up, and its first member signs up, books, trains a
   await test.step('she signs in, names the club and sets its hours', async () => {
     await desk.goto(club.url);
     await typeSignIn(desk, OWNER);
+    await fill(desk, { 'First name': 'Olga' });
+    await press(desk, 'Get started');
     await sees(desk, 'Nobody can sign up');
     await look(desk, 'first-day/today', { staff: true });
     await press(desk, 'Name the club');

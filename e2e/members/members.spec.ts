@@ -53,7 +53,7 @@ test('an admin imports a list whose columns and dates need her word', async ({ o
   await expect(button(page, /Ana Silva.*Expired/)).toBeVisible();
 });
 
-test('the desk adds a member, gives her a code and a coach, then ends and renews her', async ({
+test('the desk adds a member, gives her a code and a coach, then ends, renews and erases her', async ({
   open,
 }) => {
   const [admin] = await Promise.all([
@@ -117,6 +117,14 @@ test('the desk adds a member, gives her a code and a coach, then ends and renews
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Zoé Roy' })).toBeVisible();
   await expect(page.getByText('Signs in as zoe.roy@test.example')).toBeVisible();
+
+  await button(page, 'Delete app account').click();
+  await button(page, 'Delete for good').click();
+  await expect(page.getByText('Not signed up yet')).toBeVisible();
+  await button(page, 'Remove from the list').click();
+  await button(page.getByRole('dialog'), 'Remove').click();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await expect(button(page, /Zoé/)).toHaveCount(0);
 });
 
 test('on a tablet, in German, an admin invites, promotes and deactivates staff', async ({

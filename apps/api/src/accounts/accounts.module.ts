@@ -2,13 +2,16 @@ import { Global, Module } from '@nestjs/common';
 import { Authenticator } from '../platform/http/access.js';
 import { Settings } from '../platform/settings.js';
 import { AccessTokens } from './access-tokens.js';
+import { AccountErasure } from './account-erasure.service.js';
 import { AccountMails } from './auth/account-mails.service.js';
 import { Attempts } from './auth/attempts.service.js';
 import { AuthController } from './auth/auth.controller.js';
-import { LogInService } from './auth/log-in.service.js';
+import { MagicLinkService } from './auth/magic-link.service.js';
 import { MailedLinks } from './auth/mailed-links.service.js';
+import { NumberGuesses } from './auth/number-guesses.service.js';
 import { OneTimeCodes } from './auth/one-time-codes.service.js';
 import { PasswordService } from './auth/password.service.js';
+import { RecoveryService } from './auth/recovery.service.js';
 import { Secrets } from './auth/secrets.service.js';
 import { SignIns } from './auth/sign-ins.service.js';
 import { SignUpService } from './auth/sign-up.service.js';
@@ -25,10 +28,10 @@ import { StaffController } from './staff/staff.controller.js';
 import { StaffService } from './staff/staff.service.js';
 
 const shared = [
+  AccountErasure,
   Directory,
   MemberList,
   MembershipsService,
-  OwnAccount,
   PasswordService,
   PersonalData,
   SignUpReferrals,
@@ -46,9 +49,12 @@ const shared = [
     { provide: Authenticator, useClass: SignInAuthenticator },
     AccountMails,
     Attempts,
-    LogInService,
+    MagicLinkService,
     MailedLinks,
+    NumberGuesses,
     OneTimeCodes,
+    OwnAccount,
+    RecoveryService,
     Secrets,
     SignIns,
     SignUpService,

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DAY, HOUR, idSchema, instantSchema } from '@spotset/core';
 import {
   INBOX_KEEPS_DAYS,
-  type Announcement as Entry,
+  type Announcement,
   type InboxPage,
   type InboxQuery,
   type Receipts,
@@ -61,7 +61,7 @@ export class InboxService {
     };
   }
 
-  async get(actor: Actor, id: string): Promise<Entry> {
+  async get(actor: Actor, id: string): Promise<Announcement> {
     const [entry] = await readEntry(this.database.manager, actor.id, id);
     return toAnnouncement(found(entry), actor.language, this.clock.timeZone);
   }

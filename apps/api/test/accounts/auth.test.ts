@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@spotset/core';
+import { DAY, HOUR, MINUTE } from '@spotset/core';
 import { readMailedLink, signedInSchema } from '@spotset/core/accounts';
 import { describe, expect, test } from 'vitest';
 import { SignUpReferrals } from '../../src/accounts/sign-up-referrals.service.js';
@@ -83,6 +83,31 @@ describe('signing up', () => {
       expect(await fieldErrors(request)).toEqual({ memberNo: 'member_no_unknown' });
     },
   );
+
+  test('a network gets 100 guesses at numbers an hour, and members on it still get in', async () => {
+    const [ana, zoe, eva] = [await club.member(), await listed(), await listed({ email: null })];
+    const from = (ip: string, route: string, body, send = post) =>
+      send(`/auth/${route}`, { password, ...body }).set('X-Forwarded-For', ip);
+    const wifi = '2001:db8::1';
+    const guess = (memberNo: string) => ({ email: 'guess@test.example', memberNo });
+    await Promise.all(
+      Array.from({ length: 100 }, (_, n) =>
+        from(`2001:db8::${n}`, 'signup', guess(`G${n}`), n % 2 ? post : other.post).expect(422),
+      ),
+    );
+
+    for (const route of ['signup', 'login', 'magic']) {
+      for (const memberNo of ['nobody', ana.memberNo, zoe.memberNo])
+        await from(wifi, route, guess(memberNo)).expect(429);
+    }
+    const { email, memberNo } = ana;
+    await from(wifi, 'login', { email, memberNo, password: ana.password }).expect(200);
+    await from(wifi, 'login', { email: admin.email, password: admin.password }).expect(200);
+    await from(wifi, 'signup', zoe).expect(202);
+    await from('203.0.113.9', 'signup', guess(eva.memberNo)).expect(202);
+    await club.clock.advance(HOUR);
+    await from(wifi, 'signup', guess(eva.memberNo)).expect(202);
+  });
 
   test('a link survives a mail scanner, works once, and gives nothing to whoever asked for it', async () => {
     const { email, memberNo } = await listed();

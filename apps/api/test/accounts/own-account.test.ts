@@ -86,31 +86,45 @@ test("her export holds her data, and no secret or other member's data", async ()
   for (const foreign of ['argon2', bea.id, bea.email]) expect(text).not.toContain(foreign);
 });
 
-test('deleting promotes her queues, leaves no trace of her, and frees the membership', async () => {
-  const [ana, bea] = await club.members(2);
-  const session = await makeSession(club, admin, { capacity: 1, inHours: 1 });
-  await book(ana, session);
-  const { id } = await book(bea, session);
+const deletions = {
+  herself: async (ana) => {
+    await ana.delete('/me').expect(422);
+    await ana.delete('/me', { currentPassword: ana.password }).expect(204);
+  },
+  'an admin': async ({ memberNo }) => {
+    const [{ id }] = await club.sql('SELECT id FROM memberships WHERE "memberNo" = $1', memberNo);
+    await admin.delete(`/memberships/${id}/account`).expect(204);
+    await admin.delete(`/memberships/${id}/account`).expect(204);
+  },
+};
 
-  await ana.delete('/me').expect(422);
-  await ana.delete('/me', { currentPassword: ana.password }).expect(204);
-  await ana.get('/me').expect(401);
-  expect((await bea.get('/bookings')).body.items).toMatchObject([{ id, status: 'booked' }]);
-  expect(await toldOf(bea, session)).toHaveLength(1);
-  for (const { tablename } of await club.sql(
-    `SELECT tablename FROM pg_tables WHERE schemaname = 'public'`,
-  )) {
-    expect(
-      await club.sql(`SELECT * FROM ${tablename} t WHERE strpos(t::text, $1) > 0`, ana.id),
-      tablename,
-    ).toEqual([]);
-  }
+test.each(Object.keys(deletions))(
+  'a deletion by %s frees her places and number, and leaves no trace',
+  async (who) => {
+    const [ana, bea] = await club.members(2);
+    const session = await makeSession(club, admin, { capacity: 1, inHours: 1 });
+    await book(ana, session);
+    const { id } = await book(bea, session);
 
-  const again = { email: ana.email, memberNo: ana.memberNo };
-  await post('/auth/signup', again).expect(202);
-  const { code } = await club.nextMail(ana.email);
-  expect((await post('/auth/signup', { ...again, code }).expect(200)).body.user).toMatchObject({
-    profileComplete: false,
-    birthYear: null,
-  });
-});
+    await deletions[who](ana);
+    await ana.get('/me').expect(401);
+    expect((await bea.get('/bookings')).body.items).toMatchObject([{ id, status: 'booked' }]);
+    expect(await toldOf(bea, session)).toHaveLength(1);
+    for (const { tablename } of await club.sql(
+      `SELECT tablename FROM pg_tables WHERE schemaname = 'public'`,
+    )) {
+      expect(
+        await club.sql(`SELECT * FROM ${tablename} t WHERE strpos(t::text, $1) > 0`, ana.id),
+        tablename,
+      ).toEqual([]);
+    }
+
+    const again = { email: ana.email, memberNo: ana.memberNo };
+    await post('/auth/signup', again).expect(202);
+    const { code } = await club.nextMail(ana.email);
+    expect((await post('/auth/signup', { ...again, code }).expect(200)).body.user).toMatchObject({
+      profileComplete: false,
+      birthYear: null,
+    });
+  },
+);

@@ -16,7 +16,7 @@ export function birthYearSchema(now: Date): z.ZodNumber {
   return wholeNumberSchema(EARLIEST_BIRTH_YEAR, now.getUTCFullYear());
 }
 
-/** What Profile setup asks. A member's profile is complete once sex, birth year and goal are set. */
+/** What Profile setup asks a member. Her profile is complete once sex, birth year and goal are set. */
 export const profileSchema = z.object({
   firstName: nameSchema,
   sex: sexSchema,
@@ -26,6 +26,10 @@ export const profileSchema = z.object({
   notificationConsent: z.boolean(),
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** What it asks the admin that `create-admin` made. Invited staff have a name already. */
+export const staffProfileSchema = z.object({ firstName: nameSchema, lastName: lastNameSchema });
+export type StaffProfile = z.infer<typeof staffProfileSchema>;
 
 /** `PATCH /me` answers `User`. Only staff may change `lastName`: a member's comes from the club's list. */
 export const profileChangeSchema = profileSchema.extend({ lastName: lastNameSchema }).partial();

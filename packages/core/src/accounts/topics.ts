@@ -1,7 +1,7 @@
 export const accountTopics = {
   /** To its owner: her profile, role or membership changed, so `GET /me` has news. */
   account: 'account',
-  /** To admins: the member list changed. */
+  /** To the staff: the member list changed. */
   memberships: 'memberships',
   /** To admins: the staff changed. */
   staff: 'staff',

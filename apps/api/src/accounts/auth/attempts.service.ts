@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { commonErrors, DAY, MINUTE, SECOND } from '@spotset/core';
+import { commonErrors, DAY, HOUR, MINUTE, SECOND } from '@spotset/core';
 import { DataSource, LessThan } from 'typeorm';
 import { Clock } from '../../platform/clock.js';
 import { statement } from '../../platform/database/statement.js';
@@ -12,6 +12,7 @@ const limits = {
   password: { most: 10, period: 15 * MINUTE },
   mail: { most: 5, period: 15 * MINUTE },
   dailyMail: { most: 20, period: DAY },
+  numberGuess: { most: 100, period: HOUR },
 };
 type Limit = keyof typeof limits;
 
@@ -22,11 +23,11 @@ const countAttempt = statement<AttemptCountEntity>(`
     "endsAt" = CASE WHEN a."endsAt" > $2 THEN a."endsAt" ELSE $3 END
   RETURNING *`);
 
-const keyOf = (limit: Limit, account: string): string => digest(`${limit} ${account}`);
+const keyOf = (limit: Limit, who: string): string => digest(`${limit} ${who}`);
 
 /**
- * Rate limits by account, counted in the database so that they hold across servers. Call it outside
- * any transaction: a refused try must stay counted.
+ * Rate limits, counted in the database so that they hold across servers. Call it outside any
+ * transaction: a refused try must stay counted.
  */
 @Injectable()
 export class Attempts {
@@ -46,6 +47,10 @@ export class Attempts {
     await this.count('dailyMail', account);
   }
 
+  countNumberGuess(network: string): Promise<void> {
+    return this.count('numberGuess', network);
+  }
+
   /** Counts before it checks, so that guesses made at once cannot pass the limit. */
   async tryPassword<Result>(account: string, check: () => Promise<Result>): Promise<Result> {
     await this.count('password', account);
@@ -58,11 +63,11 @@ export class Attempts {
     await this.database.manager.delete(AttemptCountEntity, { key: keyOf('password', account) });
   }
 
-  private async count(limit: Limit, account: string): Promise<void> {
+  private async count(limit: Limit, who: string): Promise<void> {
     const { most, period } = limits[limit];
     const now = this.clock.now();
     const endsAt = new Date(now.getTime() + period);
-    const [counted] = await countAttempt(this.database.manager, keyOf(limit, account), now, endsAt);
+    const [counted] = await countAttempt(this.database.manager, keyOf(limit, who), now, endsAt);
     if (counted && counted.count > most) {
       const retryAfterSeconds = Math.ceil((counted.endsAt.getTime() - now.getTime()) / SECOND);
       throw new Refusal(commonErrors.rate_limited, { details: { retryAfterSeconds } });

@@ -1,4 +1,4 @@
-import { Body, Controller, HttpCode, HttpStatus, Post, Res } from '@nestjs/common';
+import { Body, Controller, HttpCode, HttpStatus, Ip, Post, Res } from '@nestjs/common';
 import {
   forgotSchema,
   logInSchema,
@@ -22,9 +22,11 @@ import {
 import type { Response } from 'express';
 import { Public } from '../../platform/http/access.js';
 import { Answers } from '../../platform/http/contract.js';
-import { LogInService } from './log-in.service.js';
+import { MagicLinkService } from './magic-link.service.js';
 import { MailedLinks } from './mailed-links.service.js';
+import { NumberGuesses } from './number-guesses.service.js';
 import { PasswordService } from './password.service.js';
+import { RecoveryService } from './recovery.service.js';
 import { SignIns } from './sign-ins.service.js';
 import { SignUpService } from './sign-up.service.js';
 
@@ -32,8 +34,10 @@ import { SignUpService } from './sign-up.service.js';
 @Public()
 export class AuthController {
   constructor(
+    private readonly guesses: NumberGuesses,
     private readonly signUps: SignUpService,
-    private readonly logIns: LogInService,
+    private readonly magicLink: MagicLinkService,
+    private readonly recovery: RecoveryService,
     private readonly passwords: PasswordService,
     private readonly links: MailedLinks,
     private readonly signIns: SignIns,
@@ -42,10 +46,12 @@ export class AuthController {
   @Post('signup')
   @HttpCode(HttpStatus.OK)
   @Answers(signedInSchema.or(signUpStartedSchema))
-  signUp(
+  async signUp(
     @Body({ schema: signUpSchema }) request: SignUp,
+    @Ip() ip: string,
     @Res({ passthrough: true }) response: Response,
   ): Promise<SignedIn | SignUpStarted> {
+    await this.guesses.limit(ip, request);
     if (request.code) return this.signUps.finishWithCode(request, request.code);
     response.status(HttpStatus.ACCEPTED);
     return this.signUps.start(request);
@@ -54,8 +60,9 @@ export class AuthController {
   @Post('login')
   @HttpCode(HttpStatus.OK)
   @Answers(signedInSchema)
-  logIn(@Body({ schema: logInSchema }) request: LogIn): Promise<SignedIn> {
-    return this.logIns.withPassword(request);
+  async logIn(@Body({ schema: logInSchema }) request: LogIn, @Ip() ip: string): Promise<SignedIn> {
+    await this.guesses.limit(ip, request);
+    return this.passwords.logIn(request);
   }
 
   @Post('magic')
@@ -63,10 +70,12 @@ export class AuthController {
   @Answers(signedInSchema)
   async magic(
     @Body({ schema: magicSchema }) request: Magic,
+    @Ip() ip: string,
     @Res({ passthrough: true }) response: Response,
   ): Promise<SignedIn | undefined> {
-    if (request.code) return this.logIns.withCode(request, request.code);
-    await this.logIns.mailLink(request);
+    await this.guesses.limit(ip, request);
+    if (request.code) return this.magicLink.finishWithCode(request, request.code);
+    await this.magicLink.start(request);
     response.status(HttpStatus.ACCEPTED);
     return undefined;
   }
@@ -74,14 +83,14 @@ export class AuthController {
   @Post('forgot')
   @HttpCode(HttpStatus.ACCEPTED)
   forgot(@Body({ schema: forgotSchema }) request: Forgot): Promise<void> {
-    return this.passwords.forgot(request);
+    return this.recovery.start(request);
   }
 
   @Post('reset')
   @HttpCode(HttpStatus.OK)
   @Answers(signedInSchema)
   reset(@Body({ schema: resetPasswordSchema }) request: ResetPassword): Promise<SignedIn> {
-    return this.passwords.resetWithCode(request);
+    return this.recovery.finishWithCode(request);
   }
 
   @Post('link')

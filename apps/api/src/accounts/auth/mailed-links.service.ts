@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { OpenLink, SignedIn } from '@spotset/core/accounts';
-import { LogInService } from './log-in.service.js';
+import { MagicLinkService } from './magic-link.service.js';
 import { OneTimeCodes } from './one-time-codes.service.js';
 import { PasswordService } from './password.service.js';
 import { SignUpService } from './sign-up.service.js';
@@ -11,7 +11,7 @@ export class MailedLinks {
   constructor(
     private readonly codes: OneTimeCodes,
     private readonly signUp: SignUpService,
-    private readonly logIn: LogInService,
+    private readonly magicLink: MagicLinkService,
     private readonly passwords: PasswordService,
   ) {}
 
@@ -21,10 +21,10 @@ export class MailedLinks {
       case 'signup':
         return this.signUp.finishWithLink(code, password);
       case 'signin':
-        return this.logIn.withLink(code);
+        return this.magicLink.finishWithLink(code);
       case 'reset':
       case 'invite':
-        return this.passwords.resetWithLink(code, password);
+        return this.passwords.reset(code, password);
     }
   }
 }

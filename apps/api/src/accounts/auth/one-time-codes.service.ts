@@ -12,12 +12,12 @@ import { digest, randomCode, randomToken, Secrets } from './secrets.service.js';
 export const codeLifetimes = { mailed: 15 * MINUTE, desk: DAY, invitation: 7 * DAY };
 const TRIES = 5;
 
-export interface IssuedCode extends MailedLink {
+interface IssuedCode extends MailedLink {
   code: string;
   expiresAt: Date;
 }
 
-type CodeFacts = Pick<OneTimeCodeEntity, 'purpose' | 'sentTo'> &
+export type CodeFacts = Pick<OneTimeCodeEntity, 'purpose' | 'sentTo'> &
   Partial<Pick<OneTimeCodeEntity, 'membershipId' | 'userId' | 'language' | 'referralCode'>>;
 
 function lifetimeOf({ purpose, sentTo }: CodeFacts): number {

@@ -1,76 +1,60 @@
 import { Injectable } from '@nestjs/common';
 import {
+  accountErrors,
   accountFieldErrors,
-  type Forgot,
+  type LogIn,
   type PasswordChange,
-  type ResetPassword,
   type SignedIn,
 } from '@spotset/core/accounts';
-import { DataSource, In, type EntityManager } from 'typeorm';
-import { statement } from '../../platform/database/statement.js';
+import { DataSource, type EntityManager } from 'typeorm';
 import { found, Refusal } from '../../platform/errors/refusal.js';
 import type { Actor } from '../../platform/http/access.js';
-import type { MembershipEntity } from '../membership.entity.js';
 import { UserEntity } from '../user.entity.js';
-import { AccountMails } from './account-mails.service.js';
 import { Attempts } from './attempts.service.js';
+import { accountName, identify } from './identify.js';
 import type { OneTimeCodeEntity } from './one-time-code.entity.js';
 import { OneTimeCodes } from './one-time-codes.service.js';
 import { hashPassword, isPassword } from './passwords.js';
 import { SignIns } from './sign-ins.service.js';
 
-/** A family shares an address; a list that gives hundreds the desk's must not flood it. */
-const MOST_SHARING_AN_ADDRESS = 10;
-
 const required = { code: 'required', message: 'A password is needed.' };
 
-const unclaimedWithEmail = statement<Pick<MembershipEntity, 'memberNo' | 'firstName'>>(`
-  SELECT "memberNo", "firstName" FROM memberships m
-  WHERE email = $1 AND NOT EXISTS (SELECT FROM users WHERE "membershipId" = m.id)
-  LIMIT ${MOST_SHARING_AN_ADDRESS}`);
-
+/** Checks and replaces passwords. */
 @Injectable()
 export class PasswordService {
   constructor(
     private readonly database: DataSource,
     private readonly attempts: Attempts,
     private readonly codes: OneTimeCodes,
-    private readonly mails: AccountMails,
     private readonly signIns: SignIns,
   ) {}
 
-  /** Mails each person at that address her number and, if she has an account, a way back into it. */
-  async forgot({ email, language = 'en' }: Forgot): Promise<void> {
-    await this.attempts.countMail(email);
-    await this.database.transaction(async (tx) => {
-      const users = await tx.find(UserEntity, {
-        where: { email, active: true },
-        relations: { membership: true },
-        take: MOST_SHARING_AN_ADDRESS,
+  async logIn({ password, ...identity }: LogIn): Promise<SignedIn> {
+    const { manager } = this.database;
+    const { email, memberNo } = identity;
+    const { user: named } = await identify(manager, identity);
+    const user = named ?? (memberNo ? null : await manager.findOneBy(UserEntity, { email }));
+    // A member's guesses count in one place, with her number or without it.
+    const right = await this.attempts.tryPassword(user?.id ?? accountName(identity), () =>
+      isPassword(user?.passwordHash, password),
+    );
+    if (!user || !right) throw new Refusal(accountErrors.wrong_credentials);
+    if (!named) throw Refusal.onField('memberNo', accountFieldErrors.member_no_required);
+
+    return this.database.transaction(async (tx) => {
+      // A change of password that commits meanwhile must not leave this device signed in.
+      const current = await tx.findOne(UserEntity, {
+        where: { id: user.id },
+        lock: { mode: 'for_no_key_update' },
       });
-      for (const user of users) {
-        const issued = await this.codes.issue(tx, {
-          purpose: 'reset',
-          userId: user.id,
-          sentTo: email,
-        });
-        await this.mails.sendCode(tx, user, issued, user.membership?.memberNo);
-      }
-      for (const { memberNo, firstName } of await unclaimedWithEmail(tx, email)) {
-        await this.mails.sendNumber(tx, { email, firstName, language }, memberNo);
-      }
+      if (current?.passwordHash !== user.passwordHash)
+        throw new Refusal(accountErrors.wrong_credentials);
+      return this.signIns.start(tx, current);
     });
   }
 
-  async resetWithCode({ email, code: typed, password }: ResetPassword): Promise<SignedIn> {
-    const code = await this.codes.findByCode(
-      { sentTo: email, purpose: In(['reset', 'invite']) },
-      typed,
-    );
-    return this.resetWithLink(code, password);
-  }
-
-  async resetWithLink(code: OneTimeCodeEntity, password: string | undefined): Promise<SignedIn> {
+  /** Spends the code of a reset or an invitation, and signs her in. */
+  async reset(code: OneTimeCodeEntity, password: string | undefined): Promise<SignedIn> {
     if (!password) throw Refusal.onField('password', required);
     const passwordHash = await hashPassword(password);
     const signedIn = await this.database.transaction(async (tx) => {
@@ -107,7 +91,6 @@ export class PasswordService {
     keptSignInId?: string,
   ): Promise<void> {
     await tx.update(UserEntity, userId, { passwordHash });
-    await this.codes.voidFor(tx, { userId });
     await this.signIns.endAllOf(tx, userId, keptSignInId);
   }
 }

@@ -18,6 +18,7 @@ import { AccessTokens } from '../access-tokens.js';
 import { SignInEntity } from '../sign-in.entity.js';
 import { viewUser } from '../user-view.js';
 import { UserEntity } from '../user.entity.js';
+import { OneTimeCodes } from './one-time-codes.service.js';
 import { digest, randomToken, Secrets } from './secrets.service.js';
 
 const IDLE_LIFETIME = 180 * DAY;
@@ -32,6 +33,7 @@ export class SignIns {
     private readonly clock: Clock,
     private readonly accessTokens: AccessTokens,
     private readonly secrets: Secrets,
+    private readonly codes: OneTimeCodes,
     private readonly live: LiveEvents,
     jobs: Jobs,
   ) {
@@ -90,8 +92,12 @@ export class SignIns {
     );
   }
 
-  /** A device that is signed out gets no more pushes. One that stays registers for them again. */
+  /**
+   * Also voids the codes that would start a new one. A device that is signed out gets no more
+   * pushes; one that stays registers for them again.
+   */
   async endAllOf(tx: EntityManager, userId: string, exceptId?: string): Promise<void> {
+    await this.codes.voidFor(tx, { userId });
     await this.end(tx, exceptId ? { userId, id: Not(exceptId) } : { userId });
     await tx.update(UserEntity, userId, { pushTokens: [] });
     await this.live.publish(tx, { userIds: [userId] }, { topic: accountTopics.account });

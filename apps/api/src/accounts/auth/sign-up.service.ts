@@ -16,7 +16,6 @@ import { MembershipEntity } from '../membership.entity.js';
 import { SignUpReferrals } from '../sign-up-referrals.service.js';
 import { UserEntity } from '../user.entity.js';
 import { AccountMails } from './account-mails.service.js';
-import { Attempts } from './attempts.service.js';
 import type { OneTimeCodeEntity } from './one-time-code.entity.js';
 import { OneTimeCodes } from './one-time-codes.service.js';
 import { hashPassword } from './passwords.js';
@@ -38,7 +37,6 @@ export class SignUpService {
   constructor(
     private readonly database: DataSource,
     private readonly clock: Clock,
-    private readonly attempts: Attempts,
     private readonly codes: OneTimeCodes,
     private readonly mails: AccountMails,
     private readonly signIns: SignIns,
@@ -53,12 +51,10 @@ export class SignUpService {
     const { id: membershipId, email, firstName } = membership;
     if (!email) return { sentTo: null };
 
-    await this.attempts.countMail(membershipId);
-    await this.database.transaction(async (tx) => {
-      const facts = { membershipId, sentTo: email, language, referralCode };
-      const issued = await this.codes.issue(tx, { purpose: 'signup', ...facts });
-      await this.mails.sendCode(tx, { email, firstName, language }, issued);
-    });
+    const facts = { purpose: 'signup', membershipId, language, referralCode } as const;
+    await this.mails.limitedFor(membershipId, (tx) =>
+      this.mails.sendCode(tx, { email, firstName, language }, facts),
+    );
     return { sentTo: masked(email) };
   }
 
@@ -116,7 +112,11 @@ export class SignUpService {
       );
       if (referralCode)
         await this.referrals.record(tx, { referralCode, membership, userId: user.id });
-      await this.live.publish(tx, { roles: ['admin'] }, { topic: accountTopics.memberships });
+      await this.live.publish(
+        tx,
+        { roles: ['coach', 'admin'] },
+        { topic: accountTopics.memberships },
+      );
       return this.signIns.start(tx, user);
     });
   }

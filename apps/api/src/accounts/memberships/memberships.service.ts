@@ -51,7 +51,7 @@ export class MembershipsService {
     return update;
   }
 
-  /** Only a membership that nobody has claimed: an account is its owner's to delete. */
+  /** Only a membership that nobody has claimed: an account has to be deleted first. */
   remove(id: string): Promise<void> {
     return this.database.transaction(async (tx) => {
       await this.list.open(tx);

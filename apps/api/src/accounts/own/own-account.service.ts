@@ -6,7 +6,7 @@ import {
   type ProfileChange,
   type User,
 } from '@spotset/core/accounts';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { z } from 'zod';
 import { Clock } from '../../platform/clock.js';
 import { found, Refusal } from '../../platform/errors/refusal.js';
@@ -15,7 +15,6 @@ import { LiveEvents } from '../../platform/live/live-events.service.js';
 import { lockUsers } from '../lock-users.js';
 import { MembershipEntity } from '../membership.entity.js';
 import { PersonalData } from '../personal-data.service.js';
-import { keepAnAdminBesides } from '../staff/last-admin.js';
 import { viewUser } from '../user-view.js';
 import { UserEntity } from '../user.entity.js';
 
@@ -43,7 +42,9 @@ export class OwnAccount {
       await lockUsers(tx, [actor.id]);
       const user = found(await tx.findOneBy(UserEntity, { id: actor.id }));
       tx.merge(UserEntity, user, change, actor.role === 'member' ? {} : { lastName });
-      user.profileComplete ||= [user.sex, user.birthYear, user.goal].every(Boolean);
+      const asked =
+        actor.role === 'member' ? [user.sex, user.birthYear, user.goal] : [change.firstName];
+      user.profileComplete ||= asked.every(Boolean);
       await tx.save(user);
       await this.live.publish(tx, { userIds: [actor.id] }, { topic: accountTopics.account });
       return this.view(actor, tx);
@@ -62,20 +63,5 @@ export class OwnAccount {
         ...(await this.personalData.export(tx, actor.id)),
       };
     });
-  }
-
-  /** Checks that the account may go, and holds it so that nothing is added to it meanwhile. */
-  async holdForErasure(tx: EntityManager, actor: Actor): Promise<void> {
-    if (actor.role !== 'member') await keepAnAdminBesides(tx, actor.id);
-    await lockUsers(tx, [actor.id]);
-  }
-
-  /** Her line on the member list is the club's record: it stays, and can be claimed again. */
-  async erase(tx: EntityManager, actor: Actor): Promise<void> {
-    await this.personalData.erase(tx, actor.id);
-    await tx.delete(UserEntity, actor.id);
-    await this.live.disconnect(tx, [actor.id]);
-    const topic = actor.role === 'member' ? accountTopics.memberships : accountTopics.staff;
-    await this.live.publish(tx, { roles: ['admin'] }, { topic });
   }
 }

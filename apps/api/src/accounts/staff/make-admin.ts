@@ -11,17 +11,12 @@ export async function makeAdmin(
   password: string,
 ): Promise<'created' | 'reset'> {
   const passwordHash = await hashPassword(password);
-  const admin = {
-    role: 'admin',
-    active: true,
-    invited: false,
-    profileComplete: true,
-    passwordHash,
-  } as const;
+  const admin = { role: 'admin', active: true, invited: false, passwordHash } as const;
   return database.transaction(async (tx) => {
     const known = await tx.findOneBy(UserEntity, { email, membershipId: IsNull() });
     if (!known) {
-      await tx.insert(UserEntity, { ...admin, email, firstName: 'Admin' });
+      // The name stands in until she gives her own, which her first sign-in asks for.
+      await tx.insert(UserEntity, { ...admin, email, firstName: 'Admin', profileComplete: false });
       return 'created';
     }
     await tx.update(UserEntity, known.id, admin);

@@ -18,8 +18,6 @@ import { found, Refusal } from '../../platform/errors/refusal.js';
 import type { Actor } from '../../platform/http/access.js';
 import { LiveEvents } from '../../platform/live/live-events.service.js';
 import { AccountMails } from '../auth/account-mails.service.js';
-import { Attempts } from '../auth/attempts.service.js';
-import { OneTimeCodes } from '../auth/one-time-codes.service.js';
 import { SignIns } from '../auth/sign-ins.service.js';
 import { MemberList } from '../memberships/member-list.service.js';
 import { UserEntity } from '../user.entity.js';
@@ -40,8 +38,6 @@ export class StaffService {
   constructor(
     private readonly database: DataSource,
     private readonly clock: Clock,
-    private readonly attempts: Attempts,
-    private readonly codes: OneTimeCodes,
     private readonly mails: AccountMails,
     private readonly signIns: SignIns,
     private readonly memberList: MemberList,
@@ -88,8 +84,7 @@ export class StaffService {
   async inviteAgain(id: string): Promise<void> {
     if ((await this.one(id)).status !== 'invited')
       throw new Refusal(membershipErrors.invitation_closed);
-    await this.attempts.countMail(id);
-    await this.database.transaction(async (tx) =>
+    await this.mails.limitedFor(id, async (tx) =>
       this.mailInvitation(tx, found(await tx.findOneBy(UserEntity, { id }))),
     );
   }
@@ -110,17 +105,11 @@ export class StaffService {
 
   private async shutOut(tx: EntityManager, userId: string): Promise<void> {
     await this.signIns.endAllOf(tx, userId);
-    await this.codes.voidFor(tx, { userId });
     await this.memberList.unassignCoach(tx, userId);
   }
 
-  private async mailInvitation(tx: EntityManager, user: UserEntity): Promise<void> {
-    const issued = await this.codes.issue(tx, {
-      purpose: 'invite',
-      userId: user.id,
-      sentTo: user.email,
-    });
-    await this.mails.sendCode(tx, user, issued);
+  private mailInvitation(tx: EntityManager, user: UserEntity): Promise<void> {
+    return this.mails.sendCode(tx, user, { purpose: 'invite', userId: user.id });
   }
 
   private async changed(tx: EntityManager, id: string): Promise<StaffMember> {

@@ -67,6 +67,11 @@ export async function removeMembership(id: string): Promise<void> {
   void refresh(['memberships', 'list']);
 }
 
+export async function deleteAccountOf(id: string): Promise<void> {
+  await api.delete(`/memberships/${id}/account`);
+  await refresh(['memberships']);
+}
+
 export async function placesReleasedBy(
   id: string,
   validUntil: CalendarDate,

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { PASSWORD_MIN_LENGTH, codeSchema, newPasswordSchema } from '@spotset/core/accounts';
+import { codeSchema, newPasswordSchema } from '@spotset/core/accounts';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import {
@@ -13,6 +13,7 @@ import {
   useAppForm,
 } from '../../../ui';
 import { useT } from '../locales';
+import { NewPasswordField } from './fields';
 
 interface CodeStepProps {
   title: string;
@@ -59,16 +60,7 @@ export function CodeStep(props: CodeStepProps): ReactElement {
         autoFocus
         onSubmitEditing={withPassword ? () => form.setFocus('password') : form.submit}
       />
-      {withPassword && (
-        <FormText
-          form={form}
-          name="password"
-          kind="newPassword"
-          label={t('password.new')}
-          hint={t('password.rule', { min: PASSWORD_MIN_LENGTH })}
-          onSubmitEditing={form.submit}
-        />
-      )}
+      {withPassword && <NewPasswordField form={form} name="password" label={t('password.new')} />}
       {onResend && (
         <Stack align="start">
           <Button kind="link" label={t('code.resend')} busy={resend.busy} onPress={resend.run} />

@@ -1,9 +1,10 @@
 import { forgotSchema } from '@spotset/core/accounts';
 import { useState, type ReactElement } from 'react';
-import { Button, FormSubmit, FormText, Inline, Screen, useAppForm } from '../../../ui';
+import { Button, FormSubmit, Inline, Screen, useAppForm } from '../../../ui';
 import { askForReset, resetPassword } from '../auth-calls';
 import { useT } from '../locales';
 import { CodeStep } from './code-step';
+import { EmailField } from './fields';
 
 export function ForgotScreen(): ReactElement {
   const t = useT();
@@ -40,14 +41,7 @@ export function ForgotScreen(): ReactElement {
       gap="card"
       footer={<FormSubmit form={form} label={t('forgot.send')} />}
     >
-      <FormText
-        form={form}
-        name="email"
-        kind="email"
-        label={t('email')}
-        enterKeyHint="send"
-        onSubmitEditing={form.submit}
-      />
+      <EmailField form={form} name="email" />
       <Inline>
         <Button
           kind="link"

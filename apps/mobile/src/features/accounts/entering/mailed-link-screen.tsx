@@ -1,5 +1,4 @@
 import {
-  PASSWORD_MIN_LENGTH,
   accountErrors,
   linkPassword,
   mailedLinkPath,
@@ -19,7 +18,6 @@ import {
   Banner,
   Button,
   FormSubmit,
-  FormText,
   IconButton,
   Inline,
   Screen,
@@ -29,6 +27,7 @@ import {
 } from '../../../ui';
 import { spendLink } from '../auth-calls';
 import { useT } from '../locales';
+import { NewPasswordField } from './fields';
 
 const EXPIRED = accountErrors.link_expired.code;
 
@@ -109,16 +108,11 @@ function LiveLink({ link }: { link: MailedLink }): ReactElement {
     >
       {user && <Banner message={t('link.replaces', { email: user.email })} />}
       {password !== 'none' && (
-        <FormText
+        <NewPasswordField
           form={form}
           name="password"
-          kind="newPassword"
           label={t(link.purpose === 'reset' ? 'password.new' : 'password.label')}
-          hint={t(password === 'optional' ? 'password.optionalRule' : 'password.rule', {
-            min: PASSWORD_MIN_LENGTH,
-          })}
           optional={password === 'optional'}
-          onSubmitEditing={form.submit}
         />
       )}
     </Screen>

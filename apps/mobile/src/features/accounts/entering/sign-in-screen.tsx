@@ -22,6 +22,7 @@ import { askForSignInLink, logIn, logInWithCode } from '../auth-calls';
 import { LanguageChoice } from '../language-choice';
 import { useT } from '../locales';
 import { CodeStep } from './code-step';
+import { EmailField, MemberNoField } from './fields';
 
 const ways = ['password', 'link'] as const;
 
@@ -120,22 +121,12 @@ export function SignInScreen(): ReactElement {
         value={way}
         onChange={setWay}
       />
-      <FormText
-        form={form}
-        name="email"
-        kind="email"
-        label={t('email')}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('memberNo')}
-      />
-      <FormText
+      <EmailField form={form} name="email" next="memberNo" />
+      <MemberNoField
         form={form}
         name="memberNo"
-        kind="reference"
-        label={t('memberNo')}
         hint={t('signIn.memberNoHint')}
-        enterKeyHint={byPassword ? 'next' : 'send'}
-        onSubmitEditing={byPassword ? () => form.setFocus('password') : form.submit}
+        next={byPassword ? 'password' : undefined}
       />
       <Stack gap="none">
         {byPassword && (

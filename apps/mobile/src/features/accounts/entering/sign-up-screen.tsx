@@ -1,15 +1,11 @@
-import {
-  PASSWORD_MIN_LENGTH,
-  signUpSchema,
-  type SignUp,
-  type SignUpStarted,
-} from '@spotset/core/accounts';
+import { signUpSchema, type SignUp, type SignUpStarted } from '@spotset/core/accounts';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../shell';
 import { FormSubmit, FormText, Screen, useAppForm } from '../../../ui';
 import { finishSignUp, startSignUp } from '../auth-calls';
 import { useT } from '../locales';
 import { CodeStep } from './code-step';
+import { EmailField, MemberNoField, NewPasswordField } from './fields';
 
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
   const t = useT();
@@ -42,32 +38,9 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
       gap="card"
       footer={<FormSubmit form={form} label={t('continue')} />}
     >
-      <FormText
-        form={form}
-        name="memberNo"
-        kind="reference"
-        label={t('memberNo')}
-        hint={t('signUp.memberNoHint')}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('email')}
-      />
-      <FormText
-        form={form}
-        name="email"
-        kind="email"
-        label={t('email')}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormText
-        form={form}
-        name="password"
-        kind="newPassword"
-        label={t('password.label')}
-        hint={t('password.optionalRule', { min: PASSWORD_MIN_LENGTH })}
-        optional
-        onSubmitEditing={form.submit}
-      />
+      <MemberNoField form={form} name="memberNo" hint={t('signUp.memberNoHint')} next="email" />
+      <EmailField form={form} name="email" next="password" />
+      <NewPasswordField form={form} name="password" label={t('password.label')} optional />
       <FormText
         form={form}
         name="referralCode"

@@ -92,6 +92,7 @@ export const es: typeof en = {
   setup: {
     title: 'Sobre ti',
     intro: 'Para proponerte programas a tu medida.',
+    staffIntro: 'Los socios ven tu nombre en tus respuestas y tus clases.',
     notify: 'Avisarme',
     notifyHint: 'Cuando consigas plaza, cambie una clase o haya novedades del club.',
     finish: 'Empezar',

@@ -93,6 +93,7 @@ export const fr: typeof en = {
   setup: {
     title: 'À propos de vous',
     intro: 'Pour vous proposer des programmes adaptés.',
+    staffIntro: 'Les membres voient votre nom sur vos réponses et vos cours.',
     notify: 'Me prévenir',
     notifyHint: 'Quand une place se libère, qu’un cours est déplacé ou que le club a du nouveau.',
     finish: 'C’est parti',

@@ -1,13 +1,11 @@
-import { lastNameSchema, nameSchema, type ProfileChange } from '@spotset/core/accounts';
+import { staffProfileSchema, type ProfileChange } from '@spotset/core/accounts';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { useUser } from '../../../data';
-import { FormSubmit, FormText, Screen, toast, useAppForm, useClose } from '../../../ui';
+import { FormSubmit, Screen, toast, useAppForm, useClose } from '../../../ui';
 import { useT } from '../locales';
 import { changeProfile } from '../me-calls';
 import { aboutMemberSchema, MemberFields } from './member-fields';
-
-const staffNameSchema = z.object({ firstName: nameSchema, lastName: lastNameSchema });
+import { StaffFields } from './staff-fields';
 
 function useSave(): (change: ProfileChange) => Promise<void> {
   const t = useT();
@@ -40,11 +38,10 @@ function MemberProfileForm(): ReactElement {
 
 function StaffProfileForm(): ReactElement {
   const t = useT();
-  const form = useAppForm({ schema: staffNameSchema, defaults: useUser(), onSubmit: useSave() });
+  const form = useAppForm({ schema: staffProfileSchema, defaults: useUser(), onSubmit: useSave() });
   return (
     <Screen title={t('profile.edit')} gap="card" footer={<FormSubmit form={form} />}>
-      <FormText form={form} name="firstName" kind="name" label={t('firstName')} />
-      <FormText form={form} name="lastName" kind="name" label={t('lastName')} optional />
+      <StaffFields form={form} />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { clock } from '../../../data';
 import { FormChoice, FormNumber, FormText, type AppForm, type IconName } from '../../../ui';
 import { useT } from '../locales';
 
-export type AboutMember = Pick<Profile, 'firstName' | 'sex' | 'birthYear' | 'goal'>;
+type AboutMember = Pick<Profile, 'firstName' | 'sex' | 'birthYear' | 'goal'>;
 
 export function aboutMemberSchema(): z.ZodType<AboutMember> {
   return profileSchema

@@ -1,3 +1,4 @@
+import { fullName } from '@spotset/core/accounts';
 import type { ReactElement } from 'react';
 import { useToday, useUser } from '../../../data';
 import { shareFile } from '../../../device/share';
@@ -33,8 +34,9 @@ export function ProfileButton(): ReactElement {
 
 function Identity(): ReactElement {
   const t = useT();
-  const { firstName, lastName, email, role, memberNo } = useUser();
-  const name = `${firstName} ${lastName}`.trim();
+  const user = useUser();
+  const { email, role, memberNo } = user;
+  const name = fullName(user);
   return (
     <Card>
       <Inline gap="lg">

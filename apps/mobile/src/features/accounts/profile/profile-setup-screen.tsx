@@ -1,3 +1,4 @@
+import { staffProfileSchema } from '@spotset/core/accounts';
 import { useState, type ReactElement } from 'react';
 import { report, useUser } from '../../../data';
 import { explainThenAsk } from '../../../device/alerts';
@@ -16,13 +17,36 @@ import { askThenSignOut } from '../leaving';
 import { useT } from '../locales';
 import { changeProfile } from '../me-calls';
 import { aboutMemberSchema, MemberFields } from './member-fields';
+import { StaffFields } from './staff-fields';
 
-export function ProfileSetupScreen(): ReactElement {
+function LanguageAndSignOut(): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  const signOut = useAction(askThenSignOut);
+  return (
+    <>
+      <ChoiceField
+        label={t('language')}
+        options={languageOptions}
+        value={language}
+        onChange={chooseLanguage}
+      />
+      <Button
+        kind="quiet"
+        small
+        label={t('signOut.action')}
+        busy={signOut.busy}
+        onPress={signOut.run}
+      />
+    </>
+  );
+}
+
+function MemberSetup(): ReactElement {
   const t = useT();
   const user = useUser();
   const language = useLanguage();
   const [notificationConsent, setConsent] = useState(user.notificationConsent);
-  const signOut = useAction(askThenSignOut);
   const form = useAppForm({
     schema: aboutMemberSchema(),
     defaults: user,
@@ -54,19 +78,33 @@ export function ProfileSetupScreen(): ReactElement {
       }
     >
       <MemberFields form={form} />
-      <ChoiceField
-        label={t('language')}
-        options={languageOptions}
-        value={language}
-        onChange={chooseLanguage}
-      />
-      <Button
-        kind="quiet"
-        small
-        label={t('signOut.action')}
-        busy={signOut.busy}
-        onPress={signOut.run}
-      />
+      <LanguageAndSignOut />
     </Screen>
   );
+}
+
+function StaffSetup(): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  const form = useAppForm({
+    schema: staffProfileSchema,
+    defaults: { firstName: '', lastName: '' },
+    guard: false,
+    onSubmit: (name) => changeProfile({ ...name, language }),
+  });
+  return (
+    <Screen
+      title={t('setup.title')}
+      subtitle={t('setup.staffIntro')}
+      gap="card"
+      footer={<FormSubmit form={form} label={t('setup.finish')} />}
+    >
+      <StaffFields form={form} />
+      <LanguageAndSignOut />
+    </Screen>
+  );
+}
+
+export function ProfileSetupScreen(): ReactElement {
+  return useUser().role === 'member' ? <MemberSetup /> : <StaffSetup />;
 }

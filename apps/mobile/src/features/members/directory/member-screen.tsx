@@ -7,7 +7,6 @@ import {
   Badge,
   Button,
   Card,
-  confirm,
   IconButton,
   Inline,
   QueryScreen,
@@ -15,33 +14,13 @@ import {
   Rows,
   Screen,
   Text,
-  useAction,
-  useClose,
 } from '../../../ui';
 import { useT } from '../locales';
-import { removeMembership, useMembership } from '../membership-calls';
+import { useMembership } from '../membership-calls';
 import { CoachRow } from './coach-row';
 import { DeskCodeRow } from './desk-code-row';
+import { RemovalButton } from './removal-button';
 import { ValiditySheet, type ValidityChange } from './validity-sheet';
-
-function RemoveButton({ membership }: { membership: Membership }): ReactElement {
-  const t = useT();
-  const close = useClose();
-  const removal = useAction(async () => {
-    const sure = await confirm({
-      title: t('member.removeTitle', { name: fullName(membership) }),
-      message: t('member.removeMessage'),
-      confirmLabel: t('member.remove'),
-      danger: true,
-    });
-    if (!sure) return;
-    await removeMembership(membership.id);
-    close();
-  });
-  return (
-    <Button kind="quiet" label={t('member.remove')} busy={removal.busy} onPress={removal.run} />
-  );
-}
 
 function Member(props: { membership: Membership; onRefresh: () => unknown }): ReactElement {
   const { membership, onRefresh } = props;
@@ -99,7 +78,7 @@ function Member(props: { membership: Membership; onRefresh: () => unknown }): Re
       {valid && (
         <Button kind="danger" label={t('validity.end.title')} onPress={() => setChange('end')} />
       )}
-      {!userId && <RemoveButton membership={membership} />}
+      <RemovalButton membership={membership} />
       {change && (
         <ValiditySheet membership={membership} change={change} onClose={() => setChange(null)} />
       )}

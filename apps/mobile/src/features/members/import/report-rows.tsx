@@ -1,5 +1,5 @@
 import type { ChangedLine, ImportLine, ImportReport, RefusedLine } from '@spotset/core/accounts';
-import { useFormat } from '../../../i18n';
+import { joined, useFormat } from '../../../i18n';
 import { Text, type RowProps } from '../../../ui';
 import { useT } from '../locales';
 
@@ -16,7 +16,7 @@ export function useReportRows(report: ImportReport, kind: ReportKind): RowProps[
     const [title = '', ...rest] = [name, t('report.row', { row: String(row) }), number].filter(
       Boolean,
     );
-    return { title, subtitle: rest.join(' · ') };
+    return { title, subtitle: joined(...rest) };
   };
   const changeText = ({ field, from, to }: ChangedLine['changes'][number]): string => {
     const shown = (value: string): string => (field === 'validUntil' ? format.date(value) : value);

@@ -17,9 +17,9 @@ import { refreshMemberships } from '../membership-calls';
 import { uploadMemberList } from './import-calls';
 
 /** What the admin has said about how to read the file. */
-export type Reading = Pick<ImportOptions, 'columns' | 'dateOrder'>;
+type Reading = Pick<ImportOptions, 'columns' | 'dateOrder'>;
 
-export type ImportStage =
+type ImportStage =
   | { at: 'start' }
   | { at: 'working'; progressId: string; step: 'uploading' | ImportProgress['step']; share: number }
   | { at: 'failed'; message: string; retry?: () => Promise<void> }
@@ -27,7 +27,7 @@ export type ImportStage =
   | { at: 'dates'; layout: ImportLayout; example: string }
   | { at: 'report'; layout: ImportLayout; report: ImportReport };
 
-export interface MemberImport {
+interface MemberImport {
   file: PickedFile | null;
   stage: ImportStage;
   chooseFile: () => Promise<void>;

@@ -48,10 +48,24 @@ export const de: typeof en = {
     noAccount: 'Noch nicht registriert',
     noCoach: 'Kein Coach',
     assignCoach: 'Coach zuweisen',
-    remove: 'Von der Liste entfernen',
-    removeTitle: '{{name}} entfernen?',
-    removeMessage:
-      'Mit dieser Nummer kann sich niemand registrieren, bis sie erneut hinzugefügt oder importiert wird.',
+  },
+  removal: {
+    account: {
+      action: 'App-Konto löschen',
+      question: 'Konto von {{name}} löschen?',
+      message:
+        'Nur auf Wunsch des Mitglieds. Profil, Workouts, Messwerte und Nachrichten werden endgültig gelöscht und Buchungen freigegeben. Die Mitgliedschaft bleibt auf der Liste.',
+      confirm: 'Endgültig löschen',
+      done: 'Konto gelöscht',
+    },
+    membership: {
+      action: 'Von der Liste entfernen',
+      question: '{{name}} entfernen?',
+      message:
+        'Mit dieser Nummer kann sich niemand registrieren, bis sie erneut hinzugefügt oder importiert wird.',
+      confirm: 'Entfernen',
+      done: 'Von der Liste entfernt',
+    },
   },
   form: {
     newTitle: 'Neues Mitglied',

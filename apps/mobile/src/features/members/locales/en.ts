@@ -45,9 +45,23 @@ export const en = {
     noAccount: 'Not signed up yet',
     noCoach: 'No coach',
     assignCoach: 'Assign a coach',
-    remove: 'Remove from the list',
-    removeTitle: 'Remove {{name}}?',
-    removeMessage: 'Nobody can sign up with this number until it is added or imported again.',
+  },
+  removal: {
+    account: {
+      action: 'Delete app account',
+      question: 'Delete the account of {{name}}?',
+      message:
+        'Do this only when the member asks for it. Their profile, workouts, measurements and messages are erased for good, and their bookings are released. The membership stays on the list.',
+      confirm: 'Delete for good',
+      done: 'Account deleted',
+    },
+    membership: {
+      action: 'Remove from the list',
+      question: 'Remove {{name}}?',
+      message: 'Nobody can sign up with this number until it is added or imported again.',
+      confirm: 'Remove',
+      done: 'Removed from the list',
+    },
   },
   form: {
     newTitle: 'New member',

@@ -48,10 +48,23 @@ export const es: typeof en = {
     noAccount: 'Aún no se ha registrado',
     noCoach: 'Sin entrenador',
     assignCoach: 'Asignar entrenador',
-    remove: 'Quitar de la lista',
-    removeTitle: '¿Quitar a {{name}}?',
-    removeMessage:
-      'Nadie podrá registrarse con este número hasta que se añada o se importe de nuevo.',
+  },
+  removal: {
+    account: {
+      action: 'Eliminar la cuenta',
+      question: '¿Eliminar la cuenta de {{name}}?',
+      message:
+        'Hazlo solo si el socio lo pide. Su perfil, entrenamientos, medidas y mensajes se borran para siempre, y se liberan sus reservas. Su abono sigue en la lista.',
+      confirm: 'Eliminar definitivamente',
+      done: 'Cuenta eliminada',
+    },
+    membership: {
+      action: 'Quitar de la lista',
+      question: '¿Quitar a {{name}}?',
+      message: 'Nadie podrá registrarse con este número hasta que se añada o se importe de nuevo.',
+      confirm: 'Quitar',
+      done: 'Socio quitado de la lista',
+    },
   },
   form: {
     newTitle: 'Nuevo socio',

@@ -48,10 +48,24 @@ export const fr: typeof en = {
     noAccount: 'Pas encore de compte',
     noCoach: 'Aucun coach',
     assignCoach: 'Attribuer un coach',
-    remove: 'Retirer de la liste',
-    removeTitle: 'Retirer {{name}} ?',
-    removeMessage:
-      'Personne ne pourra s’inscrire avec ce numéro tant qu’il n’aura pas été ajouté ou importé de nouveau.',
+  },
+  removal: {
+    account: {
+      action: 'Supprimer le compte',
+      question: 'Supprimer le compte de {{name}} ?',
+      message:
+        'Uniquement à la demande du membre. Son profil, ses séances, ses mesures et ses messages sont effacés pour de bon, et ses réservations sont libérées. Son abonnement reste dans la liste.',
+      confirm: 'Supprimer définitivement',
+      done: 'Compte supprimé',
+    },
+    membership: {
+      action: 'Retirer de la liste',
+      question: 'Retirer {{name}} ?',
+      message:
+        'Personne ne pourra s’inscrire avec ce numéro tant qu’il n’aura pas été ajouté ou importé de nouveau.',
+      confirm: 'Retirer',
+      done: 'Membre retiré de la liste',
+    },
   },
   form: {
     newTitle: 'Nouveau membre',

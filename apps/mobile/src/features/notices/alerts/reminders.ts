@@ -2,7 +2,7 @@ import type { Booking } from '@spotset/core/classes';
 import { reminderTime } from '@spotset/core/notices';
 import { clock, currentUser, queryClient, takeTurns } from '../../../data';
 import { systemAlerts, type SystemAlert } from '../../../device/alerts';
-import { currentFormat } from '../../../i18n';
+import { currentFormat, joined } from '../../../i18n';
 import { upcomingBookingsQuery } from '../../classes/queries';
 import { t } from '../locales';
 import { wishesOf } from '../settings/notice-settings';
@@ -16,7 +16,7 @@ const inTurn = takeTurns();
 
 function reminderOf({ id, session }: Booking, confirmedAt: Date): SystemAlert {
   const format = currentFormat();
-  const where = [format.dateTime(session.startAt), session.room].filter(Boolean).join(' · ');
+  const where = joined(format.dateTime(session.startAt), session.room);
   return {
     id: `${PREFIX}${id} ${session.startAt}`,
     title: t('reminder.title', { name: session.className }),

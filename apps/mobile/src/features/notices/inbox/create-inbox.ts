@@ -14,7 +14,7 @@ import { mergeItems, withMarks, type InboxState, type Marks } from './inbox-stat
 /** Past this many entries, the next catch-up starts afresh from the newest page. */
 const MAX_KEPT = 300;
 
-export interface InboxParts {
+interface InboxParts {
   fetchPage: (query: Partial<InboxQuery>) => Promise<InboxPage>;
   sendReceipts: (receipts: Receipts) => Promise<void>;
   state: Pick<Stored<InboxState>, 'get' | 'set'>;
@@ -26,7 +26,7 @@ export interface InboxParts {
   onArrival: (items: Announcement[]) => Promise<void>;
 }
 
-export interface Inbox {
+interface Inbox {
   catchUp(): Promise<void>;
   loadOlder(): Promise<void>;
   /** Takes an entry that came by itself, in a push. */

@@ -7,7 +7,7 @@ import { createInbox } from './create-inbox';
 import { emptyInbox, inboxStateSchema, isUnread, marksSchema, noMarks } from './inbox-state';
 
 export const inboxState = defineStored('notices.inbox', inboxStateSchema, emptyInbox);
-export const inboxMarks = defineStored('notices.marks', marksSchema, noMarks);
+const inboxMarks = defineStored('notices.marks', marksSchema, noMarks);
 
 export const inbox = createInbox({
   fetchPage: (params) => api.get('/announcements', { params }),
