@@ -131,7 +131,7 @@ test('a question reaches the desk, and the answer comes back', async ({ open }) 
   });
 
   await test.step('she closes it, says that it helped, and writes again', async () => {
-    await button(member, 'That’s all, close it').click();
+    await button(member, 'That’s solved').click();
     await member.getByRole('radio', { name: 'Yes' }).click();
     await expect(desk.getByRole('group', { name: 'Said it helped: 100%' })).toBeVisible();
     await look(member, 'contact/closed');

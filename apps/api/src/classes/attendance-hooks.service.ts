@@ -9,7 +9,7 @@ export interface AttendanceChange {
   attended: boolean;
 }
 
-export type AttendanceHook = (tx: EntityManager, change: AttendanceChange) => Promise<void>;
+type AttendanceHook = (tx: EntityManager, change: AttendanceChange) => Promise<void>;
 
 /** Lets another subject act on attendance, in the transaction that records it. */
 @Injectable()

@@ -10,13 +10,13 @@ import { momentOf } from './club-time.js';
 import { Places } from './places.service.js';
 import { lockSessions } from './session.queries.js';
 
-export interface MembershipEnd {
+interface MembershipEnd {
   userId: string;
   /** The last valid day. Null ends everything that has not started. */
   validUntil: CalendarDate | null;
 }
 
-export interface LostPlace {
+interface LostPlace {
   userId: string;
   className: string;
   startAt: Date;

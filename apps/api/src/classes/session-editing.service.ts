@@ -24,7 +24,7 @@ import { SessionCancellation } from './session-cancellation.service.js';
 import { checkedCoach } from './session-setup.js';
 import { idsOf, lockSessions } from './session.queries.js';
 
-export type SessionEdit = Omit<SessionChange, 'status' | 'reason' | 'scope'>;
+type SessionEdit = Omit<SessionChange, 'status' | 'reason' | 'scope'>;
 
 /** Moves locked sessions, and changes their room, coach, capacity or booking window. */
 @Injectable()

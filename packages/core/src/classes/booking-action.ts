@@ -5,7 +5,7 @@ import {
   type BookingRefusal,
   type HeldBooking,
 } from './booking-rules.ts';
-import { bookingOpensAt, cancelDeadline, changeRefusal } from './session-rules.ts';
+import { bookingOpensAt, changeRefusal } from './session-rules.ts';
 import type { BookingState } from './session.ts';
 
 /** The class's one button. Every `reason` is also the code of the error that the server gives. */
@@ -15,8 +15,8 @@ export type BookingAction<Held = HeldBooking> =
   | { kind: 'switch'; from: Held[] }
   | { kind: 'join_waitlist'; ahead: number }
   | { kind: 'opens'; opensAt: Date }
-  | { kind: 'cancel'; bookingId: string; deadline: Date }
-  | { kind: 'leave_waitlist'; bookingId: string; position: number }
+  | { kind: 'cancel' }
+  | { kind: 'leave_waitlist' }
   | { kind: 'unavailable'; reason: UnavailableReason };
 
 /** `overlap`: she holds a place at the same time that it is too late to give up. */
@@ -25,9 +25,7 @@ export type UnavailableReason = Exclude<BookingRefusal, 'booking_not_open'> | 'o
 function actionOnOwn({ session, now }: BookingFacts, booking: BookingState): BookingAction<never> {
   const reason = changeRefusal(session, now) ?? cancelRefusal({ ...booking, session }, now);
   if (reason) return { kind: 'unavailable', reason };
-  return booking.position === null
-    ? { kind: 'cancel', bookingId: booking.id, deadline: cancelDeadline(session) }
-    : { kind: 'leave_waitlist', bookingId: booking.id, position: booking.position };
+  return { kind: booking.position === null ? 'cancel' : 'leave_waitlist' };
 }
 
 export function bookingAction<Held extends HeldBooking>(

@@ -43,7 +43,7 @@ export type BookingRefusal =
   | 'full'
   | CancelRefusal;
 
-export type BookingDecision<Held> =
+type BookingDecision<Held> =
   | { outcome: 'exists'; booking: BookingState }
   | { outcome: 'book'; release: Held[] }
   | { outcome: 'queue' }

@@ -33,9 +33,9 @@ export type NewSeries = z.infer<typeof newSeriesSchema>;
 export const seriesSchema = newSeriesSchema.safeExtend({ id: idSchema });
 export type Series = z.infer<typeof seriesSchema>;
 
-export type SeriesSchedule = Pick<Series, 'startDate' | 'time' | 'endDate'>;
+type SeriesSchedule = Pick<Series, 'startDate' | 'time' | 'endDate'>;
 
-export interface Occurrence {
+interface Occurrence {
   /** Weeks since `startDate`. It names the session within its series, wherever that is moved. */
   week: number;
   date: CalendarDate;

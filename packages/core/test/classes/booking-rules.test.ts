@@ -80,17 +80,9 @@ describe("the class's button", () => {
       { membershipValidUntil: '2027-03-23', session: session({ startAt: '2027-03-23T23:30:00Z' }) },
       unavailable('booking_needs_membership'),
     ],
-    [
-      'booked, at the deadline',
-      { myBooking: mine, now: at(-2 * HOUR) },
-      { kind: 'cancel', bookingId: mine.id, deadline: at(-2 * HOUR) },
-    ],
+    ['booked, at the deadline', { myBooking: mine, now: at(-2 * HOUR) }, { kind: 'cancel' }],
     ['booked, past it', { myBooking: mine, now: at(1 - 2 * HOUR) }, unavailable('cancel_cutoff')],
-    [
-      'queued, past it',
-      { myBooking: queued, now: at(-MINUTE) },
-      { kind: 'leave_waitlist', bookingId: queued.id, position: 2 },
-    ],
+    ['queued, past it', { myBooking: queued, now: at(-MINUTE) }, { kind: 'leave_waitlist' }],
     [
       'overlapping',
       { upcoming: [held(30 * MINUTE)] },

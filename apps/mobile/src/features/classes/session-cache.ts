@@ -55,7 +55,7 @@ export function applyOwnBooking(sessionId: string, myBooking: BookingState | nul
   patchSessions((session) => (session.id === sessionId ? { ...session, myBooking } : session));
 }
 
-export interface SessionCopy {
+interface SessionCopy {
   session: SessionDetail;
   readAt: number;
 }

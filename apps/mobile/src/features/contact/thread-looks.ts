@@ -1,6 +1,6 @@
 import type { ThreadStatus, ThreadSummary, ThreadTopic } from '@spotset/core/contact';
 import { useOnline } from '../../data';
-import { errorCodeText } from '../../i18n';
+import { errorCodeText, joined } from '../../i18n';
 import type { BadgeProps, IconName, Tone } from '../../ui';
 import { t } from './locales';
 
@@ -22,6 +22,9 @@ export function statusBadge(status: ThreadStatus): BadgeProps {
 }
 
 /** "Question · Open". Offline, the status may be old, so it says that instead. */
-export function useStanding({ topic, status }: ThreadSummary): string {
-  return `${t(`topic.${topic}`)} · ${useOnline() ? t(`status.${status}`) : errorCodeText('offline')}`;
+export function useStatusLine({ topic, status }: ThreadSummary): string {
+  return joined(
+    t(`topic.${topic}`),
+    useOnline() ? t(`status.${status}`) : errorCodeText('offline'),
+  );
 }

@@ -5,6 +5,7 @@ import { currentFormat } from '../../../i18n';
 import { confirm } from '../../../ui';
 import { bookingCalls } from '../calls';
 import { t } from '../locales';
+import { namesOf } from '../parts/session-words';
 import { classKeys } from '../queries';
 import { applyOwnBooking } from '../session-cache';
 import { heldAfter } from './lost-answer';
@@ -25,14 +26,6 @@ export async function book(session: ClassSession, request: BookingRequest): Prom
   }
 }
 
-/** "Yoga (18:00), Pilates (18:45)" */
-export function namesOf(bookings: readonly Booking[]): string {
-  const format = currentFormat();
-  return bookings
-    .map(({ session }) => `${session.className} (${format.time(session.startAt)})`)
-    .join(', ');
-}
-
 /** Null if she decides to keep what she has. */
 export async function askAndSwitch(
   session: ClassSession,
@@ -40,7 +33,7 @@ export async function askAndSwitch(
 ): Promise<BookingState | null> {
   const confirmed = await confirm({
     title: t('switch.title', { name: session.className }),
-    message: t('switch.message', { others: namesOf(from) }),
+    message: t('switch.message', { others: namesOf(from, currentFormat()) }),
     confirmLabel: t('switch.confirm'),
     cancelLabel: t('giveUp.place.keep'),
   });

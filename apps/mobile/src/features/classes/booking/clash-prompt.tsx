@@ -5,9 +5,9 @@ import { useNow } from '../../../data';
 import { useFormat } from '../../../i18n';
 import { Button, Card, Icon, Inline, Text, useAction } from '../../../ui';
 import { useT } from '../locales';
+import { namesOf } from '../parts/session-words';
 import { upcomingBookingsQuery } from '../queries';
 import { askAndCancel } from './ask-and-cancel';
-import { namesOf } from './book';
 
 /** A promotion or a move can leave her with two places at once. She keeps both until she chooses. */
 export function ClashPrompt({ sessionId }: { sessionId?: string }): ReactNode {
@@ -35,7 +35,7 @@ export function ClashPrompt({ sessionId }: { sessionId?: string }): ReactNode {
       <Text color="secondary">
         {t(releasable.length > 0 ? 'clash.choose' : 'clash.tooLate', {
           day: format.day(first.session.startAt),
-          names: namesOf(clashing),
+          names: namesOf(clashing, format),
         })}
       </Text>
       {releasable.map((booking) => (
@@ -43,7 +43,7 @@ export function ClashPrompt({ sessionId }: { sessionId?: string }): ReactNode {
           key={booking.id}
           small
           kind="secondary"
-          label={t('clash.giveUp', { name: namesOf([booking]) })}
+          label={t('clash.giveUp', { name: namesOf([booking], format) })}
           onPress={() => giveUp.run(booking)}
         />
       ))}

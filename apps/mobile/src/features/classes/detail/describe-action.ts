@@ -6,9 +6,8 @@ import type {
 } from '@spotset/core/classes';
 import { errorCodeText, joined, type Format } from '../../../i18n';
 import type { ButtonProps } from '../../../ui';
-import { namesOf } from '../booking/book';
 import { t } from '../locales';
-import { deadlineText, opensText } from '../parts/session-words';
+import { deadlineText, namesOf, opensText } from '../parts/session-words';
 
 type Description = Pick<ButtonProps, 'label' | 'kind' | 'icon' | 'disabled'> & { note?: string };
 
@@ -43,7 +42,10 @@ export function describeAction(
     case 'book':
       return { label: t('bar.book'), note: deadlineText(session, now, format) };
     case 'switch':
-      return { label: t('bar.switch'), note: t('bar.overlaps', { others: namesOf(action.from) }) };
+      return {
+        label: t('bar.switch'),
+        note: t('bar.overlaps', { others: namesOf(action.from, format) }),
+      };
     case 'join_waitlist': {
       const ahead = action.ahead > 0 && t('bar.ahead', { count: action.ahead });
       return { label: joined(t('bar.join'), ahead), note: t('errors.full') };

@@ -60,7 +60,7 @@ export const de: typeof en = {
     ahead: '{{count}} vor dir',
     switch: 'Zu diesem Kurs wechseln',
     overlaps: 'Das überschneidet sich mit deiner Buchung für {{others}}.',
-    opens: 'Die Buchung öffnet {{when}}',
+    opens: 'Die Buchung startet {{when}}',
     justCome: 'Komm einfach ein paar Minuten vor Beginn vorbei.',
     refused: {
       session_cancelled: 'Kurs abgesagt',
@@ -83,7 +83,7 @@ export const de: typeof en = {
   },
   chance: {
     title: 'Chance auf einen Platz',
-    history: 'Dieser Rang rückte zuletzt {{gotIn}} von {{times}} Mal nach',
+    history: 'Auf dieser Position hat es zuletzt {{gotIn}} von {{times}} Mal geklappt',
   },
   giveUp: {
     place: {
@@ -95,7 +95,7 @@ export const de: typeof en = {
     },
     queue: {
       title: 'Warteliste verlassen?',
-      message: 'Du verlierst deinen Rang für {{name}} am {{when}}.',
+      message: 'Du verlierst deine Position für {{name}} am {{when}}.',
       action: 'Warteliste verlassen',
       keep: 'Weiter warten',
       done: 'Du hast die Warteliste verlassen',
@@ -140,7 +140,7 @@ export const de: typeof en = {
     title: 'Heute',
     empty: 'Heute keine Kurse',
     openTimetable: 'Kursplan öffnen',
-    coachEmpty: 'Diese Woche keine Kurse',
+    coachEmpty: 'Keine Kurse in den nächsten 7 Tagen',
     coachHint: 'Sobald dich ein Admin für einen Kurs einträgt, erscheint hier die Teilnehmerliste.',
   },
   figures: {
@@ -155,10 +155,12 @@ export const de: typeof en = {
     booked: {
       title: 'Gebucht',
       empty: 'Niemand hat gebucht',
+      hint: 'Wer bucht, erscheint sofort hier.',
     },
     waitlist: {
       title: 'Warteliste',
       empty: 'Niemand wartet',
+      hint: 'Die Warteliste öffnet, sobald der Kurs voll ist.',
     },
     noShows_one: '{{count}}-mal gefehlt in {{days}} Tagen',
     noShows_other: '{{count}}-mal gefehlt in {{days}} Tagen',
@@ -170,7 +172,7 @@ export const de: typeof en = {
     remove: 'Aus dem Kurs entfernen',
     removeTitle: '{{name}} entfernen?',
     removeBooked: 'Bis zum Kursbeginn geht der Platz an die erste Person auf der Warteliste.',
-    removeQueued: 'Alle dahinter rücken einen Rang auf.',
+    removeQueued: 'Alle dahinter rücken eine Position auf.',
     removed: '{{name}} wurde entfernt',
     walkIn: 'Mitglied hinzufügen',
     noRoom: 'Kein Platz mehr frei',
@@ -215,10 +217,10 @@ export const de: typeof en = {
     endDate: 'Letzter Tag',
     room: 'Raum',
     coach: 'Coach',
-    guest: 'Name des Gasts',
+    guest: 'Gast-Coach',
     guestHint: 'Für einen Coach ohne Konto',
     capacity: 'Plätze',
-    opens: 'Buchung öffnet',
+    opens: 'Buchbar ab',
     opensUnit: 'Stunden vorher',
   },
   types: {
@@ -232,7 +234,7 @@ export const de: typeof en = {
     duration: 'Dauer',
     kcal: 'Kalorien',
     bookingRequired: 'Buchung erforderlich',
-    bookingHint: 'Ist das aus, kommen Mitglieder einfach vorbei.',
+    bookingHint: 'Sonst kommen Mitglieder einfach vorbei.',
     icon: 'Symbol',
     video: 'Video',
     picture: 'Bild',
@@ -259,12 +261,12 @@ export const de: typeof en = {
     about: 'Verhindert, dass wenige Mitglieder alle beliebten Kurse belegen.',
     cap: 'Anstehende Buchungen pro Mitglied',
     capHint: 'Wartelistenplätze zählen mit. Leer lassen für kein Limit.',
-    none: 'Keins',
+    none: 'Kein Limit',
   },
   errors: {
     full: 'Dieser Kurs ist voll.',
     overlap: 'Du hast zu dieser Zeit einen Platz in einem anderen Kurs.',
-    booking_not_open: 'Die Buchung ist noch nicht geöffnet.',
+    booking_not_open: 'Dieser Kurs ist noch nicht buchbar.',
     booking_not_needed: 'Für diesen Kurs ist keine Buchung nötig.',
     booking_cap_reached:
       'Du hast so viele Buchungen, wie der Club erlaubt. Storniere eine, um neu zu buchen.',

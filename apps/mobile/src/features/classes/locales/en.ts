@@ -137,7 +137,7 @@ export const en = {
     title: 'Today',
     empty: 'No classes today',
     openTimetable: 'Open the timetable',
-    coachEmpty: 'No classes this week',
+    coachEmpty: 'No classes in the next 7 days',
     coachHint: 'Once an admin names you as the coach of a class, its roster appears here.',
   },
   figures: {
@@ -152,10 +152,12 @@ export const en = {
     booked: {
       title: 'Booked',
       empty: 'Nobody has booked',
+      hint: 'Members appear here as they book.',
     },
     waitlist: {
       title: 'Waitlist',
       empty: 'Nobody is waiting',
+      hint: 'Members can queue once the class is full.',
     },
     noShows_one: '{{count}} no-show in {{days}} days',
     noShows_other: '{{count}} no-shows in {{days}} days',

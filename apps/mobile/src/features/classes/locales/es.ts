@@ -82,7 +82,7 @@ export const es: typeof en = {
   },
   chance: {
     title: 'Probabilidad de entrar',
-    history: 'Este puesto entró {{gotIn}} de las últimas {{times}} veces',
+    history: 'En este puesto hubo plaza {{gotIn}} de las últimas {{times}} veces',
   },
   giveUp: {
     place: {
@@ -139,7 +139,7 @@ export const es: typeof en = {
     title: 'Hoy',
     empty: 'Hoy no hay clases',
     openTimetable: 'Abrir el horario',
-    coachEmpty: 'No hay clases esta semana',
+    coachEmpty: 'No hay clases en los próximos 7 días',
     coachHint: 'Cuando un administrador te asigne una clase, su lista aparecerá aquí.',
   },
   figures: {
@@ -154,10 +154,12 @@ export const es: typeof en = {
     booked: {
       title: 'Con plaza',
       empty: 'Nadie ha reservado',
+      hint: 'Los socios aparecen aquí en cuanto reservan.',
     },
     waitlist: {
       title: 'Lista de espera',
       empty: 'Nadie está esperando',
+      hint: 'La lista de espera se abre cuando la clase se llena.',
     },
     noShows_one: '{{count}} ausencia en {{days}} días',
     noShows_other: '{{count}} ausencias en {{days}} días',

@@ -83,7 +83,7 @@ export const fr: typeof en = {
   },
   chance: {
     title: 'Chances d’avoir une place',
-    history: 'Ce rang a eu une place {{gotIn}} fois sur les {{times}} dernières',
+    history: 'À ce rang, une place s’est libérée {{gotIn}} fois sur les {{times}} dernières',
   },
   giveUp: {
     place: {
@@ -140,7 +140,7 @@ export const fr: typeof en = {
     title: 'Aujourd’hui',
     empty: 'Aucun cours aujourd’hui',
     openTimetable: 'Ouvrir le planning',
-    coachEmpty: 'Aucun cours cette semaine',
+    coachEmpty: 'Aucun cours dans les 7 prochains jours',
     coachHint: 'Dès qu’un administrateur vous attribue un cours, sa liste apparaît ici.',
   },
   figures: {
@@ -155,10 +155,12 @@ export const fr: typeof en = {
     booked: {
       title: 'Inscrits',
       empty: 'Aucune réservation',
+      hint: 'Les membres apparaissent ici dès qu’ils réservent.',
     },
     waitlist: {
       title: 'Liste d’attente',
       empty: 'Personne n’attend',
+      hint: 'La liste d’attente s’ouvre quand le cours est complet.',
     },
     noShows_one: '{{count}} absence en {{days}} jours',
     noShows_other: '{{count}} absences en {{days}} jours',
@@ -271,7 +273,7 @@ export const fr: typeof en = {
       'Vous avez le maximum de réservations permis par le club. Annulez-en une pour en faire une autre.',
     booking_needs_membership: 'L’abonnement se termine avant ce cours. Le club peut le renouveler.',
     cancel_cutoff:
-      'L’annulation ferme 2 heures avant le début. Seul l’accueil peut encore libérer votre place.',
+      'L’annulation est possible jusqu’à 2 heures avant le début. Seul l’accueil peut encore libérer votre place.',
     attendance_recorded: 'La présence a déjà été enregistrée.',
     attendance_too_early: 'Il est trop tôt pour l’enregistrer.',
     booking_has_no_place: 'Ce membre n’a pas de place dans le cours.',

@@ -29,6 +29,13 @@ export function whereText({ room, coachName }: ClassSession): string {
   return joined(room, coachName.replaceAll(' ', NO_BREAK_SPACE));
 }
 
+/** "Yoga (18:00), Pilates (18:45)" */
+export function namesOf(bookings: readonly { session: ClassSession }[], format: Format): string {
+  return bookings
+    .map(({ session }) => `${session.className} (${format.time(session.startAt)})`)
+    .join(', ');
+}
+
 export function movedText(session: ClassSession, format: Format, timeZone: string): string | null {
   const { movedFrom, startAt, status } = session;
   if (!movedFrom || status === 'cancelled') return null;

@@ -1,4 +1,4 @@
-import { changeRefusal, placesLeft, type Roster } from '@spotset/core/classes';
+import { changeRefusal, hasStarted, placesLeft, type Roster } from '@spotset/core/classes';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useNow, useUser } from '../../../data';
@@ -34,6 +34,7 @@ function RosterList({ roster, query }: { roster: Roster; query: UseQueryResult }
   const staleNotice = useStaleNotice(query);
   const { session } = roster;
   const cancelled = session.status === 'cancelled';
+  const bookable = session.bookingRequired && !cancelled && !hasStarted(session, now);
   const moved = movedText(session, format, clubTimeZone);
   const attended = roster.booked.filter(({ status }) => status === 'attended');
 
@@ -87,7 +88,11 @@ function RosterList({ roster, query }: { roster: Roster; query: UseQueryResult }
         items={roster[list]}
         keyOf={(entry) => entry.id}
         renderItem={(entry) => <RosterRow entry={entry} session={session} now={now} />}
-        empty={{ icon: 'people-outline', title: t(`roster.${list}.empty`) }}
+        empty={{
+          icon: 'people-outline',
+          title: t(`roster.${list}.empty`),
+          message: bookable ? t(`roster.${list}.hint`) : undefined,
+        }}
         footer={!cancelled && <WalkInButton session={session} />}
       />
       {cancelling && <CancelSessionSheet session={session} onClose={() => setCancelling(false)} />}

@@ -1,4 +1,5 @@
-import type { Thread } from '@spotset/core/contact';
+import type { Role } from '@spotset/core/accounts';
+import type { Thread, ThreadContext } from '@spotset/core/contact';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useUser } from '../../../data';
@@ -16,8 +17,14 @@ import { useMarkSeen } from './use-mark-seen';
 /** A longer subject may be cut short in the top bar. */
 const LONGEST_WHOLE_TITLE = 28;
 
+function openerOf(context: ThreadContext, role: Role): (() => void) | undefined {
+  if (context.type === 'card') return undefined;
+  if (context.type === 'machine') return () => navigate('Machine', { id: context.machineId });
+  return () => navigate(role === 'member' ? 'ClassDetail' : 'Roster', { id: context.sessionId });
+}
+
 function Beginning({ thread: { subject, context } }: { thread: Thread }): ReactElement {
-  const classScreen = useUser().role === 'member' ? 'ClassDetail' : 'Roster';
+  const { role } = useUser();
   return (
     <Stack style={styles.end}>
       {subject.length > LONGEST_WHOLE_TITLE && (
@@ -25,19 +32,7 @@ function Beginning({ thread: { subject, context } }: { thread: Thread }): ReactE
           {subject}
         </Text>
       )}
-      {context?.type === 'class' && (
-        <ContextCard
-          context={context}
-          onPress={() => navigate(classScreen, { id: context.sessionId })}
-        />
-      )}
-      {context?.type === 'machine' && (
-        <ContextCard
-          context={context}
-          onPress={() => navigate('Machine', { id: context.machineId })}
-        />
-      )}
-      {context?.type === 'card' && <ContextCard context={context} />}
+      {context && <ContextCard context={context} onPress={openerOf(context, role)} />}
     </Stack>
   );
 }

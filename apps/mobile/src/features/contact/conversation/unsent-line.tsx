@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { errorText } from '../../../i18n';
+import { errorText, joined } from '../../../i18n';
 import { Button, confirm, Icon, Inline, Text } from '../../../ui';
 import { useT } from '../locales';
 import { Bubble } from './bubble';
@@ -35,7 +35,7 @@ export function UnsentLine({
           <Inline gap="xs" role="alert">
             <Icon name="alert-circle" size="sm" color="bad" />
             <Text variant="captionStrong" color="bad">
-              {failure ? `${t('unsent.failed')} · ${errorText(failure)}` : t('unsent.failed')}
+              {joined(t('unsent.failed'), !!failure && errorText(failure))}
             </Text>
           </Inline>
           <Inline justify="end" wrap>

@@ -1,5 +1,6 @@
 import type { Thread, ThreadChange } from '@spotset/core/contact';
 import { useState, type ReactElement } from 'react';
+import { joined } from '../../../i18n';
 import {
   Badge,
   Chip,
@@ -16,7 +17,7 @@ import {
 import { Conversation } from '../conversation/conversation';
 import { useT } from '../locales';
 import { changeThread } from '../thread-calls';
-import { useStanding } from '../thread-looks';
+import { useStatusLine } from '../thread-looks';
 import { AssignChip } from './assign-chip';
 import { useCorrespondent } from './desk-calls';
 import { DeskComposer } from './desk-composer';
@@ -37,7 +38,7 @@ export function DeskThread({ thread }: { thread: Thread }): ReactElement {
       compact
       scroll={false}
       title={subject}
-      subtitle={`${memberName} · ${useStanding(thread)}`}
+      subtitle={joined(memberName, useStatusLine(thread))}
       actions={
         !wide && (
           <IconButton

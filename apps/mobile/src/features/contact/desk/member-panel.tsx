@@ -1,7 +1,7 @@
 import type { Correspondent } from '@spotset/core/contact';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../../i18n';
+import { joined, useFormat } from '../../../i18n';
 import { navigate } from '../../../shell';
 import { Avatar, Card, Inline, Stack, Text } from '../../../ui';
 import { ValidityBadge } from '../../card/pass/validity-badge';
@@ -28,7 +28,7 @@ export function MemberPanel({ name, member, onLeave }: MemberPanelProps): ReactE
         <Inline gap="md" style={styles.part}>
           <Avatar name={name} />
           <Stack gap="xs" style={styles.part}>
-            <Text variant="bodyStrong">{`${name} · ${member.memberNo}`}</Text>
+            <Text variant="bodyStrong">{joined(name, member.memberNo)}</Text>
             <ValidityBadge validUntil={member.validUntil} />
           </Stack>
         </Inline>
@@ -43,8 +43,11 @@ export function MemberPanel({ name, member, onLeave }: MemberPanelProps): ReactE
           )}
           {member.bookings.map(({ session, ...booking }) => (
             <Text key={booking.id} variant="caption" color="secondary">
-              {`${session.className} · ${format.dateTime(session.startAt)}`}
-              {booking.status === 'waitlisted' && ` · ${bookingBadge(booking).label}`}
+              {joined(
+                session.className,
+                format.dateTime(session.startAt),
+                booking.status === 'waitlisted' && bookingBadge(booking).label,
+              )}
             </Text>
           ))}
         </Stack>

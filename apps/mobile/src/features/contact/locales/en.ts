@@ -65,7 +65,7 @@ export const en = {
     discardQuestion: 'Delete this unsent message?',
   },
   closed: {
-    solved: 'That’s all, close it',
+    solved: 'That’s solved',
     confirm: 'Close this conversation?',
     hint: 'A new message reopens the conversation.',
     question: 'Did this help?',

@@ -67,7 +67,7 @@ export const es: typeof en = {
     discardQuestion: '¿Eliminar este mensaje no enviado?',
   },
   closed: {
-    solved: 'Eso es todo, cerrar',
+    solved: 'Ya está resuelto',
     confirm: '¿Cerrar esta conversación?',
     hint: 'Si vuelves a escribir, la conversación se reabre.',
     question: '¿Te ha servido?',
@@ -106,7 +106,7 @@ export const es: typeof en = {
     search: 'Buscar en los mensajes',
     filters: 'Filtros',
     mine: 'Mías',
-    waiting: 'Espera {{time}}',
+    waiting: '{{time}} de espera',
     empty: {
       open: 'Nadie está esperando',
       answered: 'No hay conversaciones respondidas',

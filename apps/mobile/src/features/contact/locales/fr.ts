@@ -68,7 +68,7 @@ export const fr: typeof en = {
     discardQuestion: 'Supprimer ce message non envoyé ?',
   },
   closed: {
-    solved: 'C’est tout, clore',
+    solved: 'C’est réglé',
     confirm: 'Clore cette conversation ?',
     hint: 'Un nouveau message rouvre la conversation.',
     question: 'Cela vous a-t-il été utile ?',
@@ -106,7 +106,7 @@ export const fr: typeof en = {
     title: 'Messages',
     search: 'Chercher dans les messages',
     filters: 'Filtres',
-    mine: 'À moi',
+    mine: 'Les miens',
     waiting: 'Attend depuis {{time}}',
     empty: {
       open: 'Personne n’attend',

@@ -17,7 +17,7 @@ import { Conversation } from '../conversation/conversation';
 import { sendDraft } from '../conversation/outbox';
 import { useT } from '../locales';
 import { changeThread } from '../thread-calls';
-import { useStanding } from '../thread-looks';
+import { useStatusLine } from '../thread-looks';
 import { ClosedClubBanner } from './closed-club-banner';
 
 export function MemberThread({ thread }: { thread: Thread }): ReactElement {
@@ -37,7 +37,7 @@ export function MemberThread({ thread }: { thread: Thread }): ReactElement {
       compact
       scroll={false}
       title={subject}
-      subtitle={useStanding(thread)}
+      subtitle={useStatusLine(thread)}
       actions={
         status !== 'closed' && (
           <IconButton
