@@ -1,53 +1,58 @@
-import { MEGABYTE } from '@spotset/core/media';
-import { open, type FileHandle } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
+import { MovieFile, type Box, type Span } from './movie-file.js';
+import { trackChunks } from './track-chunks.js';
 
-interface Box {
-  type: string;
-  start: number;
-  contentStart: number;
-  end: number;
+const TAG_BOXES = ['udta', 'meta', 'uuid'];
+/** As Android, 3GPP, Apple and XMP name it. */
+const LOCATION_TAG = /©xyz|loci|quicktime\.location|exif:GPS/;
+/** The kinds of track in which cameras log their sensors. Nobody sees or hears them. */
+const SENSOR_TRACKS = ['meta', 'camm'];
+
+async function eraseTags(movie: MovieFile, boxes: Box[]): Promise<void> {
+  for (const box of boxes) {
+    if (box.type === 'moov' || box.type === 'trak') {
+      await eraseTags(movie, await movie.boxesIn(box));
+    } else if (TAG_BOXES.includes(box.type)) {
+      if (LOCATION_TAG.test((await movie.read(box)).toString('latin1'))) await movie.blank(box);
+    }
+  }
 }
 
-const CONTAINERS = ['moov', 'trak'];
-const TAG_BOXES = ['udta', 'meta'];
-/** As Android, 3GPP and Apple name it. */
-const LOCATION_TAG = /©xyz|loci|quicktime\.location/;
-/** Far more than a camera writes. */
-const MAX_TAG_BYTES = 16 * MEGABYTE;
-const MAX_BOXES = 10_000;
-
-/** Null where the bytes are no box that ends by `limit`. */
-async function readBox(file: FileHandle, start: number, limit: number): Promise<Box | null> {
-  const { buffer: header } = await file.read(Buffer.alloc(16), { position: start });
-  const size = header.readUInt32BE(0);
-  // A size of 1 is followed by the real one in 64 bits, and 0 means "all the rest".
-  const isLarge = size === 1;
-  const contentStart = start + (isLarge ? 16 : 8);
-  const end = size === 0 ? limit : start + (isLarge ? Number(header.readBigUInt64BE(8)) : size);
-  if (end < contentStart || end > limit) return null;
-  return { type: header.toString('latin1', 4, 8), start, contentStart, end };
+/** A damaged index must not have anything but samples overwritten. */
+function lieInOrderWithin(chunks: Span[], data: Span[]): boolean {
+  return chunks.every(
+    ({ start, end }, index) =>
+      start >= (chunks[index - 1]?.end ?? 0) &&
+      data.some((span) => span.start <= start && end <= span.end),
+  );
 }
 
-async function blankIfLocated(file: FileHandle, { start, contentStart, end }: Box): Promise<void> {
-  if (end - contentStart > MAX_TAG_BYTES) return;
-  const { buffer } = await file.read(Buffer.alloc(end - contentStart), { position: contentStart });
-  if (!LOCATION_TAG.test(buffer.toString('latin1'))) return;
-  await file.write(buffer.fill(0), 0, buffer.length, contentStart);
-  await file.write('free', start + 4);
+async function eraseSensorTracks(movie: MovieFile, top: Box[]): Promise<void> {
+  const index = top.find(({ type }) => type === 'moov');
+  // In a fragmented file the samples are listed elsewhere, under a track that must then remain.
+  if (!index || (await movie.find(index, 'mvex'))) return;
+  const data = top.filter(({ type }) => type === 'mdat');
+  for (const track of (await movie.boxesIn(index)).filter(({ type }) => type === 'trak')) {
+    const handler = await movie.read(await movie.find(track, 'mdia', 'hdlr'));
+    if (!SENSOR_TRACKS.includes(handler.toString('latin1', 8, 12))) continue;
+    const chunks = await trackChunks(movie, track);
+    if (!chunks || !lieInOrderWithin(chunks, data)) continue;
+    for (const chunk of chunks) await movie.zero(chunk);
+    await movie.blank(track);
+  }
 }
 
 /**
- * Turns the tags of an MP4 or MOV file into padding, if they say where it was filmed. No byte moves,
- * so the file's index stays right and its pictures are never read.
+ * Erases where an MP4 or MOV file was filmed: the tags that say so, and the sensor tracks, which may
+ * hold the whole route. Its pictures and sound are never read.
  */
 export async function eraseVideoLocation(path: string, size: number): Promise<void> {
   const file = await open(path, 'r+');
   try {
-    let box = await readBox(file, 0, size);
-    for (let count = 0; box && count < MAX_BOXES; count += 1) {
-      if (TAG_BOXES.includes(box.type)) await blankIfLocated(file, box);
-      box = await readBox(file, CONTAINERS.includes(box.type) ? box.contentStart : box.end, size);
-    }
+    const movie = new MovieFile(file);
+    const top = await movie.boxesIn({ start: 0, end: size });
+    await eraseTags(movie, top);
+    await eraseSensorTracks(movie, top);
     await file.sync();
   } finally {
     await file.close();

@@ -16,7 +16,7 @@ export interface IntakeRules {
   unsupported: ErrorKind;
 }
 
-export interface TakenFile extends FileTypeResult {
+interface TakenFile extends FileTypeResult {
   path: string;
   size: number;
 }

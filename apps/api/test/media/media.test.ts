@@ -81,6 +81,36 @@ describe('a video', () => {
     },
   );
 
+  describe('with a place in each sample of its second track', async () => {
+    const subtitled = await readFile(join(import.meta.dirname, 'located-track.mp4'));
+    const kind = subtitled.indexOf('sbtl');
+    const withTrack = (type: string) => Buffer.from(subtitled).fill(type, kind, kind + 4);
+    const stored = async (content: Buffer) =>
+      (await club.anonymous.get((await upload(content).expect(201)).body.url)).body;
+
+    test.each(['meta', 'camm'])('loses a sensor track of kind %s, and no more', async (type) => {
+      const expected = withTrack(type);
+      const samples = [...subtitled.toString('latin1').matchAll(/\0.\+48\.8584.+?\//gs)];
+      expect(samples).toHaveLength(4);
+      for (const { index, 0: text } of samples) expected.fill(0, index, index + text.length);
+      const track = subtitled.lastIndexOf('trak');
+      const trackEnd = track - 4 + subtitled.readUInt32BE(track - 4);
+      expected.fill(0, track, trackEnd).write('free', track);
+
+      expect(await stored(withTrack(type))).toEqual(expected);
+    });
+
+    test('keeps subtitles, and is not written to by a damaged index', async () => {
+      const firstChunk = subtitled.lastIndexOf('stco') + 12;
+      const [pointingAway, cutShort] = [withTrack('meta'), withTrack('meta')];
+      pointingAway.writeUInt32BE(0, firstChunk);
+      cutShort.writeUInt32BE(2 ** 32 - 1, firstChunk - 4);
+      for (const content of [subtitled, pointingAway, cutShort]) {
+        expect(await stored(content)).toEqual(content);
+      }
+    });
+  });
+
   test('is served by ranges', async () => {
     const { url } = (await upload(clip)).body;
     const range = (bytes: string) => club.anonymous.get(url).set('Range', `bytes=${bytes}`);
