@@ -19,7 +19,12 @@ export default defineConfig({
       { extends: true, test: { name: 'mobile', include: ['apps/mobile/test/**/*.test.ts'] } },
       {
         extends: true,
-        test: { name: 'api', include: ['apps/api/test/**/*.test.ts'], isolate: false },
+        test: {
+          name: 'api',
+          include: ['apps/api/test/**/*.test.ts'],
+          execArgv: ['--import=./apps/api/test/compile-in-threads.js'],
+          isolate: false,
+        },
       },
     ],
   },

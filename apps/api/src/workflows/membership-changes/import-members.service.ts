@@ -15,7 +15,8 @@ import { Refusal } from '../../platform/errors/refusal.js';
 import type { Actor } from '../../platform/http/access.js';
 import { LiveEvents } from '../../platform/live/live-events.service.js';
 import { ImportPlan } from './member-file/import-plan.js';
-import { readMemberFile, type MemberFile } from './member-file/read-member-file.js';
+import type { MemberFile } from './member-file/read-member-file.js';
+import { readSentFile } from './member-file/read-sent-file.js';
 import { UncoveredPlaces } from './uncovered-places.service.js';
 
 const BATCH_SIZE = 1000;
@@ -53,7 +54,7 @@ export class ImportMembers {
   ) {}
 
   async run(actor: Actor, bytes: Buffer, options: ImportOptions): Promise<ImportReport> {
-    const file = await readMemberFile(bytes, options);
+    const file = await readSentFile(bytes, options);
     const tell = this.progressFor(actor, options.progressId);
     if (options.dryRun) {
       const { manager } = this.database;

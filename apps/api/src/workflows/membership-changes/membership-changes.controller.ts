@@ -11,7 +11,6 @@ import {
   UseInterceptors,
 } from '@nestjs/common';
 import { FileInterceptor } from '@nestjs/platform-express';
-import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import { pageSchema, type Page } from '@spotset/core';
 import {
   IMPORT_MAX_BYTES,
@@ -28,6 +27,7 @@ import {
   type ReleasedPlace,
   type ReleaseQuery,
 } from '@spotset/core/accounts';
+import { TakesFile } from '../../media/upload.js';
 import { Refusal } from '../../platform/errors/refusal.js';
 import { CurrentActor, Roles, type Actor } from '../../platform/http/access.js';
 import { Answers, IdParam } from '../../platform/http/contract.js';
@@ -63,10 +63,7 @@ export class MembershipChangesController {
   @Post('import')
   @HttpCode(HttpStatus.OK)
   @UseInterceptors(FileInterceptor('file', { limits: { fileSize: IMPORT_MAX_BYTES, fields: 10 } }))
-  @ApiConsumes('multipart/form-data')
-  @ApiBody({
-    schema: { type: 'object', properties: { file: { type: 'string', format: 'binary' } } },
-  })
+  @TakesFile()
   @Answers(importReportSchema)
   import(
     @CurrentActor() actor: Actor,

@@ -12,7 +12,7 @@ import { Refusal } from '../../../platform/errors/refusal.js';
 import { findHeadings, HEADING_SEARCH_ROWS, matchHeadings } from './headings.js';
 import { readCsv } from './read-csv.js';
 import { readWorkbook } from './read-workbook.js';
-import { sheetRow, type SheetRow, type TakeRow } from './sheet-row.js';
+import { sheetRow, type SheetRow } from './sheet-row.js';
 import { findDateOrder, readDate } from './written-dates.js';
 
 const MAX_OFFERED_COLUMNS = 200;
@@ -35,11 +35,11 @@ interface Table extends Omit<MemberFile, 'dateOrder'> {
 }
 
 /** The content decides, since a file's name and declared type are often wrong. */
-async function readRows(bytes: Buffer, take: TakeRow): Promise<void> {
+export async function formatOf(bytes: Buffer): Promise<'workbook' | 'text'> {
   const type = await fileTypeFromBuffer(bytes).catch(() => ({ ext: 'zip', mime: '' }));
-  if (type?.ext === 'xlsx' || type?.ext === 'zip') return readWorkbook(bytes, take);
+  if (type?.ext === 'xlsx' || type?.ext === 'zip') return 'workbook';
   // UTF-16's byte-order mark passes for the start of MPEG audio.
-  if (!type || type.mime.startsWith('audio/')) return readCsv(bytes, take);
+  if (!type || type.mime.startsWith('audio/')) return 'text';
   throw new Refusal(membershipErrors.import_unreadable);
 }
 
@@ -99,6 +99,7 @@ function tableFrom(top: SheetRow[], chosen: ColumnMatch | undefined): Table {
 async function readTable(bytes: Buffer, chosen: ColumnMatch | undefined): Promise<Table> {
   const top: SheetRow[] = [];
   let table: Table | undefined;
+  const readRows = (await formatOf(bytes)) === 'workbook' ? readWorkbook : readCsv;
   await readRows(bytes, (number, raw) => {
     const row = sheetRow(number, raw);
     if (!row) return;

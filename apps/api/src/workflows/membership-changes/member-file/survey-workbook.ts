@@ -10,7 +10,7 @@ const MAX_UNPACKED_BYTES = 150 * 1024 * 1024;
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
 
 /** The digit masks of a sheet's cells, by column and then by row, both counted from 0. */
-export type SheetMasks = (string[] | undefined)[];
+type SheetMasks = (string[] | undefined)[];
 
 function unpack(bytes: Buffer): Unzipped {
   let unpacked = 0;
