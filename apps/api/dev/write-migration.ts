@@ -4,14 +4,14 @@ import { join, relative } from 'node:path';
 import { format, resolveConfig } from 'prettier';
 import { openDatabase } from '../src/platform/database/open-database.js';
 import { createScratchDatabase, dropDatabase } from './databases.js';
+import { schemaChanges } from './schema-changes.js';
 
 async function missingStatements(): Promise<string[]> {
   const url = await createScratchDatabase();
   try {
     const database = await openDatabase(url);
-    const { upQueries } = await database.driver.createSchemaBuilder().log();
-    await database.destroy();
-    return upQueries.map(({ query, parameters }) => {
+    const changes = await schemaChanges(database).finally(() => database.destroy());
+    return changes.map(({ query, parameters }) => {
       const literal = `\`${query.replace(/[\\`]|\$\{/g, '\\$&')}\``;
       return parameters ? `${literal}, ${JSON.stringify(parameters)}` : literal;
     });

@@ -1,7 +1,9 @@
 import { DataSource } from 'typeorm';
 import { expect, test } from 'vitest';
+import { schemaChanges } from '../../dev/schema-changes.js';
 import { LiveEvents } from '../../src/platform/live/live-events.service.js';
 import { Mailer } from '../../src/platform/mail/mailer.service.js';
+import { onOwnThread } from '../../src/platform/thread.js';
 import { openClub } from '../support/club.js';
 import { connectLive } from '../support/live.js';
 import { freePort } from '../support/premises.js';
@@ -11,8 +13,7 @@ const club = await openClub();
 const database = club.app.get(DataSource);
 
 test('the entities and the migrations agree', async () => {
-  const { upQueries } = await database.driver.createSchemaBuilder().log();
-  expect(upQueries.map(({ query }) => query)).toEqual([]);
+  expect(await schemaChanges(database)).toEqual([]);
 });
 
 test('serves its health, its OpenAPI description and the way to the app', async () => {
@@ -72,4 +73,17 @@ test('a live event crosses servers and reaches only its audience', async ({ onTe
 test('a link whose id was cut short is not found', async () => {
   const answer = await (await club.member()).get('/sessions/5fd40314-1eb4').expect(404);
   expect(answer.body.code).toBe('not_found');
+});
+
+test('work on a thread that outgrows its memory is refused, and the next has its turn', async () => {
+  const hoard = `import { parentPort, workerData } from 'node:worker_threads';
+    const kept = [];
+    while (kept.length < workerData) kept.push(Array(10000).fill(kept));
+    parentPort.postMessage({ result: kept.length });`;
+  const keep = onOwnThread(new URL(`data:text/javascript,${encodeURIComponent(hoard)}`), 64);
+
+  expect(await Promise.allSettled([keep(Infinity), keep(1)])).toMatchObject([
+    { reason: { status: 413, body: { code: 'too_large' } } },
+    { value: 1 },
+  ]);
 });
