@@ -6,7 +6,9 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
 import { afterAll, expect, test } from 'vitest';
+import { workbook } from '../accounts/member-lists.js';
 import { book, makeSession, seen } from '../classes/fixtures.js';
+import { ask } from '../contact/fixtures.js';
 import { freePort, openPremises } from '../support/premises.js';
 import { startServerProcess } from '../support/server-process.js';
 
@@ -74,6 +76,17 @@ test('two servers that start together on an empty database migrate and fill it o
     );
     expect(most, table).toBe(1);
   }
+});
+
+test('a workbook is read on a thread of its own, from which a question comes back whole', async () => {
+  const { body } = await admin
+    .post('/memberships/import')
+    .attach('file', await workbook([['Lidnummer'], ['1']]), 'list.xlsx')
+    .expect(422);
+  expect(body).toMatchObject({
+    code: 'import_columns_unmatched',
+    details: { headings: ['Lidnummer'] },
+  });
 });
 
 test('all that was acknowledged outlives a server killed in a rush', async () => {
@@ -169,27 +182,32 @@ test('the documented backup, restored into an empty database, gives the same clu
   await makeSession(club, restored);
 });
 
-test('the logs hold no password, token, code or text, even of a call that fails', async () => {
+test('the logs hold no password, token, code or text, even of a call or a mail that fails', async () => {
   const ana = await club.member();
-  const { body } = await club.anonymous.post('/auth/login', {
-    email: ana.email,
-    memberNo: ana.memberNo,
-    password: ana.password,
-  });
-  await club.sql(`ALTER TABLE class_types ADD CONSTRAINT broken CHECK (false) NOT VALID`);
-  await admin.post('/class-types?token=in-the-address', { name: 'Private words' }).expect(500);
+  const { email, memberNo, password } = ana;
+  const { body } = await club.anonymous.post('/auth/login', { email, memberNo, password });
+  await club.anonymous.post('/auth/login').type('json').send(`{"password": "${password}`);
+  await ask(ana, { body: 'Private words' });
+  await club.sql(`ALTER TABLE thread_messages ADD CONSTRAINT broken CHECK (false) NOT VALID`);
+  await ana
+    .post('/threads?token=in-the-address', {
+      id: randomUUID(),
+      subject: 'Hi',
+      body: 'Private words',
+    })
+    .expect(500);
+  const logs = () => servers.map((server) => server.output()).join();
+  await expect.poll(logs).toContain('POST /threads failed');
 
-  await expect.poll(first.output).toContain('POST /class-types failed');
-  const logs = servers.map((server) => server.output()).join();
-  const codes = club.mailbox.mails.flatMap(({ code }) => code ?? []);
-  for (const secret of [
-    ana.password,
-    body.accessToken,
-    body.refreshToken,
-    'in-the-address',
-    'Private words',
-    ...codes,
-  ]) {
-    expect(logs).not.toContain(secret);
+  club.mailbox.refusals.set(email, { at: 'DATA', responseCode: 451, message: 'Not now' });
+  await club.anonymous.post('/auth/magic', { email, memberNo });
+  await expect.poll(logs).toContain('Not now');
+  club.mailbox.refusals.clear();
+  const { code, link } = await club.nextMail(email);
+
+  const { accessToken, refreshToken } = body;
+  const secrets = [password, accessToken, refreshToken, ana.accessToken(), code, link];
+  for (const secret of [...secrets, 'in-the-address', 'Private words']) {
+    expect(logs()).not.toContain(secret);
   }
 });

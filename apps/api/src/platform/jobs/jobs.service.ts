@@ -26,7 +26,7 @@ export interface Job<Payload> {
   payload?: Payload;
 }
 
-export interface JobOptions {
+interface JobOptions {
   delayMs?: number;
   /** A waiting job with the same key is replaced. */
   key?: string;
