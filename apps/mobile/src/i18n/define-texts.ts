@@ -1,7 +1,8 @@
-import { languages, type Language } from '@spotset/core';
+import type { Language } from '@spotset/core';
+import { createInstance } from 'i18next';
 import { useMemo } from 'react';
 import { writeNumber } from './intl';
-import { currentLanguage, i18n, useLanguage } from './language';
+import { currentLanguage, useLanguage } from './language';
 import { localeOf, useRegion } from './region';
 
 export interface TextTree {
@@ -29,16 +30,14 @@ export interface Texts<Tree> {
   t: Translate<Tree>;
 }
 
-export const namespaces = new Set<string>();
-
-export function translate(lng: Language, ns: string, key: string, values: TextValues = {}): string {
-  const replace: Record<string, unknown> = {};
-  for (const [name, value] of Object.entries(values)) {
-    replace[name] =
-      typeof value === 'number' ? writeNumber(localeOf(lng, useRegion.getState()), value) : value;
-  }
-  return i18n.t(key, { lng, ns, count: values.count, replace });
-}
+const i18n = createInstance();
+void i18n.init({
+  lng: 'en',
+  fallbackLng: false,
+  resources: {},
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
 
 /** French and Spanish have a plural form for whole millions, which reads as `other` here. */
 function withMillions(tree: TextTree): TextTree {
@@ -50,15 +49,42 @@ function withMillions(tree: TextTree): TextTree {
   return filled;
 }
 
+/** By namespace: the texts that i18next has not been given yet, since nothing asked for them. */
+const waiting = new Map<string, Partial<Record<Language, TextTree>>>();
+
+function load(lng: Language, ns: string): void {
+  const texts = waiting.get(ns)?.[lng];
+  if (!texts) return;
+  i18n.addResourceBundle(lng, ns, withMillions(texts));
+  delete waiting.get(ns)?.[lng];
+}
+
+function translate(lng: Language, ns: string, key: string, values: TextValues = {}): string {
+  load(lng, ns);
+  const replace: Record<string, unknown> = {};
+  for (const [name, value] of Object.entries(values)) {
+    replace[name] =
+      typeof value === 'number' ? writeNumber(localeOf(lng, useRegion.getState()), value) : value;
+  }
+  return i18n.t(key, { lng, ns, count: values.count, replace });
+}
+
+/** For a key that is unique across the product, such as an error's: its text, whoever owns it. */
+export function findText(key: string, values?: TextValues): string | undefined {
+  const lng = currentLanguage();
+  const owner = [...waiting.keys()].find((ns) => {
+    load(lng, ns);
+    return i18n.exists(key, { lng, ns, count: values?.count });
+  });
+  return owner && translate(lng, owner, key, values);
+}
+
 /** Makes one namespace known, in every language. English gives the keys that the others need. */
 export function defineTexts<Tree extends TextTree>(
   namespace: string,
   locales: { en: Tree } & Record<Language, NoInfer<Tree>>,
 ): Texts<Tree> {
-  namespaces.add(namespace);
-  for (const language of languages) {
-    i18n.addResourceBundle(language, namespace, withMillions(locales[language]));
-  }
+  waiting.set(namespace, { ...locales });
 
   return {
     t: (key, values) => translate(currentLanguage(), namespace, key, values),

@@ -1,14 +1,7 @@
 import { commonErrors, type FieldError } from '@spotset/core';
 import { isApiError } from '../data/api-error';
-import { namespaces, translate, type TextValues } from './define-texts';
-import { currentLanguage, i18n } from './language';
+import { findText, type TextValues } from './define-texts';
 import { t } from './locales';
-
-/** Codes are unique across the product, so the first namespace that has the key is its owner. */
-function findText(key: string, values?: TextValues): string | undefined {
-  const owner = [...namespaces].find((ns) => i18n.exists(key, { ns, count: values?.count }));
-  return owner && translate(currentLanguage(), owner, key, values);
-}
 
 /** A field's fault in the member's language, from some feature's `fieldErrors`. */
 export function fieldErrorText({ code, params }: Pick<FieldError, 'code' | 'params'>): string {

@@ -12,7 +12,6 @@ import {
   type Instant,
   type Language,
 } from '@spotset/core';
-import { useMemo } from 'react';
 import { clock } from '../data/clock';
 import { dateFormatter, numberFormatter, writeNumber } from './intl';
 import { currentLanguage, useLanguage } from './language';
@@ -135,13 +134,21 @@ function createFormat(language: Language, region: Region): Format {
   return format;
 }
 
+let latest: { language: Language; region: Region; format: Format } | undefined;
+
+/** Every component shares one, until the language or the region changes. */
+function formatFor(language: Language, region: Region): Format {
+  if (latest?.language !== language || latest.region !== region) {
+    latest = { language, region, format: createFormat(language, region) };
+  }
+  return latest.format;
+}
+
 /** For code outside components. */
 export function currentFormat(): Format {
-  return createFormat(currentLanguage(), useRegion.getState());
+  return formatFor(currentLanguage(), useRegion.getState());
 }
 
 export function useFormat(): Format {
-  const language = useLanguage();
-  const region = useRegion();
-  return useMemo(() => createFormat(language, region), [language, region]);
+  return formatFor(useLanguage(), useRegion());
 }

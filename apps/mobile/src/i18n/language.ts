@@ -1,18 +1,7 @@
-import { languages, pickLanguage, type Language } from '@spotset/core';
-import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import type { Language } from '@spotset/core';
+import { create } from 'zustand';
 
-export const i18n = createInstance();
-
-void i18n.use(initReactI18next).init({
-  lng: 'en',
-  fallbackLng: 'en',
-  supportedLngs: languages,
-  resources: {},
-  initAsync: false,
-  interpolation: { escapeValue: false },
-  react: { useSuspense: false },
-});
+const useChosen = create<{ language: Language }>(() => ({ language: 'en' }));
 
 /** Each language as its own speakers write it. */
 export const languageNames: Record<Language, string> = {
@@ -23,14 +12,13 @@ export const languageNames: Record<Language, string> = {
 };
 
 export function currentLanguage(): Language {
-  return pickLanguage([i18n.language]);
+  return useChosen.getState().language;
 }
 
 export function setLanguage(language: Language): void {
-  if (language !== i18n.language) void i18n.changeLanguage(language);
+  if (language !== currentLanguage()) useChosen.setState({ language });
 }
 
 export function useLanguage(): Language {
-  useTranslation();
-  return currentLanguage();
+  return useChosen().language;
 }

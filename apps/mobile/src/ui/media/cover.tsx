@@ -1,9 +1,9 @@
 import { Image, type ImageSource } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../base/icon';
 import { gradients, radius, sizes } from '../tokens';
+import { Gradient } from './gradient';
 
 interface CoverProps {
   /** The same seed, such as a name, always gives the same gradient. A number picks one directly. */
@@ -15,17 +15,17 @@ interface CoverProps {
   shape?: 'thumbnail' | 'banner' | 'fill';
 }
 
-function gradientOf(seed: string | number): readonly [string, string] {
+function gradientOf(seed: string | number): number {
   const hash =
     typeof seed === 'number'
       ? seed
       : Array.from(seed).reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) >>> 0, 0);
-  return gradients[hash % gradients.length] ?? gradients[0];
+  return hash % gradients.length;
 }
 
 export function Cover({ seed, icon, image, shape = 'thumbnail' }: CoverProps): ReactElement {
   return (
-    <LinearGradient aria-hidden colors={gradientOf(seed)} style={[styles.cover, styles[shape]]}>
+    <Gradient aria-hidden index={gradientOf(seed)} style={[styles.cover, styles[shape]]}>
       <Icon name={icon} size={shape === 'thumbnail' ? 'lg' : 'xl'} />
       {!!image && (
         <Image
@@ -35,7 +35,7 @@ export function Cover({ seed, icon, image, shape = 'thumbnail' }: CoverProps): R
           style={StyleSheet.absoluteFill}
         />
       )}
-    </LinearGradient>
+    </Gradient>
   );
 }
 
