@@ -8,6 +8,7 @@ import { tabEntry } from '../shell/registry';
 import { TabBar, tabIcon, type TabIconName } from '../ui';
 import { Failure } from './interruptions';
 import { useT } from './locales';
+import { useDrawnAhead } from './use-drawn-ahead';
 
 const Tab = createBottomTabNavigator();
 
@@ -55,6 +56,7 @@ export function TabNavigator(): ReactElement {
     const entry = tabEntry(name);
     return entry ? [{ name, ...entry }] : [];
   });
+  const drawnAhead = useDrawnAhead(tabs.length);
 
   return (
     <>
@@ -68,12 +70,13 @@ export function TabNavigator(): ReactElement {
         )}
         tabBar={(props) => <TabBar {...props} above={<Slot name="aboveTabBar" />} />}
       >
-        {tabs.map(({ name, component }) => (
+        {tabs.map(({ name, component }, index) => (
           <Tab.Screen
             key={name}
             name={name}
             component={component}
             options={{
+              lazy: index >= drawnAhead,
               title: t(`tabs.${name}`),
               tabBarIcon: tabIcon(icons[name]),
               tabBarBadge: badges[name],

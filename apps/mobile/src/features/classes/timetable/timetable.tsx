@@ -2,7 +2,7 @@ import { shiftDate, type CalendarDate } from '@spotset/core';
 import { isOver, type TimetableSession } from '@spotset/core/classes';
 import { closureOn } from '@spotset/core/club';
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useNow, useToday, useUser } from '../../../data';
 import { useFormat } from '../../../i18n';
 import {
@@ -18,26 +18,13 @@ import {
 } from '../../../ui';
 import { useClub } from '../../club/club-calls';
 import { useT } from '../locales';
-import { SessionCard, type SessionCardProps } from '../parts/session-card';
 import { useFoldedPast } from '../parts/use-folded-past';
 import { weekQuery } from '../queries';
 import { ClassFilter, clearClassFilter, useClassFilter } from './class-filter';
+import { DayCards } from './day-cards';
 import { DayChooser } from './day-chooser';
 import { byClubDate, stripDates } from './days';
 import { useFortnight } from './use-fortnight';
-
-const CARDS_IN_VIEW = 4;
-
-/** A card below the fold follows a change of day a moment later, so the others show it sooner. */
-function DayCard({
-  inView,
-  session,
-  ...card
-}: SessionCardProps & { inView: boolean }): ReactElement | null {
-  const deferred = useDeferredValue<TimetableSession | null>(session, null);
-  const shown = inView ? session : deferred;
-  return shown && <SessionCard {...card} session={shown} />;
-}
 
 interface TimetableProps {
   date: CalendarDate;
@@ -83,13 +70,13 @@ export function Timetable({
     />
   );
 
-  const wayOnward = (): Action => {
-    const next = Object.keys(days).find((day) => day > date && shownOn(day).length > 0);
-    return {
-      label: next ? t('timetable.goTo', { day: format.date(next, 'long') }) : t('timetable.later'),
-      onPress: () => onDateChange(next ?? shiftDate(date, 7)),
-    };
-  };
+  const nextDay = Object.keys(days).find((day) => day > date && shownOn(day).length > 0);
+  const wayOnward = (): Action => ({
+    label: nextDay
+      ? t('timetable.goTo', { day: format.date(nextDay, 'long') })
+      : t('timetable.later'),
+    onPress: () => onDateChange(nextDay ?? shiftDate(date, 7)),
+  });
 
   const dayIsOver = date === today && shown.length > 0 && shown.every((one) => isOver(one, now));
   const overNotice = dayIsOver && (
@@ -124,25 +111,18 @@ export function Timetable({
         {closedNotice}
         {overNotice}
         {unfold}
-        <QueryState query={week} skeleton="cards">
-          {() =>
-            shown.length === 0 ? (
-              <Empty {...emptyDay()} />
-            ) : (
-              shown.map((session, index) => (
-                <DayCard
-                  // Another day fills the same cards anew, which is far quicker than making them again.
-                  key={index}
-                  session={session}
-                  now={now}
-                  selected={session.id === selectedId}
-                  onOpen={onOpen}
-                  inView={index < CARDS_IN_VIEW}
-                />
-              ))
-            )
-          }
-        </QueryState>
+        {shown.length === 0 && (
+          <QueryState query={week} skeleton="cards">
+            {() => <Empty {...emptyDay()} />}
+          </QueryState>
+        )}
+        <DayCards
+          sessions={shown.length === 0 && nextDay ? shownOn(nextDay) : shown}
+          hidden={shown.length === 0}
+          now={now}
+          selectedId={selectedId}
+          onOpen={onOpen}
+        />
       </Scroll>
     </>
   );
