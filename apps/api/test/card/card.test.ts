@@ -119,6 +119,13 @@ describe('the page that any phone opens', () => {
     const page = await club.anonymous.get('/c/anything').set('Accept-Language', wanted).expect(404);
     expect(headingOf(page)).toBe(heading);
   });
+
+  test('a link that is cut short is a page for a browser, and JSON for the app', async () => {
+    const open = (Accept: string) =>
+      club.anonymous.get('/c/').set({ Accept, 'Accept-Language': 'de' }).expect(404);
+    expect(headingOf(await open('text/html,*/*;q=0.8'))).toBe('Dieser Link funktioniert nicht');
+    expect((await open('application/json, text/plain, */*')).body.code).toBe('not_found');
+  });
 });
 
 describe('the desk', () => {

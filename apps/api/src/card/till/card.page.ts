@@ -1,6 +1,7 @@
 import { startOfDate, type CalendarDate } from '@spotset/core';
 import { randomUUID } from 'node:crypto';
 import { html, type Html } from '../../platform/http/html.js';
+import { TILL_PATH } from './till-access.service.js';
 import { mark, tillPage, type TillVisit } from './till-layout.js';
 import type { CardCheck, TillOffer } from './till.service.js';
 
@@ -81,12 +82,13 @@ function offerPanels(visit: TillVisit, check: CardCheck): Html | Html[] {
 }
 
 export function cardPage(visit: TillVisit, check: CardCheck, { refused = false } = {}): string {
-  const { texts, now } = visit;
+  const { texts, now, partner } = visit;
   const checkedAt = written(visit, now, { dateStyle: 'medium', timeStyle: 'short' });
   return tillPage(
     visit,
     html`${refused && html`<p class="bad" role="alert">${texts.notRedeemed}</p>`}
       ${verdictPanel(visit, check)} ${offerPanels(visit, check)}
-      <small>${texts.checked(checkedAt)}</small>`,
+      <small>${texts.checked(checkedAt)}</small>
+      ${partner && html`<a href="${TILL_PATH}">${partner.name}</a>`}`,
   );
 }

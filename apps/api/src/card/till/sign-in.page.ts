@@ -51,6 +51,7 @@ export function tillHomePage(visit: TillVisit): string {
     html`<section class="lead">
         ${mark('tick')}
         <h1>${texts.readyTitle}</h1>
+        <strong>${partner.name}</strong>
         <p>${texts.readyHelp}</p>
       </section>
       ${!partner.active && html`<p class="wait">${texts.paused}</p>`}

@@ -1,7 +1,7 @@
 import type { Language } from '@spotset/core';
 import { html, type Html } from '../../platform/http/html.js';
 import { pageFrame } from '../../platform/http/page-frame.js';
-import { TILL_PATH, type TillPartner } from './till-access.service.js';
+import type { TillPartner } from './till-access.service.js';
 import type { TillTexts } from './till.texts.js';
 
 /** Who is looking at a page, where and when. */
@@ -26,7 +26,6 @@ export function mark(shape: keyof typeof marks): Html {
   </svg>`;
 }
 
-export function tillPage({ language, clubName, partner }: TillVisit, content: Html): string {
-  const home = partner && html`<a href="${TILL_PATH}">${partner.name}</a>`;
-  return pageFrame(language, clubName, html`${content} ${home}`);
+export function tillPage({ language, clubName }: TillVisit, content: Html): string {
+  return pageFrame(language, clubName, content);
 }

@@ -5,8 +5,9 @@ import {
   type ArgumentsHost,
   type ExceptionFilter,
 } from '@nestjs/common';
-import { commonErrors, type ErrorKind } from '@spotset/core';
+import { commonErrors, pickLanguage, type ErrorKind } from '@spotset/core';
 import type { Request, Response } from 'express';
+import { failurePage } from './failure.page.js';
 import { Refusal } from './refusal.js';
 
 type Fault = Partial<Error> & { code?: unknown; status?: unknown };
@@ -41,7 +42,7 @@ function kindOf(fault: Fault): ErrorKind {
   return lostRaces[String(fault.code)] ?? commonErrors.internal;
 }
 
-/** Gives every failure the one shape `{code, message, fields?}`. */
+/** Gives every failure the one shape `{code, message, fields?}`, or a page if a browser opened it. */
 @Catch()
 export class ErrorsFilter implements ExceptionFilter {
   private readonly logger = new Logger('Http');
@@ -55,7 +56,10 @@ export class ErrorsFilter implements ExceptionFilter {
       const route = (request.route as { path?: string } | undefined)?.path;
       this.logger.error(`${request.method} ${route} failed`, fault.stack);
     }
-    if (response.headersSent) response.destroy();
-    else response.status(status).type('json').json(body);
+    if (response.headersSent) return void response.destroy();
+    response.status(status);
+    if (request.accepts('json', 'html') === 'html') {
+      response.type('html').send(failurePage(status, pickLanguage(request.acceptsLanguages())));
+    } else response.type('json').json(body);
   }
 }

@@ -28,6 +28,7 @@ input{border:1px solid #6b6b6b;background:#0d0d0d;color:#fff;font-size:28px;lett
 .good{background:#34d39924;color:#34d399;font-size:17px}
 .wait{background:#fbbf2424;color:#fbbf24}
 .bad{background:#f8717124;color:#f87171}
+@media(max-width:300px){body,section,.lead,.good,.wait,.bad{padding-inline:8px}h1{font-size:20px}h2,strong{font-size:18px}}
 </style>`;
 
 /** One request: no script, font or picture, and an empty icon so that none is fetched. */
