@@ -74,7 +74,7 @@ describe('whose notice it is', () => {
 
 test.each([
   ['en', 'Yoga has moved', /Tue,? 4 Mar, 18:30 instead of Tue,? 4 Mar, 17:00/],
-  ['fr', 'Cours déplacé : Yoga', /mar\. 4 mars, 18:30 au lieu du mar\. 4 mars, 17:00/],
+  ['fr', 'Cours déplacé\u00a0: Yoga', /mar\. 4 mars, 18:30 au lieu du mar\. 4 mars, 17:00/],
   ['es', 'Cambio de hora: Yoga', /mar, 4 mar, 18:30 en lugar del mar, 4 mar, 17:00/],
   ['de', 'Yoga wurde verschoben', /Di\., 4\. März, 18:30 statt am Di\., 4\. März, 17:00/],
 ])('a move names both times, in %s and in club time', async (language, title, times) => {

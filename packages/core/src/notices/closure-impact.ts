@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDateSchema, idSchema, instantSchema } from '../index.ts';
+import { calendarDateSchema, defineErrors, idSchema, instantSchema } from '../index.ts';
 
 /** The days of a closure that is being thought of. */
 export const closedDaysSchema = z
@@ -7,10 +7,10 @@ export const closedDaysSchema = z
   .refine(({ date, lastDate }) => date <= lastDate, { path: ['lastDate'] });
 
 /** Faults that the server reports beside a field of a new closure. */
-export const closureFieldErrors = {
-  closure_in_the_past: { code: 'closure_in_the_past', message: 'That day has passed.' },
-  already_closed: { code: 'already_closed', message: 'The club is already closed on these days.' },
-} as const;
+export const closureFieldErrors = defineErrors({
+  closure_in_the_past: [422, 'That day has passed.'],
+  already_closed: [422, 'The club is already closed on these days.'],
+});
 
 /** What closing the club on some days would cancel. */
 export const closureImpactSchema = z.object({

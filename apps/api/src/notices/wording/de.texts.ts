@@ -77,7 +77,7 @@ export const de: NoticeTexts = {
   ],
   membership_ending: ({ validUntil }, write) => [
     'Deine Mitgliedschaft endet bald',
-    `Ihr letzter Tag ist ${write.date(validUntil)}.`,
+    `Der letzte Tag ist ${write.date(validUntil)}.`,
     'Wende dich an den Club, um sie zu verlängern.',
   ],
   mail: {

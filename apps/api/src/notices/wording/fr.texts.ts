@@ -4,8 +4,8 @@ const following = 'Cela vaut aussi pour les semaines suivantes.';
 
 export const fr: NoticeTexts = {
   promoted: ({ session }, write) => [
-    `Place obtenue : ${session.className}`,
-    `Une place s’est libérée et elle est à vous : ${write.when(session.startAt)}.`,
+    `Place obtenue\u00a0: ${session.className}`,
+    `Une place s’est libérée et elle est à vous\u00a0: ${write.when(session.startAt)}.`,
     'Si vous ne pouvez pas venir, merci de la céder à la personne suivante.',
   ],
   overlap: ({ session, other }, write) => [
@@ -14,35 +14,35 @@ export const fr: NoticeTexts = {
     'Merci d’en libérer une.',
   ],
   added: ({ session }, write) => [
-    `Place réservée : ${session.className}`,
-    `Le club vous a réservé une place : ${write.when(session.startAt)}.`,
+    `Place réservée\u00a0: ${session.className}`,
+    `Le club vous a réservé une place\u00a0: ${write.when(session.startAt)}.`,
   ],
   removed: ({ session }, write) => [
-    `Réservation annulée : ${session.className}`,
+    `Réservation annulée\u00a0: ${session.className}`,
     `Le club a retiré votre nom de la liste du ${write.when(session.startAt)}.`,
   ],
   booking_open: ({ session }, write) => [
-    `Réservations ouvertes : ${session.className}`,
+    `Réservations ouvertes\u00a0: ${session.className}`,
     `Vous pouvez réserver pour le ${write.when(session.startAt)}.`,
   ],
   moved: (notice, write) => [
-    `Cours déplacé : ${notice.session.className}`,
+    `Cours déplacé\u00a0: ${notice.session.className}`,
     `Il commence désormais le ${write.when(notice.session.startAt)} au lieu du ${write.when(notice.previousStartAt)}.`,
-    notice.session.room && `Salle : ${notice.session.room}.`,
+    notice.session.room && `Salle\u00a0: ${notice.session.room}.`,
     notice.following && following,
   ],
   changed: (notice, write) => [
-    `Cours modifié : ${notice.session.className}`,
-    `L’horaire ne change pas : ${write.when(notice.session.startAt)}.`,
-    notice.newRoom && `Nouvelle salle : ${notice.newRoom}.`,
+    `Cours modifié\u00a0: ${notice.session.className}`,
+    `L’horaire ne change pas\u00a0: ${write.when(notice.session.startAt)}.`,
+    notice.newRoom && `Nouvelle salle\u00a0: ${notice.newRoom}.`,
     notice.newCoachName && `Le cours sera assuré par ${notice.newCoachName}.`,
     notice.following && following,
   ],
   cancelled: (notice, write) => [
-    `Cours annulé : ${notice.session.className}`,
+    `Cours annulé\u00a0: ${notice.session.className}`,
     `Le cours du ${write.when(notice.session.startAt)} n’aura pas lieu et ses réservations sont annulées.`,
     notice.following && following,
-    notice.reason && `Motif : ${notice.reason}`,
+    notice.reason && `Motif\u00a0: ${notice.reason}`,
   ],
   closure: ({ from, to, reason, lost }, write) => [
     from === to
@@ -51,7 +51,7 @@ export const fr: NoticeTexts = {
     lost
       ? `Cela annule votre réservation pour ${write.sessions(lost)}.`
       : 'Aucun cours n’aura lieu.',
-    `Motif : ${reason}`,
+    `Motif\u00a0: ${reason}`,
   ],
   reopened: ({ from, to }, write) => [
     'Le club sera finalement ouvert',
@@ -61,8 +61,8 @@ export const fr: NoticeTexts = {
     'Les cours sont rétablis. Si votre réservation avait été annulée, merci de réserver à nouveau.',
   ],
   reply: ({ subject, authorName, body }) => [
-    `Réponse du club : ${subject}`,
-    authorName && `${authorName} :`,
+    `Réponse du club\u00a0: ${subject}`,
+    authorName && `${authorName}\u00a0:`,
     body,
   ],
   thread_new: ({ memberName, subject }) => [`Nouveau message de ${memberName}`, subject],
@@ -73,7 +73,7 @@ export const fr: NoticeTexts = {
   thread_assigned: ({ memberName, subject }) => [`À vous de répondre à ${memberName}`, subject],
   program_assigned: ({ coachName, programName }) => [
     'Un nouveau programme pour vous',
-    `${coachName} a choisi « ${programName} » pour vous.`,
+    `${coachName} a choisi «\u00a0${programName}\u00a0» pour vous.`,
   ],
   membership_ending: ({ validUntil }, write) => [
     'Votre abonnement se termine bientôt',
@@ -88,7 +88,7 @@ export const fr: NoticeTexts = {
   unsubscribe: {
     title: 'E-mails d’événements',
     question:
-      'Ne plus recevoir d’e-mails sur les événements du club ? Vous recevrez toujours ceux qui concernent vos cours.',
+      'Ne plus recevoir d’e-mails sur les événements du club\u00a0? Vous recevrez toujours ceux qui concernent vos cours.',
     button: 'Se désabonner',
     done: 'Vous ne recevrez plus d’e-mails sur les événements du club. Vous pouvez les réactiver dans les réglages de notifications de l’application.',
     broken:

@@ -12,7 +12,7 @@ import { BroadcastsScreen } from './broadcasts/broadcasts-screen';
 import { ClosureForm } from './closures/closure-form';
 import { ClosuresScreen } from './closures/closures-screen';
 import { Bell, LatestAnnouncement, ManageRows, SettingsRow } from './entries';
-import { FollowCard } from './follows/follow-card';
+import { FollowRow } from './follows/follow-row';
 import { AnnouncementScreen } from './inbox/announcement-screen';
 import { hearOfNews } from './inbox/inbox';
 import { InboxScreen } from './inbox/inbox-screen';
@@ -49,7 +49,7 @@ export const notices: Feature = {
   slots: {
     headerButtons: [{ component: Bell, order: 10 }],
     homeCards: [{ component: LatestAnnouncement, order: 50 }],
-    classExtras: [{ component: FollowCard, order: 20, roles: ['member'] }],
+    classExtras: [{ component: FollowRow, order: 20, roles: ['member'] }],
     profileRows: [{ component: SettingsRow, order: 10 }],
     manageClub: [{ component: ManageRows, order: 5 }],
   },

@@ -94,8 +94,8 @@ export const de: typeof en = {
     title: 'Über dich',
     intro: 'Damit wir dir passende Programme vorschlagen können.',
     staffIntro: 'Mitglieder sehen deinen Namen bei deinen Antworten und Kursen.',
-    notify: 'Benachrichtigungen',
-    notifyHint: 'Wenn du nachrückst, ein Kurs verlegt wird oder es Neues vom Club gibt.',
+    notify: 'Mitteilungen',
+    notifyHint: 'Wenn du nachrückst, ein Kurs verschoben wird oder es Neues vom Club gibt.',
     finish: 'Los geht’s',
   },
   profile: {

@@ -102,7 +102,7 @@ export const es: typeof en = {
     roles: {
       member: 'Socio {{memberNo}}',
       coach: 'Entrenador',
-      admin: 'Administración',
+      admin: 'Admin',
     },
     settings: 'Ajustes',
     account: 'Cuenta',

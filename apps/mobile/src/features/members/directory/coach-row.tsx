@@ -1,6 +1,6 @@
 import { fullName, type Membership } from '@spotset/core/accounts';
 import { useState, type ReactElement } from 'react';
-import { PickerSheet, Row, useAction } from '../../../ui';
+import { NoData, PickerSheet, Row, Sheet, useAction } from '../../../ui';
 import { useT } from '../locales';
 import { changeMembership } from '../membership-calls';
 import { useCoaches } from '../staff-calls';
@@ -9,7 +9,7 @@ const NOBODY = '';
 
 export function CoachRow({ membership }: { membership: Membership }): ReactElement {
   const t = useT();
-  const coaches = useCoaches().data ?? [];
+  const coaches = useCoaches();
   const [picking, setPicking] = useState(false);
   const assign = useAction(async (coachId: string) => {
     await changeMembership(membership.id, { coachId: coachId === NOBODY ? null : coachId });
@@ -24,12 +24,17 @@ export function CoachRow({ membership }: { membership: Membership }): ReactEleme
         subtitle={membership.coachName ?? t('member.noCoach')}
         onPress={() => setPicking(true)}
       />
-      {picking && (
+      {picking && !coaches.data && (
+        <Sheet title={t('member.assignCoach')} onClose={() => setPicking(false)}>
+          <NoData query={coaches} />
+        </Sheet>
+      )}
+      {picking && coaches.data && (
         <PickerSheet
           title={t('member.assignCoach')}
           options={[
             { value: NOBODY, label: t('member.noCoach') },
-            ...coaches.map((coach) => ({ value: coach.id, label: fullName(coach) })),
+            ...coaches.data.map((coach) => ({ value: coach.id, label: fullName(coach) })),
           ]}
           picked={[membership.coachId ?? NOBODY]}
           onPick={({ value }) => void assign.run(value)}

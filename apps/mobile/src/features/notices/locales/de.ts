@@ -38,7 +38,7 @@ export const de: typeof en = {
     markAll: 'Alle als gelesen markieren',
     offline: 'Du bist offline. Neues kommt an, sobald du wieder online bist.',
     empty: {
-      title: 'Noch nichts',
+      title: 'Noch keine Mitteilungen',
       message: 'Hier erscheint Neues zu deinen Kursen und zum Club.',
       action: 'Mitteilungen auswählen',
     },
@@ -94,12 +94,12 @@ export const de: typeof en = {
       'Kursinfos, Schließungen und Antworten, die du nach zwei Minuten nicht gesehen hast, gehen an {{email}}.',
     mailEvents: 'Auch Events per E-Mail',
     needsConsent: 'Erlaube zuerst Mitteilungen.',
-    kinds: 'Benachrichtigen bei',
+    kinds: 'Themen',
   },
   quiet: {
     section: 'Nicht stören',
     title: 'Ruhezeit',
-    hint: 'Alles wartet, außer Neues zu einem Kurs, der vor oder kurz nach ihrem Ende beginnt.',
+    hint: 'Mitteilungen kommen erst danach, außer zu Kursen, die währenddessen oder kurz darauf beginnen.',
     from: 'Von',
     to: 'Bis',
     clubTime: 'In Clubzeit',
@@ -121,7 +121,8 @@ export const de: typeof en = {
     new: 'Neue Ankündigung',
     empty: {
       title: 'Noch keine Ankündigungen',
-      message: 'Schreibe an alle, an einen Termin oder an die Stammgäste eines Kurses.',
+      message:
+        'Schreibe an alle, an die Teilnehmenden eines Termins oder an die Stammgäste eines Kurses.',
     },
     fields: {
       kind: 'Art',
@@ -194,7 +195,7 @@ export const de: typeof en = {
       date: 'Erster Tag',
       lastDate: 'Letzter Tag',
       reason: 'Grund',
-      reasonHint: 'Die Mitglieder lesen das.',
+      reasonHint: 'Für alle Mitglieder sichtbar.',
     },
     impact: {
       title: 'Was ausfällt',

@@ -97,7 +97,7 @@ export const en = {
   quiet: {
     section: 'Do not disturb',
     title: 'Quiet hours',
-    hint: 'Everything waits, except news of a class that starts before or soon after they end.',
+    hint: 'Alerts wait until afterwards, except about a class that starts during them or soon after.',
     from: 'From',
     to: 'Until',
     clubTime: 'In club time',
@@ -119,7 +119,7 @@ export const en = {
     new: 'New broadcast',
     empty: {
       title: 'No broadcasts yet',
-      message: 'Write to everyone, to one session or to a class’s regulars.',
+      message: 'Write to everyone, to one session’s members or to a class’s regulars.',
     },
     fields: {
       kind: 'Kind',

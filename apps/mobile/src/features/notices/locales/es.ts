@@ -99,7 +99,7 @@ export const es: typeof en = {
   quiet: {
     section: 'No molestar',
     title: 'Horas de silencio',
-    hint: 'Todo espera, salvo los avisos de una clase que empiece antes o poco después de que terminen.',
+    hint: 'Los avisos llegan después, salvo los de una clase que empiece en esas horas o poco más tarde.',
     from: 'Desde',
     to: 'Hasta',
     clubTime: 'En hora del club',
@@ -121,7 +121,7 @@ export const es: typeof en = {
     new: 'Nuevo comunicado',
     empty: {
       title: 'Aún no hay comunicados',
-      message: 'Escribe a todos, a una sesión o a los habituales de una clase.',
+      message: 'Escribe a todos, a los inscritos en una sesión o a los habituales de una clase.',
     },
     fields: {
       kind: 'Tipo',

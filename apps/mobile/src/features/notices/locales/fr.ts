@@ -101,7 +101,7 @@ export const fr: typeof en = {
   quiet: {
     section: 'Ne pas déranger',
     title: 'Heures calmes',
-    hint: 'Tout attend, sauf ce qui concerne un cours commençant avant leur fin ou peu après.',
+    hint: 'Les alertes sont reportées, sauf pour un cours qui commence pendant ces heures ou peu après.',
     from: 'De',
     to: 'À',
     clubTime: 'À l’heure du club',
@@ -123,7 +123,7 @@ export const fr: typeof en = {
     new: 'Nouvelle annonce',
     empty: {
       title: 'Aucune annonce',
-      message: 'Écrivez à tous, à une séance ou aux habitués d’un cours.',
+      message: 'Écrivez à tous, aux inscrits d’une séance ou aux habitués d’un cours.',
     },
     fields: {
       kind: 'Type',
@@ -139,7 +139,7 @@ export const fr: typeof en = {
     kindHint: {
       info: 'Affichée dans l’application, jamais envoyée par e-mail.',
       event:
-        'Aussi envoyé par e-mail aux membres qui l’ont accepté et ne le voient pas dans l’application.',
+        'Aussi envoyée par e-mail aux membres qui l’ont accepté et ne la voient pas dans l’application.',
     },
     audience: {
       everyone: 'Tout le monde',
@@ -149,8 +149,8 @@ export const fr: typeof en = {
     regularsOf: 'Habitués de {{name}}',
     counting: 'Calcul des destinataires…',
     countAgain: 'Recompter les destinataires',
-    reach_one: 'Touche {{count}} membre',
-    reach_other: 'Touche {{count}} membres',
+    reach_one: 'Destinée à {{count}} membre',
+    reach_other: 'Destinée à {{count}} membres',
     now: 'Maintenant',
     later: 'Plus tard',
     preview: 'Aperçu',

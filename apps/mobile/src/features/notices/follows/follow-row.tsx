@@ -28,7 +28,7 @@ function FollowSwitch({ follow, on }: { follow: Follow; on: boolean }): ReactEle
 }
 
 /** On a class's screen: hear when booking opens for this weekly slot, or for every session. */
-export function FollowCard({ session }: { session: TimetableSession }): ReactNode {
+export function FollowRow({ session }: { session: TimetableSession }): ReactNode {
   const t = useT();
   const format = useFormat();
   const [choosing, setChoosing] = useState(false);
