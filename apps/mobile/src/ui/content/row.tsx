@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Icon, IconDisc, type IconName } from '../base/icon';
 import { Stack } from '../base/layout';
 import { Pressable } from '../base/pressable';
@@ -38,7 +38,7 @@ export function Row(props: RowProps): ReactElement {
           {title}
         </Text>
         {!!subtitle && (
-          <Text color="muted" numberOfLines={2}>
+          <Text color="muted" numberOfLines={Math.round(2 * PixelRatio.getFontScale())}>
             {subtitle}
           </Text>
         )}

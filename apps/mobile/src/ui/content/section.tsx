@@ -17,7 +17,7 @@ interface SectionProps {
 export function Section({ title, action, gap = 'md', children }: SectionProps): ReactElement {
   return (
     <Stack gap={gap === 'none' ? 'xs' : 'md'} style={styles.section}>
-      <Inline justify="between">
+      <Inline justify="between" gap="md" wrap>
         <Text variant="label" color="muted" heading={2}>
           {title}
         </Text>

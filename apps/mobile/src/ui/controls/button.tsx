@@ -3,15 +3,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../base/icon';
 import { Pressable } from '../base/pressable';
 import { Text } from '../base/text';
-import { colors, radius, sizes, space, tones, type ColorName } from '../tokens';
-
-const kinds = {
-  primary: { fill: colors.text, ink: 'inverse' },
-  secondary: { fill: tones.neutral.tint, ink: 'text' },
-  danger: { fill: tones.bad.tint, ink: 'bad' },
-  quiet: { fill: colors.clear, ink: 'secondary' },
-  link: { fill: colors.clear, ink: 'accent' },
-} satisfies Record<string, { fill: string; ink: ColorName }>;
+import { colors, radius, sizes, space } from '../tokens';
+import { buttonKinds, type ButtonKind } from './button-kinds';
 
 /** Something to do, as empty states, banners and frames are told it. */
 export interface Action {
@@ -22,7 +15,7 @@ export interface Action {
 
 export interface ButtonProps extends Omit<Action, 'onPress'> {
   onPress?: () => unknown;
-  kind?: keyof typeof kinds;
+  kind?: Exclude<ButtonKind, 'good'>;
   small?: boolean;
   /** Shares a row equally with its neighbours. */
   grow?: boolean;
@@ -43,8 +36,8 @@ export function Button({
   disabled,
   spokenLabel,
 }: ButtonProps): ReactElement {
-  const { fill } = kinds[kind];
-  const ink = disabled ? 'muted' : kinds[kind].ink;
+  const { fill } = buttonKinds[kind];
+  const ink = disabled ? 'muted' : buttonKinds[kind].ink;
   return (
     <Pressable
       aria-label={spokenLabel}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../base/icon';
+import { useIsWide } from '../base/layout';
 import { Pressable } from '../base/pressable';
 import { Text } from '../base/text';
 import { colors, radius, sizes, space, tones } from '../tokens';
@@ -45,6 +46,8 @@ interface ChipRowProps {
 }
 
 export function ChipRow({ label, wrap, exclusive, children }: ChipRowProps): ReactElement {
+  // A mouse cannot swipe, so a wide window gets a scroll bar.
+  const hasScrollBar = useIsWide();
   const chips = (
     <View
       role={exclusive ? 'radiogroup' : 'group'}
@@ -58,7 +61,7 @@ export function ChipRow({ label, wrap, exclusive, children }: ChipRowProps): Rea
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={hasScrollBar}
       keyboardShouldPersistTaps="handled"
       style={styles.bleed}
     >

@@ -3,22 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../base/icon';
 import { Pressable } from '../base/pressable';
 import { CountBadge } from '../content/badge';
-import { colors, motion, radius, sizes, space, tones, type ColorName } from '../tokens';
-
-const kinds = {
-  primary: { fill: colors.text, ink: 'inverse' },
-  secondary: { fill: tones.neutral.tint, ink: 'text' },
-  good: { fill: colors.good, ink: 'inverse' },
-  danger: { fill: tones.bad.tint, ink: 'bad' },
-  quiet: { fill: colors.clear, ink: 'secondary' },
-} satisfies Record<string, { fill: string; ink: ColorName }>;
+import { motion, radius, sizes, space } from '../tokens';
+import { buttonKinds, type ButtonKind } from './button-kinds';
 
 interface IconButtonProps {
   icon: IconName;
   /** Read by screen readers. Say the count in it too. */
   label: string;
   onPress: () => unknown;
-  kind?: keyof typeof kinds;
+  kind?: Exclude<ButtonKind, 'link'>;
   count?: number;
   large?: boolean;
   disabled?: boolean;
@@ -42,10 +35,10 @@ export function IconButton({
         styles.button,
         large && styles.large,
         disabled && styles.disabled,
-        { backgroundColor: kinds[kind].fill },
+        { backgroundColor: buttonKinds[kind].fill },
       ]}
     >
-      <Icon name={icon} size={large ? 'lg' : 'md'} color={kinds[kind].ink} />
+      <Icon name={icon} size={large ? 'lg' : 'md'} color={buttonKinds[kind].ink} />
       {count > 0 && (
         <View style={styles.count}>
           <CountBadge count={count} />

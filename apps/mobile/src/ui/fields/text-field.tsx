@@ -74,7 +74,11 @@ export function TextField(props: TextFieldProps): ReactElement {
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && (slim ? styles.slim : styles.area)]}
+          style={[
+            styles.input,
+            !!unit && styles.beforeUnit,
+            input.multiline && (slim ? styles.slim : styles.area),
+          ]}
         />
         {!!unit && (
           <Text color="muted" style={styles.unit}>
@@ -152,6 +156,7 @@ const styles = StyleSheet.create({
   },
   area: { minHeight: sizes.textArea, textAlignVertical: 'top' },
   slim: { maxHeight: sizes.textArea, alignSelf: 'center' },
+  beforeUnit: { paddingRight: space.xs },
   unit: { flexShrink: 0, paddingRight: space.lg },
   search: {
     minHeight: sizes.touch,

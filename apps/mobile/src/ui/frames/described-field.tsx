@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldValues, Path, PathValue } from 'react-hook-form';
-import { Inline, Stack } from '../base/layout';
 import { Section } from '../content/section';
 import type { ChoiceFieldProps, OptionValue } from '../fields/choice-field';
+import { FieldPair } from '../fields/field-pair';
 import type { DateFieldProps, TimeFieldProps } from '../fields/moment-field-props';
 import type { NumberFieldProps } from '../fields/number-field';
 import type { PickerFieldProps } from '../fields/picker-field';
@@ -99,13 +99,11 @@ export function DescribedField<Values extends FieldValues>({
       return <Custom form={form} spec={spec} />;
     case 'pair':
       return (
-        <Inline gap="md" align="start">
+        <FieldPair>
           {spec.fields.map((field) => (
-            <Stack key={field.name} grow>
-              <Stock form={form} spec={field} />
-            </Stack>
+            <Stock key={field.name} form={form} spec={field} />
           ))}
-        </Inline>
+        </FieldPair>
       );
     default:
       return <Stock form={form} spec={spec} />;

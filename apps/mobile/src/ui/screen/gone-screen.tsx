@@ -18,7 +18,7 @@ export function GoneScreen({ title, icon, message, action }: GoneScreenProps): R
     <Screen title={title}>
       <Empty
         icon={icon ?? 'trash-outline'}
-        title={message ?? errorCodeText('not_found')}
+        title={message ?? errorCodeText('not_found').replace(/\.$/, '')}
         action={action ?? { label: t('goBack'), onPress: close }}
       />
     </Screen>

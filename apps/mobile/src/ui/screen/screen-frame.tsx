@@ -73,7 +73,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
           {(back || titleInBar) && (
             <Column style={styles.bar}>
               {back && <IconButton icon="chevron-back" label={t('back')} onPress={back} />}
-              <View style={[styles.fill, back && styles.afterBack]}>
+              <View style={[styles.barTitle, back && styles.afterBack]}>
                 {titleInBar && (
                   <ScreenTitle {...words} compact={compact || !!back} crowded={!!actions} />
                 )}
@@ -108,11 +108,15 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: sizes.touch + space.md,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: space.sm,
     paddingTop: space.sm,
     paddingBottom: space.xs,
   },
+  // A button in large text goes under the title, and does not crush it.
+  barTitle: { flex: 1, minWidth: '30%' },
   overContent: { marginBottom: space.xs },
   afterBack: { marginLeft: space.xs },
   sticky: { gap: space.sm, paddingVertical: space.xs },
