@@ -93,7 +93,7 @@ test('a member finds an offer, a till redeems it, and her card works three days 
   await reconnect();
   await page.reload();
   const beforeReset = await scan(page);
-  await button(page, 'Reset').click();
+  await button(page, 'Reset card').click();
   await confirm(page, 'Reset card');
   await expect(shown(page, 'The card has been reset')).toBeVisible();
   await expectVerdict(till, beforeReset, 'Not recognised');
@@ -219,7 +219,7 @@ test('an admin adds a partner, prints its instructions and exports the redemptio
   await button(page, 'Print the instructions').click();
   const sheet = page.frameLocator('iframe[name=print]');
   await expect(sheet.locator('body')).toContainText(['Bike <b>Shed</b>']);
-  await expect(sheet.locator('ul')).toContainText('2 times a month');
+  await expect(sheet.locator('ul')).toContainText('Twice a month');
   await expect(sheet.locator('footer')).toContainText(pin);
   const image = await sheet.locator('img').getAttribute('src');
   await till.goto(await decode(Buffer.from(image.split(',')[1], 'base64')));

@@ -15,6 +15,7 @@ export { Badge, CountBadge, Dot, type BadgeProps } from './content/badge';
 export { Banner } from './content/banner';
 export { Card } from './content/card';
 export { Figures, type Figure } from './content/figures';
+export { LinkCard } from './content/link-card';
 export { ProgressBar } from './content/progress-bar';
 export { Row, Rows, type RowProps } from './content/row';
 export { Section } from './content/section';

@@ -1,8 +1,9 @@
 import { isByCoach, metrics } from '@spotset/core/assessment';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { errorText, useFormat } from '../../i18n';
 import { navigate } from '../../shell';
-import { Badge, Banner, Button, Inline, List, Row, Text } from '../../ui';
+import { Badge, Banner, Button, Inline, List, Row, space, Text } from '../../ui';
 import { syncBadge } from '../sync/sync-state';
 import { useT } from './locales';
 import { useEntries, type Entry } from './metric-entries';
@@ -16,18 +17,21 @@ function EntryRow({ entry: { id, record, state } }: { entry: Entry }): ReactElem
   const unsent = syncBadge(state);
   const values = metrics.flatMap((metric) => {
     const value = record[metric];
-    return value === null ? [] : `${words.name(metric)} ${words.amount(metric, value)}`;
+    if (value === null) return [];
+    return (
+      <Text key={metric} color="muted">
+        {words.name(metric)} <Text>{words.amount(metric, value)}</Text>
+      </Text>
+    );
   });
   return (
     <Row
       title={format.date(record.date, 'short')}
       onPress={() => navigate('MetricForm', { id, userId: record.userId })}
     >
-      <Text color="secondary">
-        {values.map((value) => value.replaceAll(' ', '\u00a0')).join('\u00a0· ')}
-      </Text>
+      <View style={styles.values}>{values}</View>
       {!!record.note && (
-        <Text color="muted" numberOfLines={3}>
+        <Text color="secondary" numberOfLines={3}>
           {record.note}
         </Text>
       )}
@@ -69,3 +73,7 @@ export function AddEntryButton({ userId }: { userId: string }): ReactElement {
     <Button icon="add" label={t('form.add')} onPress={() => navigate('MetricForm', { userId })} />
   );
 }
+
+const styles = StyleSheet.create({
+  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
+});

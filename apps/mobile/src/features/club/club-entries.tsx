@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { navigate } from '../../shell';
-import { Badge, Card, Icon, IconDisc, Inline, Row, Stack, Text } from '../../ui';
+import { Badge, LinkCard, Row, Text } from '../../ui';
 import { useClub } from './club-calls';
 import { useT } from './locales';
 import { useOpening } from './use-opening';
@@ -10,17 +10,10 @@ export function ClubInfoCard(): ReactElement {
   const t = useT();
   const opening = useOpening();
   return (
-    <Card onPress={() => navigate('ClubInfo')}>
-      <Inline gap="md">
-        <IconDisc name="time-outline" />
-        <Stack gap="xs" grow>
-          <Text variant="row">{t('entry')}</Text>
-          {opening && <Badge tone={opening.open ? 'good' : 'wait'} label={opening.text} />}
-          {!!opening?.closureText && <Text color="muted">{opening.closureText}</Text>}
-        </Stack>
-        <Icon name="chevron-forward" size="sm" color="muted" />
-      </Inline>
-    </Card>
+    <LinkCard icon="time-outline" title={t('entry')} onPress={() => navigate('ClubInfo')}>
+      {opening && <Badge tone={opening.open ? 'good' : 'wait'} label={opening.text} />}
+      {!!opening?.closureText && <Text color="muted">{opening.closureText}</Text>}
+    </LinkCard>
   );
 }
 

@@ -1,8 +1,9 @@
 import { comingClosures, type ClubInfo } from '@spotset/core/club';
 import type { ReactElement, ReactNode } from 'react';
-import { useToday } from '../../data';
+import { useToday, useUser } from '../../data';
 import { useFormat } from '../../i18n';
-import { Banner, Empty, QueryState, Row, Screen, Section } from '../../ui';
+import { openLink } from '../../shell';
+import { Banner, Button, Empty, QueryState, Row, Screen, Section } from '../../ui';
 import { useClub } from './club-calls';
 import { ContactRows } from './contact-rows';
 import { useT } from './locales';
@@ -52,8 +53,11 @@ function ClubFacts({ club }: { club: ClubInfo }): ReactNode {
 export function ClubInfoScreen(): ReactElement {
   const t = useT();
   const query = useClub();
+  const write = useUser().role === 'member' && (
+    <Button icon="create-outline" label={t('write')} onPress={() => openLink('/contact/new')} />
+  );
   return (
-    <Screen title={query.data?.name || t('title')} onRefresh={query.refetch}>
+    <Screen title={query.data?.name || t('title')} onRefresh={query.refetch} footer={write}>
       <QueryState query={query} skeleton="cards">
         {(club) => <ClubFacts club={club} />}
       </QueryState>

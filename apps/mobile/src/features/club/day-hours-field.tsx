@@ -7,6 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { fieldErrorText, useFormat } from '../../i18n';
 import { Button, Divider, Field, Inline, Stack, SwitchField, TimeField } from '../../ui';
+import { dayLabel } from './day-label';
 import { useT } from './locales';
 
 const FIRST_PERIOD = { open: '07:00', close: '22:00' };
@@ -26,7 +27,7 @@ const timesOf = (periods: OpeningPeriod[]): string =>
 export function DayHoursField({ day, hours, onChange }: DayHoursFieldProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const dayName = format.weekday(day);
+  const dayName = dayLabel(format, day);
   // In the order in which they were added: sorting would move a row while its time is typed.
   const periods = hours.filter((period) => period.day === day);
   const dayBefore = hours.filter((period) => period.day === day - 1);

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useToday } from '../../data';
 import { useFormat } from '../../i18n';
 import { Card, Dot, Inline, Text } from '../../ui';
+import { dayLabel } from './day-label';
 import { useT } from './locales';
 
 export function WeekHours({ hours }: { hours: OpeningPeriod[] }): ReactElement {
@@ -23,7 +24,7 @@ export function WeekHours({ hours }: { hours: OpeningPeriod[] }): ReactElement {
         return (
           <Inline key={day} accessible justify="between" align="start" wrap>
             <Inline>
-              <Text {...look}>{format.weekday(day)}</Text>
+              <Text {...look}>{dayLabel(format, day)}</Text>
               {day === today && <Dot label={t('hours.today')} />}
             </Inline>
             <Text {...look} align="right" tabular>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { navigate } from '../../shell';
-import { Card, Icon, IconDisc, Inline, Row, Stack, Text } from '../../ui';
+import { LinkCard, Row, Text } from '../../ui';
 import { useT } from './locales';
 import { useOwnReferrals } from './referral-calls';
 import { useRules } from './rule-calls';
@@ -12,20 +12,13 @@ export function ReferralSummary(): ReactElement {
   const reward = useRules().data?.[0]?.rewardLabel;
   const invitation = reward ? t('summary.reward', { reward }) : t('summary.plain');
   return (
-    <Card onPress={() => navigate('Referral')}>
-      <Inline gap="md">
-        <IconDisc tone="accent" name="gift-outline" />
-        <Stack gap="xs" grow>
-          <Text variant="heading">{t('title')}</Text>
-          <Text color="secondary">{count ? t('summary.made', { count }) : invitation}</Text>
-        </Stack>
-        <Icon name="chevron-forward" size="sm" color="muted" />
-      </Inline>
-    </Card>
+    <LinkCard icon="gift-outline" title={t('title')} onPress={() => navigate('Referral')}>
+      <Text color="secondary">{count ? t('summary.made', { count }) : invitation}</Text>
+    </LinkCard>
   );
 }
 
-export function ManageRows(): ReactElement {
+export function ManageReferralRows(): ReactElement {
   const t = useT();
   return (
     <>

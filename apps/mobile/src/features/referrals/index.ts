@@ -4,7 +4,7 @@ import { ManageReferralsScreen } from './admin/manage-referrals-screen';
 import { ReferralForm } from './admin/referral-form';
 import { RuleFormScreen } from './admin/rule-form';
 import { RulesScreen } from './admin/rules-screen';
-import { ManageRows, ReferralSummary } from './entries';
+import { ManageReferralRows, ReferralSummary } from './entries';
 import { refreshReferrals } from './referral-calls';
 import { ReferralScreen } from './referral-screen';
 import { refreshRules } from './rule-calls';
@@ -30,8 +30,8 @@ export const referrals: Feature = {
     ReferralRuleForm: { component: RuleFormScreen, link: 'manage/referral-rules/edit', roles },
   },
   slots: {
-    clubSections: [{ component: ReferralSummary, order: 40, roles: ['member'] }],
-    managePeople: [{ component: ManageRows, order: 40 }],
+    clubSections: [{ component: ReferralSummary, order: 15, roles: ['member'] }],
+    managePeople: [{ component: ManageReferralRows, order: 40 }],
   },
   live: { [referralTopics.changed]: refreshReferrals, [referralTopics.rules]: refreshRules },
 };

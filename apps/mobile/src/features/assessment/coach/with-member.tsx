@@ -33,7 +33,7 @@ function NotYours(): ReactElement {
 export function WithMember({ userId, children }: WithMemberProps): ReactElement {
   const t = useT();
   return (
-    <QueryScreen title={t('title')} query={useCoachedMember(userId)} skeleton="detail">
+    <QueryScreen title={t('title')} query={useCoachedMember(userId)}>
       {(member) => (member ? children(member) : <NotYours />)}
     </QueryScreen>
   );

@@ -41,7 +41,7 @@ export function MemberMatches({ typed, onPick }: MemberMatchesProps): ReactEleme
                 leading={<Avatar name={fullName(member)} />}
                 onPress={userId ? () => onPick(userId) : undefined}
               >
-                <ValidityBadge validUntil={member.validUntil} />
+                <ValidityBadge short validUntil={member.validUntil} />
               </Row>
             ))}
           </Rows>

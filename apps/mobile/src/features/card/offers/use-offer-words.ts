@@ -13,8 +13,10 @@ export function useOfferWords(): OfferWords {
   const t = useT();
   const format = useFormat();
 
+  const times = (count: number): string =>
+    t(count === 2 ? 'limit.twice' : 'limit.times', { count });
   const limit: OfferWords['limit'] = ({ limitPer, limitCount }) =>
-    limitPer ? t(`limit.${limitPer}`, { count: limitCount }) : t('limit.none');
+    limitPer ? t(`limit.${limitPer}`, { times: times(limitCount) }) : t('limit.none');
   const dates = ({ startsOn, endsOn }: Offer): string | null => {
     if (startsOn && endsOn) return `${format.date(startsOn)} – ${format.date(endsOn)}`;
     if (endsOn) return t('offer.until', { date: format.date(endsOn) });

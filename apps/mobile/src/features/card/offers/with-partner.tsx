@@ -5,15 +5,15 @@ import { useT } from '../locales';
 import { usePartners } from './partner-calls';
 
 /** A link may be newer than the stored list, so nothing is called gone while that is being read. */
-function Gone(): ReactElement {
+function Gone({ message }: { message: string }): ReactElement {
   const t = useT();
   const title = t('partners.title');
   if (!usePartners().isFetching) {
-    return <GoneScreen title={title} icon="pricetag-outline" message={t('partners.gone')} />;
+    return <GoneScreen title={title} icon="pricetag-outline" message={message} />;
   }
   return (
     <Screen title={title}>
-      <Skeleton shape="detail" />
+      <Skeleton shape="cards" />
     </Screen>
   );
 }
@@ -26,10 +26,10 @@ interface WithPartnerProps {
 export function WithPartner({ partnerId, children }: WithPartnerProps): ReactElement {
   const t = useT();
   return (
-    <QueryScreen title={t('partners.title')} query={usePartners()} skeleton="detail">
+    <QueryScreen title={t('partners.title')} query={usePartners()} skeleton="cards">
       {(partners) => {
         const partner = partners.find(({ id }) => id === partnerId);
-        return partner ? children(partner) : <Gone />;
+        return partner ? children(partner) : <Gone message={t('partners.gone')} />;
       }}
     </QueryScreen>
   );
@@ -42,11 +42,12 @@ interface WithOfferProps {
 }
 
 export function WithOffer({ partnerId, offerId, children }: WithOfferProps): ReactElement {
+  const t = useT();
   return (
     <WithPartner partnerId={partnerId}>
       {(partner) => {
         const offer = partner.offers.find(({ id }) => id === offerId);
-        return offer ? children(offer, partner) : <Gone />;
+        return offer ? children(offer, partner) : <Gone message={t('offer.gone')} />;
       }}
     </WithPartner>
   );

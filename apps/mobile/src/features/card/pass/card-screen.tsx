@@ -1,7 +1,8 @@
-import { useDeferredValue, useEffect, type ReactElement } from 'react';
-import { refresh } from '../../../data';
+import { membershipCovers } from '@spotset/core/accounts';
+import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from 'react';
+import { refresh, useToday } from '../../../data';
 import { navigate } from '../../../shell';
-import { Button, confirm, ListScreen, Section, toast, useAction } from '../../../ui';
+import { confirm, IconButton, ListScreen, Section, toast, useAction } from '../../../ui';
 import { useT } from '../locales';
 import { PartnerRow } from '../offers/partner-row';
 import { partnersKey, usePartners } from '../offers/partner-calls';
@@ -9,8 +10,9 @@ import { usePartnerFilter } from '../offers/use-partner-filter';
 import { cardKey, resetOwnCard } from './card-calls';
 import { EndingNotice } from './ending-notice';
 import { Pass } from './pass';
+import { useValidUntil } from './use-valid-until';
 
-function ResetButton(): ReactElement {
+function ResetButton(): ReactNode {
   const t = useT();
   const reset = useAction(async () => {
     const question = { title: t('reset.ownTitle'), message: t('reset.ownMessage') };
@@ -18,8 +20,14 @@ function ResetButton(): ReactElement {
     await resetOwnCard();
     toast(t('reset.done'));
   });
+  if (!membershipCovers(useValidUntil(), useToday())) return null;
   return (
-    <Button small kind="quiet" label={t('reset.short')} busy={reset.busy} onPress={reset.run} />
+    <IconButton
+      icon="refresh"
+      label={t('reset.confirm')}
+      disabled={reset.busy}
+      onPress={reset.run}
+    />
   );
 }
 

@@ -6,7 +6,13 @@ import { useFormat } from '../../../i18n';
 import { Badge } from '../../../ui';
 import { useT } from '../locales';
 
-export function ValidityBadge({ validUntil }: { validUntil: CalendarDate | null }): ReactElement {
+interface ValidityBadgeProps {
+  validUntil: CalendarDate | null;
+  /** Beside an icon or an avatar, where the whole sentence would wrap. */
+  short?: boolean;
+}
+
+export function ValidityBadge({ validUntil, short }: ValidityBadgeProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const { status } = cardValidity(validUntil, useToday());
@@ -17,7 +23,7 @@ export function ValidityBadge({ validUntil }: { validUntil: CalendarDate | null 
     <Badge
       tone={status === 'ending' ? 'wait' : 'good'}
       icon="checkmark-circle"
-      label={t('pass.validUntil', { date: format.date(validUntil) })}
+      label={t(short ? 'offer.until' : 'pass.validUntil', { date: format.date(validUntil) })}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { en } from './en';
 
 export const de: typeof en = {
   title: 'Club-Infos',
-  entry: 'Öffnungszeiten und Adresse',
+  entry: 'Zeiten und Adresse',
   state: {
     openAlways: 'Rund um die Uhr geöffnet',
     openUntil: 'Geöffnet bis {{time}}',
@@ -20,6 +20,7 @@ export const de: typeof en = {
   },
   closures: 'Kommende Schließtage',
   reach: 'So erreichst du uns',
+  write: 'Dem Club schreiben',
   fields: {
     name: 'Name des Clubs',
     address: 'Adresse',

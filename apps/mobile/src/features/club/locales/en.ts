@@ -18,6 +18,7 @@ export const en = {
   },
   closures: 'Coming closures',
   reach: 'Find us',
+  write: 'Write to the club',
   fields: {
     name: 'Club name',
     address: 'Address',
@@ -54,7 +55,7 @@ export const en = {
     copy: 'Same as {{day}}',
   },
   fieldErrors: {
-    invalid_phone: 'Enter a phone number, with digits only.',
+    invalid_phone: 'Enter a phone number, without letters.',
     hours_overlap: 'These hours begin before the previous ones end.',
     closure_ends_before_start: 'The last day cannot be before the first.',
     closure_too_long: 'A closure can last {{max}} days at most.',

@@ -20,6 +20,7 @@ export const es: typeof en = {
   },
   closures: 'Próximos cierres',
   reach: 'Dónde estamos',
+  write: 'Escribir al club',
   fields: {
     name: 'Nombre del club',
     address: 'Dirección',

@@ -20,6 +20,7 @@ export const fr: typeof en = {
   },
   closures: 'Fermetures à venir',
   reach: 'Nous joindre',
+  write: 'Écrire au club',
   fields: {
     name: 'Nom du club',
     address: 'Adresse',

@@ -1,7 +1,7 @@
 import type { en } from './en';
 
 export const es: typeof en = {
-  title: 'Recomienda el club',
+  title: 'Trae a un amigo',
   reward: 'Recompensa',
   formerMember: 'Antiguo socio',
   status: {
