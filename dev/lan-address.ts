@@ -1,5 +1,5 @@
 import { networkInterfaces } from 'node:os';
-import { StartError } from '../apps/api/src/platform/settings.js';
+import { StartError } from '../apps/api/src/platform/start-error.js';
 
 /** The address at which a phone on the same network reaches this computer. */
 export function lanAddress(): string {

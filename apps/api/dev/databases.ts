@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { connectionOptions } from '../src/platform/database/connection.js';
-import { StartError } from '../src/platform/settings.js';
+import { StartError } from '../src/platform/start-error.js';
 
 export const devDatabaseUrl = (): string =>
   process.env.DATABASE_URL || 'postgres://localhost/spotset_dev';

@@ -5,7 +5,8 @@ import { newPasswordSchema, PASSWORD_MIN_LENGTH } from '@spotset/core/accounts';
 import { makeAdmin } from './accounts/staff/make-admin.js';
 import { openDatabase } from './platform/database/open-database.js';
 import { runCommand } from './platform/run-command.js';
-import { readSettings, StartError } from './platform/settings.js';
+import { readSettings } from './platform/settings.js';
+import { StartError } from './platform/start-error.js';
 
 async function readPassword(): Promise<string> {
   if (!process.stdin.isTTY) return (await text(process.stdin)).replace(/\r?\n.*/s, '');

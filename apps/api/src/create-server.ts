@@ -10,6 +10,7 @@ import { HttpAdapter } from './platform/http/http-adapter.js';
 import { setUpHttp, type HttpParts } from './platform/http/set-up-http.js';
 import { PlatformModule } from './platform/platform.module.js';
 import type { Settings } from './platform/settings.js';
+import { stopStart } from './platform/start-error.js';
 
 export interface ServerParts extends Partial<HttpParts> {
   settings: Settings;
@@ -41,6 +42,8 @@ export async function createServer(parts: ServerParts): Promise<NestExpressAppli
     },
   );
   setUpHttp(app, { ...parts, browserAppDir });
-  await app.listen(settings.port, settings.host);
+  await app
+    .listen(settings.port, settings.host)
+    .catch(stopStart('HOST and PORT cannot be listened on'));
   return app;
 }

@@ -2,13 +2,14 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DAY, type ErrorKind } from '@spotset/core';
 import { fileTypeFromBuffer, type FileTypeResult } from 'file-type';
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { Clock } from '../platform/clock.js';
 import { Refusal } from '../platform/errors/refusal.js';
 import { Jobs } from '../platform/jobs/jobs.service.js';
 import { Settings } from '../platform/settings.js';
+import { stopStart } from '../platform/start-error.js';
 import { checkSize, type SizeLimit, type Upload } from './upload.js';
 
 export interface IntakeRules {
@@ -47,7 +48,9 @@ export class Intake implements OnModuleInit {
   }
 
   async onModuleInit(): Promise<void> {
-    await mkdir(this.folder, { recursive: true });
+    await mkdir(this.folder, { recursive: true })
+      .then(() => access(this.folder, constants.W_OK))
+      .catch(stopStart('MEDIA_DIR cannot be written to'));
   }
 
   /** The file is deleted after `use`, unless that has moved it. */

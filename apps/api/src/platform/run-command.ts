@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { StartError } from './settings.js';
+import { StartError } from './start-error.js';
 
 /** Runs an entry with the settings of `.env`, if there is one. The environment takes precedence. */
 export async function runCommand(command: () => Promise<void>): Promise<void> {

@@ -1,5 +1,7 @@
 import { resolve } from 'node:path';
+import express from 'express';
 import { z } from 'zod';
+import { StartError } from './start-error.js';
 
 export abstract class Settings {
   abstract databaseUrl: string;
@@ -16,9 +18,6 @@ export abstract class Settings {
   abstract trustedProxies: string;
 }
 
-/** A reason not to start that the operator can mend. It is shown without a stack. */
-export class StartError extends Error {}
-
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 function isSafeOrigin(address: string): boolean {
@@ -28,14 +27,20 @@ function isSafeOrigin(address: string): boolean {
   return safe && href === `${origin}/`;
 }
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
+/** Accepts what its user takes without throwing. */
+function takenBy(use: (value: string) => unknown): (value: string) => boolean {
+  return (value) => {
+    try {
+      use(value);
+      return true;
+    } catch {
+      return false;
+    }
+  };
 }
+
+const isTimeZone = takenBy((timeZone) => new Intl.DateTimeFormat('en', { timeZone }));
+const isProxyList = takenBy((proxies) => express().set('trust proxy', proxies));
 
 function setting(wanted: string, accepts: (value: string) => boolean): z.ZodString {
   return z.string(`is not set. It must be ${wanted}`).trim().refine(accepts, `must be ${wanted}`);
@@ -59,7 +64,9 @@ const environmentSchema = z.object({
     '3000',
   ),
   MEDIA_DIR: z.string().default('media'),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: setting('IP addresses or ranges, with commas between', isProxyList).default(
+    'loopback',
+  ),
 });
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {

@@ -27,6 +27,7 @@ test.each([
   ['CLUB_TIME_ZONE', 'Paris'],
   ['SMTP_URL', 'mail.club.example'],
   ['PORT', 'eighty'],
+  ['TRUSTED_PROXIES', 'nginx'],
 ])('%s=%s stops the start with its name', (name, value) => {
   expect(() => readSettings({ ...environment, [name]: value })).toThrow(new RegExp(`^${name} `));
 });

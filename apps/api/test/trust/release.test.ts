@@ -78,6 +78,14 @@ test('two servers that start together on an empty database migrate and fill it o
   }
 });
 
+test('a taken port, or a folder that cannot be made, stops the start with its name', async () => {
+  const environment = { ...club.environment, MEDIA_DIR: join(import.meta.filename, 'media') };
+  await Promise.all([
+    expect(start(club.settings.port)).rejects.toThrow(/^HOST and PORT cannot/m),
+    expect(start(undefined, { ...club, environment })).rejects.toThrow(/^MEDIA_DIR cannot/m),
+  ]);
+});
+
 test('a workbook is read on a thread of its own, from which a question comes back whole', async () => {
   const { body } = await admin
     .post('/memberships/import')

@@ -5,7 +5,7 @@ import { pathToFileURL } from 'node:url';
 import { runMigrations } from 'graphile-worker';
 import { DataSource } from 'typeorm';
 import { jobsLogger } from '../jobs/jobs-logger.js';
-import { StartError } from '../settings.js';
+import { stopStart } from '../start-error.js';
 import { connectionOptions } from './connection.js';
 
 type AnyClass = new () => unknown;
@@ -32,7 +32,9 @@ async function classesIn(pattern: RegExp): Promise<AnyClass[]> {
 async function migrate(database: DataSource, databaseUrl: string): Promise<void> {
   await database.transaction(async (turn) => {
     await turn.query(`SELECT pg_advisory_xact_lock(hashtext('spotset migrations'))`);
-    await runMigrations({ connectionString: databaseUrl, logger: jobsLogger });
+    await runMigrations({ connectionString: databaseUrl, logger: jobsLogger }).catch(
+      stopStart('The database at DATABASE_URL cannot be set up'),
+    );
     await database.runMigrations({ transaction: 'all' });
   });
 }
@@ -49,12 +51,7 @@ export async function openDatabase(databaseUrl: string): Promise<DataSource> {
     entities: await classesIn(/\.entity\.\w+$/),
     migrations: await classesIn(/^migrations\//),
   });
-  await database.initialize().catch((error: NodeJS.ErrnoException) => {
-    if (!error.code) throw error;
-    throw new StartError(
-      `The database at DATABASE_URL cannot be opened: ${error.message || error.code}.`,
-    );
-  });
+  await database.initialize().catch(stopStart('The database at DATABASE_URL cannot be opened'));
   await migrate(database, databaseUrl);
   return database;
 }
