@@ -20,11 +20,12 @@ import { PUSH_CHANNEL } from './notices/push-channel.js';
 
 @Module({
   imports: [
+    // Express tries routes in this order, and these are the ones that members rush.
+    ClassesModule,
     AccountsModule,
     AssessmentModule,
     BroadcastsModule,
     CardModule,
-    ClassesModule,
     ClubModule,
     ContactModule,
     FollowsModule,

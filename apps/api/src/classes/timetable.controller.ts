@@ -1,5 +1,5 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
-import { pageSchema, type Page } from '@spotset/core';
+import { Body, Controller, Get, Patch, Post, Query, Res } from '@nestjs/common';
+import { pageSchema } from '@spotset/core';
 import { roles } from '@spotset/core/accounts';
 import {
   classSessionSchema,
@@ -21,8 +21,8 @@ import {
   type SessionChange,
   type SessionDetail,
   type TimetableQuery,
-  type TimetableSession,
 } from '@spotset/core/classes';
+import type { Response } from 'express';
 import { CurrentActor, Roles, type Actor } from '../platform/http/access.js';
 import { Answers, IdParam } from '../platform/http/contract.js';
 import { SeriesService } from './series.service.js';
@@ -40,11 +40,13 @@ export class TimetableController {
   @Get('timetable')
   @Roles(...roles)
   @Answers(pageSchema(timetableSessionSchema))
-  list(
+  async list(
     @CurrentActor() actor: Actor,
     @Query({ schema: timetableQuerySchema }) query: TimetableQuery,
-  ): Promise<Page<TimetableSession>> {
-    return this.timetable.list(actor, query);
+    @Res() response: Response,
+  ): Promise<void> {
+    const json = await this.timetable.list(actor, query);
+    response.type('json').send(json);
   }
 
   @Get('sessions/:id')

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { shiftDate, type Page } from '@spotset/core';
+import { shiftDate } from '@spotset/core';
 import {
   placesLeft,
   type BookingState,
@@ -13,6 +13,7 @@ import { Clock } from '../platform/clock.js';
 import { toPage } from '../platform/database/paging.js';
 import { statement } from '../platform/database/statement.js';
 import type { Actor } from '../platform/http/access.js';
+import { SharedPage } from '../platform/http/shared-page.js';
 import { stateOf } from './booking.queries.js';
 import { chanceOf } from './chance.queries.js';
 import { spanOf } from './club-time.js';
@@ -23,7 +24,7 @@ type OwnBooking = BookingState & { userId: string; sessionId: string };
 
 interface Reading {
   /** As someone without bookings sees it. */
-  page: Page<TimetableSession>;
+  page: SharedPage<TimetableSession>;
   bookings: OwnBooking[];
 }
 
@@ -59,10 +60,11 @@ export class TimetableService {
     private readonly clock: Clock,
   ) {}
 
-  async list(actor: Actor, query: TimetableQuery): Promise<Page<TimetableSession>> {
+  /** The JSON of a `Page<TimetableSession>`. */
+  async list(actor: Actor, query: TimetableQuery): Promise<Buffer> {
     const { page, bookings } = await this.readTogether(actor.id, query);
     const own = bookings.filter(({ userId }) => userId === actor.id);
-    return { items: page.items.map((session) => withOwn(session, own)), next: page.next };
+    return page.jsonWith((session) => withOwn(session, own));
   }
 
   async detail(actor: Actor, id: string): Promise<SessionDetail> {
@@ -104,7 +106,7 @@ export class TimetableService {
       limit + 1,
     );
     const page = toPage(rows.map(unbooked), limit, ({ startAt, id }) => [startAt, id]);
-    return { page, bookings: await this.ownBookings(userIds, page.items) };
+    return { page: new SharedPage(page), bookings: await this.ownBookings(userIds, page.items) };
   }
 
   private ownBookings(userIds: string[], sessions: readonly ClassSession[]): Promise<OwnBooking[]> {
