@@ -50,7 +50,9 @@ export class LocalPushChannel implements PushSender, OnModuleDestroy {
   }
 
   onModuleDestroy(): void {
-    for (const token of this.arrivals.eventNames()) this.arrivals.emit(token);
+    // Each wait also listens for 'error', which throws once nobody does.
+    const tokens = this.arrivals.eventNames().filter((name) => name !== 'error');
+    for (const token of tokens) this.arrivals.emit(token);
   }
 }
 
