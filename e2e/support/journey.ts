@@ -2,6 +2,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import { phone } from './chromium.js';
 import { wireNetwork } from './network.js';
 import { signIn } from './sign-in.js';
+import { watchStorage } from './storage.js';
 
 export { expect };
 export { launchOptions, tablet } from './chromium.js';
@@ -40,7 +41,7 @@ export const test = base.extend<{ open: Open }>({
         const { protocol, hostname } = new URL(request.url());
         if (protocol.startsWith('http') && hostname !== '127.0.0.1') faults.push(request.url());
       });
-      await wireNetwork(context);
+      await Promise.all([wireNetwork(context), watchStorage(context)]);
       if (club.clock?.frozenAt) await context.clock.setSystemTime(club.clock.frozenAt);
       const page = await context.newPage();
       if (person) await signIn(page, club.url, person);

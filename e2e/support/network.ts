@@ -1,4 +1,5 @@
 import type { BrowserContext, Page, WebSocketRoute } from '@playwright/test';
+import { storageIsIdle } from './storage.js';
 
 const lines = new WeakMap<BrowserContext, { cut: boolean; sockets: WebSocketRoute[] }>();
 const isApiCall = (url: URL) => url.protocol === 'http:' && !url.pathname.startsWith('/app/');
@@ -13,13 +14,17 @@ export async function wireNetwork(context: BrowserContext) {
   });
 }
 
-/** The API stops answering, while the app itself still loads, as on a phone with no signal. */
+/**
+ * The API stops answering, while the app itself still loads, as on a phone with no signal. What the
+ * app had by then is there after a reload.
+ */
 export async function cutOff(page: Page) {
   const context = page.context();
   const line = lines.get(context);
   line.cut = true;
   await context.route(isApiCall, (route) => route.abort('internetdisconnected'));
   await Promise.allSettled(line.sockets.splice(0).map((socket) => socket.close()));
+  await storageIsIdle(page);
   return async function reconnect() {
     line.cut = false;
     await context.unroute(isApiCall);
