@@ -1,4 +1,3 @@
-import { commonErrors } from '@spotset/core';
 import { useEffect, type ReactElement } from 'react';
 import { isApiError, useUser } from '../../data';
 import type { ScreenProps } from '../../shell';
@@ -13,7 +12,7 @@ export function ThreadView({ id }: { id: string }): ReactElement {
   const t = useT();
   const View = useUser().role === 'member' ? MemberThread : DeskThread;
   const { data, error, refetch } = useThread(id);
-  const erased = isApiError(error, commonErrors.not_found.code);
+  const erased = isApiError(error, 'not_found');
   useEffect(() => {
     if (data) forgetArrivedDraft(data);
   }, [data]);

@@ -71,7 +71,12 @@ export function ChipRow({ label, wrap, exclusive, children }: ChipRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touch, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xxs,
+  },
   chip: {
     minHeight: sizes.chip,
     minWidth: sizes.touch,

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { isApiError } from '../../data/api-error';
 import { NoData, type QueryLike } from '../states/query-state';
 import type { SkeletonProps } from '../states/skeleton';
+import { GoneScreen } from './gone-screen';
 import { Screen } from './screen';
 
 interface QueryScreenProps<Data> {
@@ -16,6 +18,7 @@ interface QueryScreenProps<Data> {
 export function QueryScreen<Data>(props: QueryScreenProps<Data>): ReactNode {
   const { title, query, skeleton, children } = props;
   if (query.data !== undefined) return children(query.data);
+  if (isApiError(query.error, 'not_found')) return <GoneScreen title={title} />;
   return (
     <Screen title={title}>
       <NoData query={query} skeleton={skeleton} />

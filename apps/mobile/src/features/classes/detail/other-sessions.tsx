@@ -1,9 +1,9 @@
 import { hasStarted, type ClassSession } from '@spotset/core/classes';
 import type { ReactNode } from 'react';
 import { useNow, useToday } from '../../../data';
-import { joined, useFormat } from '../../../i18n';
+import { useFormat } from '../../../i18n';
 import { replace } from '../../../shell';
-import { Badge, Row, Section } from '../../../ui';
+import { Row, Section } from '../../../ui';
 import { useT } from '../locales';
 import { memberBadge, whereText } from '../parts/session-words';
 import { useFortnight } from '../timetable/use-fortnight';
@@ -22,18 +22,15 @@ export function OtherSessions({ session }: { session: ClassSession }): ReactNode
   if (others.length === 0) return null;
   return (
     <Section title={t('detail.otherSessions')} gap="none">
-      {others.map((other) => {
-        const badge = memberBadge(other, now, format);
-        return (
-          <Row
-            key={other.id}
-            title={format.dayTime(other.startAt)}
-            subtitle={joined(!badge.tone && badge.label, whereText(other))}
-            trailing={badge.tone && <Badge {...badge} />}
-            onPress={() => replace('ClassDetail', { id: other.id })}
-          />
-        );
-      })}
+      {others.map((other) => (
+        <Row
+          key={other.id}
+          title={format.dayTime(other.startAt)}
+          subtitle={whereText(other)}
+          badge={memberBadge(other, now, format)}
+          onPress={() => replace('ClassDetail', { id: other.id })}
+        />
+      ))}
     </Section>
   );
 }

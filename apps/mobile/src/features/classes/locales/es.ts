@@ -56,7 +56,7 @@ export const es: typeof en = {
   },
   bar: {
     book: 'Reservar',
-    join: 'Unirme a la lista de espera',
+    join: 'Ponerme en espera',
     ahead: '{{count}} delante',
     switch: 'Cambiar a esta clase',
     overlaps: 'Coincide con tu reserva de {{others}}.',

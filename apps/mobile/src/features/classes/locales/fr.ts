@@ -56,7 +56,7 @@ export const fr: typeof en = {
   },
   bar: {
     book: 'Réserver',
-    join: 'Rejoindre la liste d’attente',
+    join: 'Me mettre en attente',
     ahead: '{{count}} devant',
     switch: 'Passer à ce cours',
     overlaps: 'Ce cours chevauche votre réservation : {{others}}.',

@@ -1,5 +1,6 @@
 import { cancelRefusal, type Booking } from '@spotset/core/classes';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../../data';
 import { errorCodeText, useFormat } from '../../../i18n';
 import { navigate } from '../../../shell';
@@ -36,8 +37,8 @@ export function UpcomingBookingCard({ booking }: { booking: Booking }): ReactEle
         <SessionSummary session={session} badge={bookingBadge(booking)} dated />
       </Pressable>
       <Divider />
-      <Inline gap="md">
-        <Stack grow>
+      <Inline wrap gap="md" justify="end">
+        <Stack grow style={styles.outlook}>
           {queued && booking.chance ? (
             <ChanceNote chance={booking.chance} />
           ) : (
@@ -80,3 +81,6 @@ export function PastBookingCard({ booking }: { booking: Booking }): ReactElement
     </Card>
   );
 }
+
+// In large text the button moves under it.
+const styles = StyleSheet.create({ outlook: { minWidth: '45%' } });

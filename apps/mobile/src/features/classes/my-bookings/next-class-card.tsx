@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useNow, useUser } from '../../../data';
 import { useFormat } from '../../../i18n';
 import { navigate, openTab } from '../../../shell';
-import { Badge, Card, Icon, IconDisc, Inline, Skeleton, Stack, Text } from '../../../ui';
+import { Badge, Card, Inline, LinkCard, Skeleton, Stack, Text } from '../../../ui';
 import { useT } from '../locales';
 import { ClassCover } from '../parts/class-cover';
 import { bookingBadge, movedText, whereText } from '../parts/session-words';
@@ -54,15 +54,12 @@ export function NextClassCard(): ReactElement {
   const next = ahead.find(({ status }) => takesPlace(status)) ?? ahead[0];
   if (next) return <BookedClass booking={next} more={ahead.length - 1} />;
   return (
-    <Card onPress={() => openTab('Classes', { tab: 'timetable' })}>
-      <Inline gap="md">
-        <IconDisc name="calendar-outline" tone="accent" />
-        <Stack gap="xxs" grow>
-          <Text variant="row">{t('mine.findClass')}</Text>
-          <Text color="secondary">{data ? t('next.none') : t('next.unknown')}</Text>
-        </Stack>
-        <Icon name="chevron-forward" size="sm" color="muted" />
-      </Inline>
-    </Card>
+    <LinkCard
+      icon="calendar-outline"
+      title={t('mine.findClass')}
+      onPress={() => openTab('Classes', { tab: 'timetable' })}
+    >
+      <Text color="secondary">{data ? t('next.none') : t('next.unknown')}</Text>
+    </LinkCard>
   );
 }
