@@ -71,6 +71,12 @@ test('she shares her code, a friend signs up with it, and the club rewards her',
   await press(desk, 'Save');
   await sees(desk, 'Members cannot refer themselves.');
   await look(desk, 'referrals/form');
+  await pickMember(desk, 'Or pick the member', 'Maya Laurent');
+  await press(desk, 'Save');
+  await sees(desk, 'Enter the code or pick the member, but not both.');
+  await press(desk, 'Clear Or pick the member');
+  await press(desk, 'Save');
+  await sees(desk, 'Members cannot refer themselves.');
   await pickMember(desk, 'New member', 'Ben Okafor');
   await field(desk, 'Referral code').clear();
   await pickMember(desk, 'Or pick the member', 'Maya Laurent');

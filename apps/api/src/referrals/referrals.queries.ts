@@ -10,7 +10,7 @@ interface ReferralFilter {
   limit?: number;
 }
 
-export type ReferralRow = Omit<Referral, 'createdAt'> & { serial: number; createdAt: Date };
+type ReferralRow = Omit<Referral, 'createdAt'> & { serial: number; createdAt: Date };
 
 // Not prepared: which index serves depends on the filters given.
 const REFERRALS = `

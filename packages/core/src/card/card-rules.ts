@@ -6,7 +6,7 @@ const CARD_DAYS_AHEAD = 7;
 const CARD_GRACE_MINUTES = 5;
 export const CARD_ENDING_DAYS = 14;
 
-export type CardValidity =
+type CardValidity =
   | { status: 'valid' }
   /** `daysLeft` is 0 on the last valid day. */
   | { status: 'ending'; daysLeft: number }

@@ -4,7 +4,7 @@ import type { LimitPeriod, Offer } from './offer.ts';
 
 export type OfferFacts = Pick<Offer, 'startsOn' | 'endsOn' | 'limitPer' | 'limitCount' | 'usedAt'>;
 
-export interface OfferMoment {
+interface OfferMoment {
   validUntil: CalendarDate | null;
   today: CalendarDate;
   timeZone: string;

@@ -10,7 +10,7 @@ export interface OpenSpan {
   closesAt: Date;
 }
 
-export type OpeningState =
+type OpeningState =
   /** The club has set no hours. */
   | { status: 'unknown' }
   /** `until` is null when it stays open for the coming week. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../base/text';
 import { colors, radius, space, type ColorName } from '../tokens';
 
@@ -20,6 +20,8 @@ const LONGEST_LARGE_VALUE = 6;
 export function Figures({ figures, kind = 'tiles' }: FiguresProps): ReactElement {
   const thirds = kind === 'tiles' && figures.length === 3;
   const long = figures.some(({ value }) => String(value).length > LONGEST_LARGE_VALUE);
+  // In large text a tile takes a whole line.
+  const half = { flexBasis: `${40 * useWindowDimensions().fontScale}%` } as const;
   return (
     <View style={styles.grid}>
       {figures.map(({ label, value, color }) => (
@@ -28,7 +30,7 @@ export function Figures({ figures, kind = 'tiles' }: FiguresProps): ReactElement
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles[kind], thirds && styles.third]}
+          style={[styles[kind], thirds ? styles.third : kind === 'tiles' && half]}
         >
           <Text variant={long || thirds ? 'heading' : 'figure'} color={color} tabular>
             {value}
@@ -45,10 +47,9 @@ export function Figures({ figures, kind = 'tiles' }: FiguresProps): ReactElement
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   row: { flexGrow: 1 },
-  third: { flexBasis: 'auto', minWidth: '25%', paddingHorizontal: space.md },
+  third: { minWidth: '25%', paddingHorizontal: space.md },
   tiles: {
     flexGrow: 1,
-    flexBasis: '40%',
     gap: space.xxs,
     padding: space.lg,
     borderRadius: radius.card,

@@ -15,7 +15,6 @@ const inputStyle: CSSProperties = {
   border: 'none',
   outline: 'none',
   background: 'none',
-  color: colors.text,
   colorScheme: 'dark',
   fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
   fontSize: typography.input.fontSize,
@@ -39,7 +38,7 @@ export function MomentField(props: MomentFieldProps): ReactElement {
           onChange={(event) => onChange(event.target.value || null)}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={inputStyle}
+          style={{ ...inputStyle, color: value || focused ? colors.text : colors.muted }}
         />
       </FieldBox>
     </Field>

@@ -3,7 +3,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { api } from '../../../data';
 import { shareFile } from '../../../device/share';
-import { useFormat } from '../../../i18n';
+import { joined, useFormat } from '../../../i18n';
+import { navigate } from '../../../shell';
 import { Button, Chip, ChipRow, Figures, ListScreen, Row, Text, useAction } from '../../../ui';
 import { useT } from '../locales';
 
@@ -83,7 +84,7 @@ export function ReportScreen(): ReactElement {
       renderItem={(row) => (
         <Row
           title={row.offerTitle}
-          subtitle={`${row.partnerName} · ${t('report.members', { count: row.members })}`}
+          subtitle={joined(row.partnerName, t('report.members', { count: row.members }))}
           trailing={
             <Text variant="heading" tabular>
               {format.number(row.redemptions)}
@@ -95,6 +96,7 @@ export function ReportScreen(): ReactElement {
         icon: 'stats-chart-outline',
         title: t('report.emptyTitle'),
         message: t('report.emptyMessage'),
+        action: { label: t('partners.showAll'), onPress: () => navigate('ManagePartners') },
       }}
     />
   );

@@ -2,6 +2,7 @@ import { fullName } from '@spotset/core/accounts';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { notKept } from '../../../data';
+import { joined } from '../../../i18n';
 import { Avatar, Empty, QueryState, Row, Rows, Text } from '../../../ui';
 import { searchMembers } from '../../members/membership-calls';
 import { useT } from '../locales';
@@ -37,7 +38,7 @@ export function MemberMatches({ typed, onPick }: MemberMatchesProps): ReactEleme
               <Row
                 key={member.id}
                 title={fullName(member)}
-                subtitle={userId ? member.memberNo : `${member.memberNo} · ${t('desk.noAccount')}`}
+                subtitle={joined(member.memberNo, !userId && t('desk.noAccount'))}
                 leading={<Avatar name={fullName(member)} />}
                 onPress={userId ? () => onPick(userId) : undefined}
               >

@@ -55,7 +55,7 @@ export const es: typeof en = {
     emptyTitle: 'Aún no hay colaboradores',
     emptyMessage: 'Cuando el club colabore con comercios, sus ofertas aparecerán aquí.',
     noMatch: 'Ningún colaborador coincide',
-    showAll: 'Ver todos',
+    showAll: 'Ver los colaboradores',
     reach: 'Dónde encontrarlos',
     gone: 'Este colaborador ya no está disponible',
   },
@@ -172,7 +172,7 @@ export const es: typeof en = {
     browsers_other: '{{count}} navegadores conectados',
     madeOn: 'PIN creado el {{date}}',
     print: 'Imprimir las instrucciones',
-    share: 'Compartir el enlace de acceso',
+    share: 'Compartir el enlace',
     copied: 'Enlace copiado',
   },
   sheet: {

@@ -174,7 +174,7 @@ export const fr: typeof en = {
     browsers_other: '{{count}} navigateurs connectés',
     madeOn: 'Code PIN créé le {{date}}',
     print: 'Imprimer la notice',
-    share: 'Partager le lien de connexion',
+    share: 'Partager le lien',
     copied: 'Lien copié',
   },
   sheet: {

@@ -1,6 +1,7 @@
 import { hasOfferEnded, leadingOffer, type Partner } from '@spotset/core/card';
 import type { ReactElement } from 'react';
 import { useToday } from '../../../data';
+import { joined } from '../../../i18n';
 import { navigate } from '../../../shell';
 import { Row, Text } from '../../../ui';
 import { useT } from '../locales';
@@ -20,8 +21,10 @@ export function PartnerRow({ partner }: { partner: Partner }): ReactElement {
     >
       {offer && <Text color="secondary">{offer.title}</Text>}
       <Text variant="caption" color="muted">
-        {categoryLabel(partner)}
-        {others.length > 0 && ` · ${t('partners.more', { count: others.length })}`}
+        {joined(
+          categoryLabel(partner),
+          others.length > 0 && t('partners.more', { count: others.length }),
+        )}
       </Text>
     </Row>
   );

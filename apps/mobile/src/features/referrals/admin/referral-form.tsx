@@ -39,7 +39,13 @@ export function ReferralForm(): ReactElement {
         },
         { type: 'section', title: t('admin.referrer') },
         { type: 'text', kind: 'reference', name: 'referralCode', label: t('admin.code') },
-        { type: 'picker', name: 'referrerId', label: t('admin.orMember'), search: findReferrers },
+        {
+          type: 'picker',
+          name: 'referrerId',
+          label: t('admin.orMember'),
+          search: findReferrers,
+          optional: true,
+        },
       ]}
     />
   );
