@@ -28,24 +28,31 @@ export interface RowProps {
   spokenLabel?: string;
 }
 
+/** From this text size on, a title needs the room that the icon and the value take. */
+const LARGE_TEXT = 1.5;
+
 export function Row(props: RowProps): ReactElement {
   const { title, subtitle, icon, badge, value, actions, onPress, danger } = props;
+  const fontScale = PixelRatio.getFontScale();
+  const roomy = fontScale < LARGE_TEXT;
   const content = (
     <>
-      {props.leading ?? (icon && <IconDisc name={icon} tone={danger ? 'bad' : 'neutral'} />)}
+      {props.leading ??
+        (icon && roomy && <IconDisc name={icon} tone={danger ? 'bad' : 'neutral'} />)}
       <Stack gap="xxs" grow>
         <Text variant="row" color={danger ? 'bad' : 'text'}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text color="muted" numberOfLines={Math.round(2 * PixelRatio.getFontScale())}>
+          <Text color="muted" numberOfLines={Math.round(2 * fontScale)}>
             {subtitle}
           </Text>
         )}
+        {!!value && !roomy && <Text color="secondary">{value}</Text>}
         {badge && <Badge {...badge} />}
         {props.children}
       </Stack>
-      {!!value && (
+      {!!value && roomy && (
         <Text color="secondary" align="right" tabular style={styles.value}>
           {value}
         </Text>

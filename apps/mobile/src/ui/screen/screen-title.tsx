@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
 import { Stack } from '../base/layout';
 import { Text } from '../base/text';
 import type { TextVariant } from '../tokens';
@@ -14,7 +15,7 @@ export interface TitleProps {
 function variantFor(title: string, crowded: boolean): TextVariant {
   const longestWord = Math.max(...title.split(/[\s-]/).map((word) => word.length));
   const width = Math.max(longestWord, title.length / 2) + (crowded ? 3 : 0);
-  if (width <= 13) return 'title';
+  if (width * PixelRatio.getFontScale() <= 13) return 'title';
   return width <= 18 ? 'titleCompact' : 'heading';
 }
 

@@ -1,5 +1,6 @@
 import { fullName, membershipCovers, type Membership } from '@spotset/core/accounts';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useToday } from '../../../data';
 import { useFormat } from '../../../i18n';
 import { navigate, Slot, type ScreenProps } from '../../../shell';
@@ -13,6 +14,8 @@ import {
   Row,
   Rows,
   Screen,
+  space,
+  Stack,
   Text,
 } from '../../../ui';
 import { useT } from '../locales';
@@ -75,10 +78,12 @@ function Member(props: { membership: Membership; onRefresh: () => unknown }): Re
           <DeskCodeRow membership={membership} />
         )}
       </Rows>
-      {valid && (
-        <Button kind="danger" label={t('validity.end.title')} onPress={() => setChange('end')} />
-      )}
-      <RemovalButton membership={membership} />
+      <Stack style={styles.endings}>
+        {valid && (
+          <Button kind="danger" label={t('validity.end.title')} onPress={() => setChange('end')} />
+        )}
+        <RemovalButton membership={membership} />
+      </Stack>
       {change && (
         <ValiditySheet membership={membership} change={change} onClose={() => setChange(null)} />
       )}
@@ -90,7 +95,7 @@ export function MemberDetail({ id }: { id: string }): ReactElement {
   const t = useT();
   const query = useMembership(id);
   return (
-    <QueryScreen title={t('member.title')} query={query} skeleton="detail">
+    <QueryScreen title={t('member.title')} query={query}>
       {(membership) => <Member membership={membership} onRefresh={query.refetch} />}
     </QueryScreen>
   );
@@ -99,3 +104,5 @@ export function MemberDetail({ id }: { id: string }): ReactElement {
 export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
   return <MemberDetail id={route.params.id} />;
 }
+
+const styles = StyleSheet.create({ endings: { marginTop: space.card } });

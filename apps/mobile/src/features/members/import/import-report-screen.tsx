@@ -1,6 +1,6 @@
 import { importFields, type ImportReport } from '@spotset/core/accounts';
 import { useState, type ReactElement } from 'react';
-import { joined, useFormat } from '../../../i18n';
+import { useFormat } from '../../../i18n';
 import { openTab } from '../../../shell';
 import {
   Banner,
@@ -135,7 +135,7 @@ export function ImportReportScreen(props: ImportReportScreenProps): ReactElement
         <Row
           icon="git-compare-outline"
           title={t('columns.title')}
-          subtitle={joined(...reading)}
+          subtitle={reading.filter(Boolean).join('\n')}
           onPress={onMatchColumns}
         />
       )}

@@ -105,7 +105,7 @@ export const de: typeof en = {
     title: 'Startcode',
     issue: 'Startcode ausgeben',
     why: 'Zum Registrieren ohne Code per E-Mail',
-    how: '{{firstName}} registriert sich in der App mit der Nummer {{memberNo}} und einer beliebigen E-Mail-Adresse und gibt dann diesen Code ein.',
+    how: '{{firstName}} erstellt mit der Nummer {{memberNo}} und einer beliebigen Mailadresse ein Konto und gibt dann diesen Code ein.',
     expires: 'Einmal gültig, bis {{when}}',
   },
   import: {
@@ -231,7 +231,7 @@ export const de: typeof en = {
       'Diese Datei lässt sich nicht lesen. Speichere sie als CSV oder XLSX, ohne Passwort.',
     import_empty: 'Diese Datei enthält keine Mitglieder.',
     import_broken_quotes:
-      'In Zeile {{row}} steht ein Anführungszeichen falsch, sodass Zeilen ineinanderlaufen.',
+      'In Zeile {{row}} steht ein Anführungszeichen falsch. Korrigiere es und wähle die Datei erneut.',
     import_too_many_rows:
       'Diese Datei hat mehr als 100.000 Zeilen. Teile sie in kleinere Dateien auf.',
     import_columns_unmatched: 'Wähle die Spalte mit der Mitgliedsnummer.',

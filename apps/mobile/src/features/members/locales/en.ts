@@ -220,7 +220,7 @@ export const en = {
     import_unreadable: "This file can't be read. Save it as CSV or XLSX, without a password.",
     import_empty: 'This file holds no members.',
     import_broken_quotes:
-      'Row {{row}} has a quotation mark out of place, so rows run into each other.',
+      'Row {{row}} has a quotation mark out of place. Correct it, and choose the file again.',
     import_too_many_rows: 'This file has more than 100,000 rows. Split it into smaller files.',
     import_columns_unmatched: 'Choose the column that holds the membership number.',
     import_date_order:

@@ -223,7 +223,8 @@ export const es: typeof en = {
     invitation_closed: 'Esta persona ya se ha unido o su cuenta está desactivada.',
     import_unreadable: 'No se puede leer este archivo. Guárdalo como CSV o XLSX, sin contraseña.',
     import_empty: 'Este archivo no contiene socios.',
-    import_broken_quotes: 'La fila {{row}} tiene unas comillas mal puestas y las filas se mezclan.',
+    import_broken_quotes:
+      'La fila {{row}} tiene unas comillas mal puestas. Corrígelas y vuelve a elegir el archivo.',
     import_too_many_rows: 'Este archivo tiene más de 100.000 filas. Divídelo en varios archivos.',
     import_columns_unmatched: 'Elige la columna del número de socio.',
     import_date_order: 'Las fechas de este archivo no dejan claro si va primero el día o el mes.',

@@ -229,7 +229,7 @@ export const fr: typeof en = {
       'Ce fichier est illisible. Enregistrez-le en CSV ou XLSX, sans mot de passe.',
     import_empty: 'Ce fichier ne contient aucun membre.',
     import_broken_quotes:
-      'La ligne {{row}} contient un guillemet mal placé, qui mélange les lignes.',
+      'La ligne {{row}} contient un guillemet mal placé. Corrigez-le, puis choisissez de nouveau le fichier.',
     import_too_many_rows:
       'Ce fichier compte plus de 100 000 lignes. Divisez-le en plusieurs fichiers.',
     import_columns_unmatched: 'Choisissez la colonne du numéro de membre.',

@@ -88,7 +88,7 @@ export function StaffMemberDetail({ person }: { person: StaffMember }): ReactEle
 export function StaffMemberScreen({ route }: ScreenProps<'StaffMember'>): ReactElement {
   const t = useT();
   return (
-    <QueryScreen title={t('staff.title')} query={useStaffMember(route.params.id)} skeleton="detail">
+    <QueryScreen title={t('staff.title')} query={useStaffMember(route.params.id)}>
       {(person) => <StaffMemberDetail person={person} />}
     </QueryScreen>
   );

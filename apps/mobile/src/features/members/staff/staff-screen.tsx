@@ -24,7 +24,7 @@ export function StaffScreen(): ReactElement {
       search
       row={(person) => ({
         title: fullName(person),
-        subtitle: `${t(`role.${person.role}`)} · ${person.email}`,
+        subtitle: `${t(`role.${person.role}`)}\n${person.email}`,
         leading: <Avatar name={fullName(person)} />,
         badge: badges[person.status],
       })}

@@ -61,7 +61,11 @@ function Detail({ broadcast }: { broadcast: Broadcast }): ReactElement {
       <Card>
         <NoticeSummary {...broadcast} />
       </Card>
-      <Row icon="people-outline" title={audienceText(broadcast, format)} />
+      <Row
+        icon="people-outline"
+        title={t('broadcasts.audienceLabel')}
+        subtitle={audienceText(broadcast, format)}
+      />
       {status === 'sent' && (
         <Figures
           figures={[
@@ -89,7 +93,7 @@ export function BroadcastDetail({ id, known }: { id: string; known?: Broadcast }
     <QueryScreen
       title={t('broadcasts.one')}
       query={{ data: data ?? known, error, refetch }}
-      skeleton="detail"
+      skeleton="cards"
     >
       {(broadcast) => <Detail broadcast={broadcast} />}
     </QueryScreen>

@@ -18,7 +18,7 @@ export function impactText({ sessions, members, told }: ClosureImpact): string {
     t('closures.impact.told', { count: told }),
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }
 
 export function ImpactSection({ days }: { days: ClosedDays }): ReactElement {

@@ -145,6 +145,7 @@ export const de: typeof en = {
       session: 'Teilnehmende eines Termins',
       regulars: 'Stammgäste eines Kurses',
     },
+    audienceLabel: 'Zielgruppe',
     regularsOf: 'Stammgäste von {{name}}',
     counting: 'Empfänger werden gezählt …',
     countAgain: 'Empfänger erneut zählen',

@@ -141,6 +141,7 @@ export const en = {
       session: 'A session’s members',
       regulars: 'A class’s regulars',
     },
+    audienceLabel: 'Audience',
     regularsOf: 'Regulars of {{name}}',
     counting: 'Counting the audience…',
     countAgain: 'Count the audience again',

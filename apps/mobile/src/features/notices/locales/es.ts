@@ -143,6 +143,7 @@ export const es: typeof en = {
       session: 'Los inscritos en una sesión',
       regulars: 'Los habituales de una clase',
     },
+    audienceLabel: 'Destinatarios',
     regularsOf: 'Habituales de {{name}}',
     counting: 'Contando los destinatarios…',
     countAgain: 'Recontar destinatarios',

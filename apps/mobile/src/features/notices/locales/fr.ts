@@ -146,6 +146,7 @@ export const fr: typeof en = {
       session: 'Les inscrits d’une séance',
       regulars: 'Les habitués d’un cours',
     },
+    audienceLabel: 'Destinataires',
     regularsOf: 'Habitués de {{name}}',
     counting: 'Calcul des destinataires…',
     countAgain: 'Recompter les destinataires',

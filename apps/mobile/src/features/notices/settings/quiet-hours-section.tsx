@@ -35,7 +35,7 @@ export function QuietHoursSection({ hours }: { hours: QuietHours | null }): Reac
   const format = useFormat();
   const [editing, setEditing] = useState(false);
   return (
-    <Section title={t('quiet.section')} gap="none">
+    <Section title={t('quiet.section')}>
       <SwitchField
         label={t('quiet.title')}
         hint={t('quiet.hint')}
