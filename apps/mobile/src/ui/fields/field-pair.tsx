@@ -5,7 +5,8 @@ import { sizes } from '../tokens';
 
 /** Fields side by side, or one below the other where large text leaves them too little room. */
 export function FieldPair({ children }: { children: ReactNode }): ReactElement {
-  const share = { flexGrow: 1, flexBasis: 2 * sizes.button * useWindowDimensions().fontScale };
+  const least = (4 * sizes.button) / Math.max(2, Children.count(children));
+  const share = { flexGrow: 1, flexBasis: least * useWindowDimensions().fontScale };
   return (
     <Inline gap="md" align="start" wrap>
       {Children.map(children, (field) => (

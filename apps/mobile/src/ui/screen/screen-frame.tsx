@@ -73,7 +73,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
           {(back || titleInBar) && (
             <Column style={styles.bar}>
               {back && <IconButton icon="chevron-back" label={t('back')} onPress={back} />}
-              <View style={[styles.barTitle, back && styles.afterBack]}>
+              <View style={[styles.fill, titleInBar && styles.barTitle, back && styles.afterBack]}>
                 {titleInBar && (
                   <ScreenTitle {...words} compact={compact || !!back} crowded={!!actions} />
                 )}
@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.xs,
   },
   // A button in large text goes under the title, and does not crush it.
-  barTitle: { flex: 1, minWidth: '30%' },
+  barTitle: { minWidth: '30%' },
   overContent: { marginBottom: space.xs },
   afterBack: { marginLeft: space.xs },
   sticky: { gap: space.sm, paddingVertical: space.xs },
