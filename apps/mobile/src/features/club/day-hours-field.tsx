@@ -6,7 +6,7 @@ import {
 } from '@spotset/core/club';
 import type { ReactElement } from 'react';
 import { fieldErrorText, useFormat } from '../../i18n';
-import { Button, Divider, Field, Inline, Stack, SwitchField, TimeField } from '../../ui';
+import { Button, Divider, Field, FieldPair, Inline, Stack, SwitchField, TimeField } from '../../ui';
 import { dayLabel } from './day-label';
 import { useT } from './locales';
 
@@ -58,22 +58,20 @@ export function DayHoursField({ day, hours, onChange }: DayHoursFieldProps): Rea
         error={faultOf(period)}
         hint={pastMidnight ? t('edit.nextDay', { day: format.weekday(day + 1) }) : undefined}
       >
-        <Inline>
+        <FieldPair>
           <TimeField
-            grow
             hideLabel
             label={t('edit.opens', names)}
             value={period.open || null}
             onChange={setTime('open')}
           />
           <TimeField
-            grow
             hideLabel
             label={t('edit.closes', names)}
             value={period.close || null}
             onChange={setTime('close')}
           />
-        </Inline>
+        </FieldPair>
       </Field>
     );
   };
