@@ -36,7 +36,13 @@ const NEEDLESS_FEATURES = [
 
 export const launchOptions = {
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic', `--disable-features=${NEEDLESS_FEATURES.join()}`],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    // Even headless, a window paints its tabs and toolbar.
+    '--kiosk',
+    `--disable-features=${NEEDLESS_FEATURES.join()}`,
+  ],
 };
 
 export const phone = {

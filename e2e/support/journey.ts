@@ -15,7 +15,7 @@ export { cutOff } from './network.js';
  * the club's clock is set, the phone's starts from that time.
  */
 type Open = (
-  club: { url: string; clock?: { frozenAt: number | null } },
+  club: { url: string; clock?: { frozenAt: number | null }; server?: object },
   person: object | null,
   link?: string,
   options?: BrowserContextOptions,
@@ -25,13 +25,21 @@ type Open = (
 const NOISE =
   /Failed to load resource|WebSocket (connection to|is already in CLOSING)|Blocked script execution in 'about:srcdoc'/;
 
+/** Spares `clubForFile`'s server packing the bundle for every phone. The release's still does. */
+const UNCOMPRESSED = { extraHTTPHeaders: { 'accept-encoding': 'identity' } };
+
 /** A journey also fails on an uncaught error, a console error or a request to another host. */
 export const test = base.extend<{ open: Open }>({
   async open({ browser }, use) {
     const contexts = [];
     const faults = [];
     await use(async (club, person, link = '/', options = {}) => {
-      const context = await browser.newContext({ ...phone, reducedMotion: 'reduce', ...options });
+      const context = await browser.newContext({
+        ...phone,
+        reducedMotion: 'reduce',
+        ...(club.server && UNCOMPRESSED),
+        ...options,
+      });
       contexts.push(context);
       context.on('weberror', (error) => faults.push(error.error().stack));
       context.on('console', (line) => {
