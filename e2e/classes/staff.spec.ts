@@ -98,7 +98,7 @@ test('an admin adds a class with a video, runs it weekly, and ends the series', 
   await expect(sheet).toContainText('This affects 11 sessions.');
   await look(page, 'classes/cancel-series', { staff: true });
   await button(sheet, 'Cancel class').click();
-  await expect(page.getByText('This class was cancelled.')).toBeVisible();
+  await expect(page.getByText('Anyone who had booked or was waiting has been told.')).toBeVisible();
 
   const anas = await open(club, await club.member(), '/classes');
   await tab(anas, '24 March').click();

@@ -203,6 +203,13 @@ test('nothing that she writes is lost, and nothing arrives twice', async ({ open
   expect(await stored()).toEqual(['Is the sauna open?', 'And the pool?']);
   await reconnect();
 
+  const heightOf = async (text: string) => {
+    await messageBox(page).fill(text);
+    return (await messageBox(page).boundingBox()).height;
+  };
+  const twoLines = await heightOf('1\n2');
+  expect(await heightOf('1\n2\n3\n4')).toBeGreaterThan(twoLines);
+  expect(await heightOf('1\n2')).toBe(twoLines);
   await messageBox(page).fill('long '.repeat(1001));
   await expect(page.getByText(/Use at most 5,?000 characters/)).toBeVisible();
   for (let count = 3; count <= 30; count += 1) {
@@ -271,4 +278,8 @@ test('an ending card and a member record each open the form with their context',
   await send(desk, 'Please empty it.');
   await expect(bubble(desk, 'Please empty it.')).toContainText('Sent');
   expect(await subjects(ana)).toEqual(['Your locker', 'Pool', 'Sauna', 'Towels', 'Renewal']);
+
+  await desk.goto(`${club.url}/app/threads/${ana.id}`);
+  await expect(desk.getByText('This is no longer available')).toBeVisible();
+  await expect(button(desk, 'Go back')).toBeVisible();
 });

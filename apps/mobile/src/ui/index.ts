@@ -74,6 +74,6 @@ export { useClose } from './screen/use-close';
 
 export { Empty, type EmptyProps } from './states/empty';
 export { ErrorState, OfflineState } from './states/error-state';
-export { NoData, QueryState, type QueryLike } from './states/query-state';
+export { QueryState, type QueryLike } from './states/query-state';
 export { Skeleton } from './states/skeleton';
 export { useStaleNotice } from './states/use-stale-notice';

@@ -1,6 +1,6 @@
-import type { ThreadStatus, ThreadSummary, ThreadTopic } from '@spotset/core/contact';
+import type { ThreadStatus, ThreadTopic } from '@spotset/core/contact';
 import { useOnline } from '../../data';
-import { errorCodeText, joined } from '../../i18n';
+import { errorCodeText } from '../../i18n';
 import type { BadgeProps, IconName, Tone } from '../../ui';
 import { t } from './locales';
 
@@ -21,10 +21,7 @@ export function statusBadge(status: ThreadStatus): BadgeProps {
   return { label: t(`status.${status}`), tone: statusTones[status] };
 }
 
-/** "Question · Open". Offline, the status may be old, so it says that instead. */
-export function useStatusLine({ topic, status }: ThreadSummary): string {
-  return joined(
-    t(`topic.${topic}`),
-    useOnline() ? t(`status.${status}`) : errorCodeText('offline'),
-  );
+/** Offline, the status may be old, so it says that instead. */
+export function useStatusText(status: ThreadStatus): string {
+  return useOnline() ? t(`status.${status}`) : errorCodeText('offline');
 }

@@ -16,7 +16,7 @@ export interface MultiPickerFieldProps<Value extends OptionValue> extends Picker
 function Picker<Value extends OptionValue>(
   props: MultiPickerFieldProps<Value> & { multiple?: boolean },
 ): ReactElement {
-  const { value, onChange, options = [], search, multiple, ...field } = props;
+  const { value, onChange, options = [], query, search, multiple, ...field } = props;
   const [open, setOpen] = useState(false);
   const [pickedHere, setPickedHere] = useState<Option<Value>[]>([]);
   const picked = value ?? [];
@@ -40,7 +40,7 @@ function Picker<Value extends OptionValue>(
       />
       {open && (
         <PickerSheet
-          {...{ options, search, picked, multiple }}
+          {...{ options, query, search, picked, multiple }}
           title={field.label}
           onPick={pick}
           onClose={() => setOpen(false)}

@@ -7,12 +7,14 @@ import type { Option, OptionValue } from './choice-field';
 export interface OptionSource<Value extends OptionValue> {
   /** All that can be picked. With `search`, only those picked already, for their labels. */
   options?: readonly Option<Value>[];
+  /** The read that `options` come from. Until it has data, the sheet shows how it stands. */
+  query?: QueryLike;
   /** Asks the server for the options that match, starting with the empty text. */
   search?: (text: string) => Promise<readonly Option<Value>[]>;
 }
 
 export function useOptionSearch<Value extends OptionValue>(
-  { options = [], search }: OptionSource<Value>,
+  { options = [], query, search }: OptionSource<Value>,
   typed: string,
 ): QueryLike<readonly Option<Value>[]> {
   const settled = useDebounced(typed.trim());
@@ -31,6 +33,7 @@ export function useOptionSearch<Value extends OptionValue>(
     };
   }, [settled, tries]);
 
+  if (query && query.data === undefined) return { ...query, data: undefined };
   return {
     data: search
       ? answer.data

@@ -18,7 +18,7 @@ export function useSessionFields(): Record<'when' | 'setup', (values: Draft<Shar
   const t = useT();
   const format = useFormat();
   const today = useToday();
-  const coaches = useCoaches().data ?? [];
+  const coaches = useCoaches();
   const closures = useClub().data?.closures ?? [];
   const dateHint = (date: CalendarDate): string =>
     joined(format.date(date, 'long'), !!closureOn(closures, date) && t('timetable.closed'));
@@ -40,7 +40,8 @@ export function useSessionFields(): Record<'when' | 'setup', (values: Draft<Shar
         name: 'coachId',
         label: t('form.coach'),
         optional: true,
-        options: coaches.map((coach) => ({ value: coach.id, label: fullName(coach) })),
+        query: coaches,
+        options: coaches.data?.map((coach) => ({ value: coach.id, label: fullName(coach) })),
       },
       !coachId && {
         type: 'text',

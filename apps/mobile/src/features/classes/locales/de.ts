@@ -196,6 +196,7 @@ export const de: typeof en = {
     reason: 'Grund, für Mitglieder sichtbar',
     warning: 'Alle Buchungen werden freigegeben. Das lässt sich nicht rückgängig machen.',
     done: 'Kurs abgesagt',
+    released: 'Wer gebucht hatte oder wartete, wurde benachrichtigt.',
   },
   scope: {
     title: 'Gilt für',

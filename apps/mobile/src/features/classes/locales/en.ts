@@ -193,6 +193,7 @@ export const en = {
     reason: 'Reason, shown to members',
     warning: "All bookings are released. This can't be undone.",
     done: 'Class cancelled',
+    released: 'Anyone who had booked or was waiting has been told.',
   },
   scope: {
     title: 'Applies to',

@@ -195,6 +195,7 @@ export const es: typeof en = {
     reason: 'Motivo, visible para los socios',
     warning: 'Se liberan todas las reservas. No se puede deshacer.',
     done: 'Clase cancelada',
+    released: 'Se ha avisado a quienes tenían reserva o estaban en espera.',
   },
   scope: {
     title: 'Se aplica a',

@@ -196,6 +196,7 @@ export const fr: typeof en = {
     reason: 'Motif, visible par les membres',
     warning: 'Toutes les réservations seront libérées. C’est définitif.',
     done: 'Cours annulé',
+    released: 'Les personnes inscrites ou en attente ont été prévenues.',
   },
   scope: {
     title: 'S’applique à',
@@ -262,7 +263,7 @@ export const fr: typeof en = {
     about: 'Évite que quelques membres occupent tous les cours prisés.',
     cap: 'Réservations à venir par membre',
     capHint: 'Les listes d’attente comptent aussi. Laissez vide pour ne pas limiter.',
-    none: 'Aucune',
+    none: 'Illimité',
   },
   errors: {
     full: 'Ce cours est complet.',

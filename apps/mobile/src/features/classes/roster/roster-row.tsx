@@ -91,6 +91,7 @@ export function RosterRow({ entry, session, now }: RosterRowProps): ReactElement
                 <Row
                   key={mark}
                   icon={icon}
+                  trailing={false}
                   title={t(`roster.mark.${mark}`)}
                   subtitle={refusal && errorCodeText(refusal)}
                   onPress={refusal ? undefined : () => marking.run(mark)}
@@ -99,6 +100,7 @@ export function RosterRow({ entry, session, now }: RosterRowProps): ReactElement
             })}
             <Row
               danger
+              trailing={false}
               icon="person-remove-outline"
               title={t('roster.remove')}
               onPress={removal.run}

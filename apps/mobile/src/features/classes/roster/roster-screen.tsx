@@ -1,17 +1,24 @@
-import { changeRefusal, hasStarted, placesLeft, type Roster } from '@spotset/core/classes';
+import {
+  changeRefusal,
+  hasStarted,
+  placesLeft,
+  type ClassSession,
+  type Roster,
+} from '@spotset/core/classes';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useNow, useUser } from '../../../data';
-import { errorCodeText, useFormat } from '../../../i18n';
+import { useFormat, type Format } from '../../../i18n';
 import { navigate, type ScreenProps } from '../../../shell';
 import {
   Badge,
-  Banner,
   Button,
+  Empty,
   Figures,
   IconButton,
   ListScreen,
   QueryScreen,
+  Screen,
   Tabs,
   useStaleNotice,
 } from '../../../ui';
@@ -24,6 +31,24 @@ import { WalkInButton } from './walk-in-button';
 
 const lists = ['booked', 'waitlist'] as const;
 
+function subtitleOf(session: ClassSession, format: Format): string {
+  return [whenText(session, format), whereText(session)].join('\n').trim();
+}
+
+function CancelledRoster({ session }: { session: ClassSession }): ReactElement {
+  const t = useT();
+  return (
+    <Screen wide title={session.className} subtitle={subtitleOf(session, useFormat())}>
+      <Empty
+        icon="ban-outline"
+        tone="bad"
+        title={t('cancel.done')}
+        message={t('cancel.released')}
+      />
+    </Screen>
+  );
+}
+
 function RosterList({ roster, query }: { roster: Roster; query: UseQueryResult }): ReactElement {
   const t = useT();
   const format = useFormat();
@@ -33,10 +58,14 @@ function RosterList({ roster, query }: { roster: Roster; query: UseQueryResult }
   const [cancelling, setCancelling] = useState(false);
   const staleNotice = useStaleNotice(query);
   const { session } = roster;
-  const cancelled = session.status === 'cancelled';
-  const bookable = session.bookingRequired && !cancelled && !hasStarted(session, now);
   const moved = movedText(session, format, clubTimeZone);
   const attended = roster.booked.filter(({ status }) => status === 'attended');
+
+  const hint = !session.bookingRequired
+    ? t('errors.booking_not_needed')
+    : hasStarted(session, now)
+      ? undefined
+      : t(`roster.${list}.hint`);
 
   const adminActions = role === 'admin' && !changeRefusal(session, now) && (
     <>
@@ -57,7 +86,6 @@ function RosterList({ roster, query }: { roster: Roster; query: UseQueryResult }
   const header = (
     <>
       {moved !== null && <Badge tone="wait" label={moved} />}
-      {cancelled && <Banner tone="bad" message={errorCodeText('session_cancelled')} />}
       {staleNotice}
       <Figures
         kind="row"
@@ -81,7 +109,7 @@ function RosterList({ roster, query }: { roster: Roster; query: UseQueryResult }
       <ListScreen
         wide
         title={session.className}
-        subtitle={[whenText(session, format), whereText(session)].join('\n').trim()}
+        subtitle={subtitleOf(session, format)}
         actions={adminActions}
         header={header}
         query={query}
@@ -91,9 +119,9 @@ function RosterList({ roster, query }: { roster: Roster; query: UseQueryResult }
         empty={{
           icon: 'people-outline',
           title: t(`roster.${list}.empty`),
-          message: bookable ? t(`roster.${list}.hint`) : undefined,
+          message: hint,
         }}
-        footer={!cancelled && <WalkInButton session={session} />}
+        footer={<WalkInButton session={session} />}
       />
       {cancelling && <CancelSessionSheet session={session} onClose={() => setCancelling(false)} />}
     </>
@@ -105,7 +133,13 @@ export function RosterPane({ id }: { id: string }): ReactElement {
   const query = useQuery(rosterQuery(id));
   return (
     <QueryScreen title={t('roster.title')} query={query}>
-      {(roster) => <RosterList roster={roster} query={query} />}
+      {(roster) =>
+        roster.session.status === 'cancelled' ? (
+          <CancelledRoster session={roster.session} />
+        ) : (
+          <RosterList roster={roster} query={query} />
+        )
+      }
     </QueryScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { dateInZone, shiftDate } from '@spotset/core';
+import { dateInZone, shiftDate, type CalendarDate } from '@spotset/core';
 import { managesRoster, type ClassSession } from '@spotset/core/classes';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -45,9 +45,10 @@ export function TodayScreen(): ReactElement {
   const week = useQuery(weekQuery(today));
   const staleNotice = useStaleNotice(week);
 
+  const dayOf = ({ startAt }: ClassSession): CalendarDate => dateInZone(startAt, user.clubTimeZone);
   const lastDay = isAdmin ? today : shiftDate(today, 6);
   const sessions = useFortnight(today).filter((session) => {
-    const day = dateInZone(session.startAt, user.clubTimeZone);
+    const day = dayOf(session);
     return day >= today && day <= lastDay && managesRoster(user, session);
   });
   const { shown, unfold } = useFoldedPast(sessions);
@@ -69,7 +70,9 @@ export function TodayScreen(): ReactElement {
           query={week}
           items={week.data && shown}
           keyOf={(session) => session.id}
-          sectionOf={isAdmin ? undefined : (session) => format.day(session.startAt, 'long')}
+          sectionOf={(session) =>
+            dayOf(session) === today ? '' : format.day(session.startAt, 'long')
+          }
           renderItem={(session) => (
             <SessionCard
               session={session}

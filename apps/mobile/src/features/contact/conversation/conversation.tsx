@@ -1,7 +1,7 @@
 import type { Role } from '@spotset/core/accounts';
 import type { Thread, ThreadContext } from '@spotset/core/contact';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useUser } from '../../../data';
 import { navigate } from '../../../shell';
 import { Button, colors, sizes, space, Stack, Text, useColumn } from '../../../ui';
@@ -25,9 +25,10 @@ function openerOf(context: ThreadContext, role: Role): (() => void) | undefined 
 
 function Beginning({ thread: { subject, context } }: { thread: Thread }): ReactElement {
   const { role } = useUser();
+  const { fontScale } = useWindowDimensions();
   return (
     <Stack style={styles.end}>
-      {subject.length > LONGEST_WHOLE_TITLE && (
+      {subject.length * fontScale > LONGEST_WHOLE_TITLE && (
         <Text variant="bodyStrong" color="secondary" align="center">
           {subject}
         </Text>
@@ -77,10 +78,10 @@ export function Conversation({
       )}
       ListHeaderComponent={
         <Stack style={styles.end}>
-          {children}
           {unsent.map((message) => (
             <UnsentLine key={message.id} threadId={thread.id} unsent={message} />
           ))}
+          {children}
         </Stack>
       }
       ListFooterComponent={

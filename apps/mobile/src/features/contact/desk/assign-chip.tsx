@@ -11,7 +11,8 @@ const NOBODY = 'nobody';
 export function AssignChip({ thread: { id, assignee } }: { thread: Thread }): ReactElement {
   const t = useT();
   const [picking, setPicking] = useState(false);
-  const admins = useCoaches().data?.filter(({ role }) => role === 'admin') ?? [];
+  const staff = useCoaches();
+  const admins = staff.data?.filter(({ role }) => role === 'admin') ?? [];
   const assign = useAction((choice: string) => {
     setPicking(false);
     return changeThread(id, { assigneeId: choice === NOBODY ? null : choice });
@@ -26,6 +27,7 @@ export function AssignChip({ thread: { id, assignee } }: { thread: Thread }): Re
       {picking && (
         <PickerSheet
           title={t('desk.assign')}
+          query={staff}
           options={[
             ...admins.map((admin) => ({ value: admin.id, label: fullName(admin) })),
             { value: NOBODY, label: t('desk.nobody') },

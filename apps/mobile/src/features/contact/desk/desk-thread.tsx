@@ -17,14 +17,14 @@ import {
 import { Conversation } from '../conversation/conversation';
 import { useT } from '../locales';
 import { changeThread } from '../thread-calls';
-import { useStatusLine } from '../thread-looks';
+import { useStatusText } from '../thread-looks';
 import { AssignChip } from './assign-chip';
 import { useCorrespondent } from './desk-calls';
 import { DeskComposer } from './desk-composer';
 import { MemberPanel } from './member-panel';
 
 export function DeskThread({ thread }: { thread: Thread }): ReactElement {
-  const { id, subject, memberName, status, helped, messages } = thread;
+  const { id, subject, memberName, topic, status, helped, messages } = thread;
   const t = useT();
   const wide = useIsWide();
   const member = useCorrespondent(id);
@@ -38,7 +38,7 @@ export function DeskThread({ thread }: { thread: Thread }): ReactElement {
       compact
       scroll={false}
       title={subject}
-      subtitle={joined(memberName, useStatusLine(thread))}
+      subtitle={joined(memberName, wide && t(`topic.${topic}`), useStatusText(status))}
       actions={
         !wide && (
           <IconButton

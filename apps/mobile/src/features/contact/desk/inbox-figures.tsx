@@ -1,11 +1,14 @@
 import { SECOND } from '@spotset/core';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useNow } from '../../../data';
 import { useFormat } from '../../../i18n';
 import { Card, Inline, Stack, Text } from '../../../ui';
 import { useT } from '../locales';
 import { useDeskFigures } from './desk-calls';
 import { waitText } from './wait-text';
+
+const LARGEST_TEXT_IN_ONE_ROW = 1.1;
 
 function shown<Value>(value: Value | null | undefined, write: (known: Value) => string): string {
   return value == null ? '–' : write(value);
@@ -17,6 +20,7 @@ export function InboxFigures(): ReactElement {
   const format = useFormat();
   const now = useNow().getTime();
   const figures = useDeskFigures();
+  const twoByTwo = useWindowDimensions().fontScale > LARGEST_TEXT_IN_ONE_ROW;
   const values = [
     [t('figures.open'), shown(figures?.open, format.number)],
     [
@@ -28,7 +32,7 @@ export function InboxFigures(): ReactElement {
   ];
   return (
     <Card padding="md">
-      <Inline align="start" gap="xs">
+      <Inline wrap align="start" gap="xs">
         {values.map(([label, value]) => (
           <Stack
             key={label}
@@ -36,7 +40,7 @@ export function InboxFigures(): ReactElement {
             role="group"
             aria-label={`${label}: ${value}`}
             gap="xxs"
-            grow
+            style={{ flexGrow: 1, flexBasis: twoByTwo ? '40%' : '20%' }}
           >
             <Text variant="row" align="center" tabular>
               {value}

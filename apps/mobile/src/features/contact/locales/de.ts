@@ -36,6 +36,7 @@ export const de: typeof en = {
     topic: 'Thema',
     subject: 'Betreff',
     body: 'Nachricht',
+    kept: 'Dein Text bleibt gespeichert, bis du ihn senden kannst.',
   },
   context: {
     card: 'Mitgliedskarte',

@@ -34,6 +34,7 @@ export const en = {
     topic: 'Topic',
     subject: 'Subject',
     body: 'Message',
+    kept: 'What you write is kept until you can send it.',
   },
   context: {
     card: 'Member card',

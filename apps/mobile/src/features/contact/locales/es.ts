@@ -36,6 +36,7 @@ export const es: typeof en = {
     topic: 'Tema',
     subject: 'Asunto',
     body: 'Mensaje',
+    kept: 'Tu texto se guarda hasta que puedas enviarlo.',
   },
   context: {
     card: 'Tarjeta de socio',

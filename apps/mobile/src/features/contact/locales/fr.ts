@@ -13,7 +13,7 @@ export const fr: typeof en = {
   topic: {
     question: 'Question',
     suggestion: 'Suggestion',
-    equipment: 'Problème de matériel',
+    equipment: 'Souci de matériel',
     membership: 'Abonnement',
   },
   status: {
@@ -36,6 +36,7 @@ export const fr: typeof en = {
     topic: 'Thème',
     subject: 'Objet',
     body: 'Message',
+    kept: 'Votre texte est conservé jusqu’à ce que vous puissiez l’envoyer.',
   },
   context: {
     card: 'Carte de membre',

@@ -1,5 +1,6 @@
 import type { Thread, ThreadChange } from '@spotset/core/contact';
 import type { ReactElement } from 'react';
+import { joined } from '../../../i18n';
 import {
   Button,
   Card,
@@ -17,11 +18,11 @@ import { Conversation } from '../conversation/conversation';
 import { sendDraft } from '../conversation/outbox';
 import { useT } from '../locales';
 import { changeThread } from '../thread-calls';
-import { useStatusLine } from '../thread-looks';
+import { useStatusText } from '../thread-looks';
 import { ClosedClubBanner } from './closed-club-banner';
 
 export function MemberThread({ thread }: { thread: Thread }): ReactElement {
-  const { id, subject, status, helped } = thread;
+  const { id, subject, topic, status, helped } = thread;
   const t = useT();
   const change = useAction((fields: ThreadChange) => changeThread(id, fields));
 
@@ -37,7 +38,7 @@ export function MemberThread({ thread }: { thread: Thread }): ReactElement {
       compact
       scroll={false}
       title={subject}
-      subtitle={useStatusLine(thread)}
+      subtitle={joined(t(`topic.${topic}`), useStatusText(status))}
       actions={
         status !== 'closed' && (
           <IconButton

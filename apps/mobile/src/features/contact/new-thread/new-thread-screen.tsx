@@ -2,9 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { threadFormSchema, threadTopics, threadTopicSchema } from '@spotset/core/contact';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useUser } from '../../../data';
+import { useOnline, useUser } from '../../../data';
+import { errorCodeText } from '../../../i18n';
 import { goBack, replace, type ScreenProps } from '../../../shell';
-import { Button, FormChoice, FormSubmit, FormText, Inline, Screen, useAppForm } from '../../../ui';
+import {
+  Banner,
+  Button,
+  FormChoice,
+  FormSubmit,
+  FormText,
+  Inline,
+  Screen,
+  useAppForm,
+} from '../../../ui';
 import { FaqMatches } from '../answers/faq-matches';
 import { useT } from '../locales';
 import { ClosedClubBanner } from '../member/closed-club-banner';
@@ -22,6 +32,7 @@ import { RecipientPicker } from './recipient-picker';
 function NewThreadForm({ occasion }: { occasion: Occasion }): ReactElement {
   const t = useT();
   const isMember = useUser().role === 'member';
+  const online = useOnline();
   const navigation = useNavigation();
   const draft = newThreadDraft(occasion);
   const {
@@ -69,6 +80,13 @@ function NewThreadForm({ occasion }: { occasion: Occasion }): ReactElement {
         />
       }
     >
+      {!online && !form.error && (
+        <Banner
+          icon="cloud-offline-outline"
+          title={errorCodeText('offline')}
+          message={t('form.kept')}
+        />
+      )}
       {isMember && <ClosedClubBanner />}
       <FormChoice
         form={form}

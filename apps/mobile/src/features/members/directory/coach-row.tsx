@@ -1,6 +1,6 @@
 import { fullName, type Membership } from '@spotset/core/accounts';
 import { useState, type ReactElement } from 'react';
-import { NoData, PickerSheet, Row, Sheet, useAction } from '../../../ui';
+import { PickerSheet, Row, useAction } from '../../../ui';
 import { useT } from '../locales';
 import { changeMembership } from '../membership-calls';
 import { useCoaches } from '../staff-calls';
@@ -24,17 +24,13 @@ export function CoachRow({ membership }: { membership: Membership }): ReactEleme
         subtitle={membership.coachName ?? t('member.noCoach')}
         onPress={() => setPicking(true)}
       />
-      {picking && !coaches.data && (
-        <Sheet title={t('member.assignCoach')} onClose={() => setPicking(false)}>
-          <NoData query={coaches} />
-        </Sheet>
-      )}
-      {picking && coaches.data && (
+      {picking && (
         <PickerSheet
           title={t('member.assignCoach')}
+          query={coaches}
           options={[
             { value: NOBODY, label: t('member.noCoach') },
-            ...coaches.data.map((coach) => ({ value: coach.id, label: fullName(coach) })),
+            ...(coaches.data ?? []).map((coach) => ({ value: coach.id, label: fullName(coach) })),
           ]}
           picked={[membership.coachId ?? NOBODY]}
           onPick={({ value }) => void assign.run(value)}
