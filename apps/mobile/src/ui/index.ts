@@ -31,7 +31,6 @@ export { ChoiceField, MultiChoiceField, toggled, type Option } from './fields/ch
 export { DateField, TimeField } from './fields/date-time-fields';
 export { Field, type FieldProps } from './fields/field';
 export { FieldPair } from './fields/field-pair';
-export { FieldPair } from './fields/field-pair';
 export { NumberField } from './fields/number-field';
 export { MultiPickerField, PickerField } from './fields/picker-field';
 export { PickerSheet } from './fields/picker-sheet';
