@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { PixelRatio, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { colors, sizes, space, type SpaceName } from '../tokens';
 import { stylesFor } from './styles-for';
 
@@ -56,6 +56,13 @@ export function Divider(): ReactElement {
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= sizes.wideFrom;
+}
+
+const LARGE_TEXT_FROM = 1.5;
+
+/** Whether the system's text is so large that what stands beside it has to give way. */
+export function hasLargeText(): boolean {
+  return PixelRatio.getFontScale() >= LARGE_TEXT_FROM;
 }
 
 const styles = StyleSheet.create({

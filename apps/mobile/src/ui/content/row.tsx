@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Icon, IconDisc, type IconName } from '../base/icon';
-import { Stack } from '../base/layout';
+import { hasLargeText, Stack } from '../base/layout';
 import { Pressable } from '../base/pressable';
 import { Text } from '../base/text';
 import { colors, radius, sizes, space } from '../tokens';
@@ -28,13 +28,9 @@ export interface RowProps {
   spokenLabel?: string;
 }
 
-/** From this text size on, a title needs the room that the icon and the value take. */
-const LARGE_TEXT = 1.5;
-
 export function Row(props: RowProps): ReactElement {
   const { title, subtitle, icon, badge, value, actions, onPress, danger } = props;
-  const fontScale = PixelRatio.getFontScale();
-  const roomy = fontScale < LARGE_TEXT;
+  const roomy = !hasLargeText();
   const content = (
     <>
       {props.leading ??
@@ -44,7 +40,7 @@ export function Row(props: RowProps): ReactElement {
           {title}
         </Text>
         {!!subtitle && (
-          <Text color="muted" numberOfLines={Math.round(2 * fontScale)}>
+          <Text color="muted" numberOfLines={Math.round(2 * PixelRatio.getFontScale())}>
             {subtitle}
           </Text>
         )}

@@ -51,7 +51,7 @@ export function Field({
   return (
     <Stack gap="sm" grow={grow}>
       {!hideLabel && (
-        <Inline justify="between">
+        <Inline justify="between" wrap>
           <Text variant="captionStrong" color="secondary">
             {label}
           </Text>

@@ -68,7 +68,7 @@ export function TabBar({
               >
                 {focused && <View style={styles.indicator} />}
                 {options.tabBarIcon?.({ focused, color: colors[ink], size: sizes.icon.md })}
-                <Text variant="tab" color={ink} numberOfLines={1}>
+                <Text variant="tab" color={ink} numberOfLines={1} adjustsFontSizeToFit>
                   {options.title ?? route.name}
                 </Text>
                 {!!options.tabBarBadge && (

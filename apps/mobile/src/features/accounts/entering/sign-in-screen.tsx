@@ -29,7 +29,7 @@ const ways = ['password', 'link'] as const;
 function Masthead(): ReactElement {
   const t = useT();
   return (
-    <Inline justify="between">
+    <Inline justify="between" wrap>
       <Wordmark />
       <LanguageChoice>
         {(name, open) => (

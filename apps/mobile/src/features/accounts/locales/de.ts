@@ -35,7 +35,7 @@ export const de: typeof en = {
     mailed:
       'Wenn deine Angaben zu einem Konto passen, sind ein Link und ein Code unterwegs an {{email}}. Eines von beiden genügt.',
     mailedToStaff:
-      'Wenn {{email}} zum Team gehört, sind ein Link und ein Code unterwegs. Du bist Mitglied? Geh zurück und gib deine Mitgliedsnummer an, sonst kommt keine E-Mail.',
+      'Wenn {{email}} zum Team gehört, sind ein Link und ein Code unterwegs. Du bist Mitglied? Geh zurück und gib deine Mitgliedsnummer an, sonst wird nichts gesendet.',
     offline: 'Zum Anmelden brauchst du eine Verbindung.',
   },
   signUp: {

@@ -89,7 +89,7 @@ export const en = {
   },
   setup: {
     title: 'About you',
-    intro: 'So that we can suggest programs that suit you.',
+    intro: 'So that we can suggest the right programs.',
     staffIntro: 'Members see your name on your replies and your classes.',
     notify: 'Notify me',
     notifyHint: 'When you get a place, a class moves or the club has news.',

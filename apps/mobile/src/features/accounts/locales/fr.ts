@@ -50,7 +50,7 @@ export const fr: typeof en = {
     desk: 'Le club n’a pas d’adresse e-mail pour cet abonnement : l’accueil vous donnera votre code.',
   },
   code: {
-    checkMail: 'Consultez vos e-mails',
+    checkMail: 'Consultez votre messagerie',
     label: 'Code à six chiffres',
     resend: 'Envoyer un nouveau code',
     resent: 'Un nouveau code vous a été envoyé.',
@@ -70,7 +70,7 @@ export const fr: typeof en = {
   link: {
     signup: {
       title: 'Terminez l’inscription',
-      message: 'Si vous voulez un mot de passe, saisissez-le ici, même si vous l’avez déjà fait.',
+      message: 'Si vous voulez un mot de passe, indiquez-le ici, même si vous l’avez déjà fait.',
     },
     signin: {
       title: 'Bon retour parmi nous',
@@ -95,7 +95,7 @@ export const fr: typeof en = {
     intro: 'Pour vous proposer des programmes adaptés.',
     staffIntro: 'Les membres voient votre nom sur vos réponses et vos cours.',
     notify: 'Me prévenir',
-    notifyHint: 'Quand une place se libère, qu’un cours est déplacé ou que le club a du nouveau.',
+    notifyHint: 'Place obtenue, cours déplacé ou nouvelles du club.',
     finish: 'C’est parti',
   },
   profile: {

@@ -7,6 +7,7 @@ import {
   Button,
   ChoiceField,
   FormSubmit,
+  hasLargeText,
   Screen,
   SwitchField,
   useAction,
@@ -59,6 +60,16 @@ function MemberSetup(): ReactElement {
     // The switch's own text has explained why.
     if (given) explainThenAsk(async () => true).catch(report);
   };
+  // Beside the button nobody misses it, but in large type it would cover the form.
+  const pinned = !hasLargeText();
+  const consent = (
+    <SwitchField
+      label={t('setup.notify')}
+      hint={t('setup.notifyHint')}
+      value={notificationConsent}
+      onChange={changeConsent}
+    />
+  );
 
   return (
     <Screen
@@ -67,17 +78,13 @@ function MemberSetup(): ReactElement {
       gap="card"
       footer={
         <>
-          <SwitchField
-            label={t('setup.notify')}
-            hint={t('setup.notifyHint')}
-            value={notificationConsent}
-            onChange={changeConsent}
-          />
+          {pinned && consent}
           <FormSubmit form={form} label={t('setup.finish')} />
         </>
       }
     >
       <MemberFields form={form} />
+      {!pinned && consent}
       <LanguageAndSignOut />
     </Screen>
   );

@@ -2,5 +2,5 @@ import type { en } from './en';
 
 export const es: typeof en = {
   greeting: 'Hola, {{name}}',
-  offline: 'Tu carné, el horario y tus entrenamientos siguen disponibles.',
+  offline: 'Tu tarjeta, el horario y tus entrenamientos siguen disponibles.',
 };

@@ -132,16 +132,13 @@ export function ImportReportScreen(props: ImportReportScreenProps): ReactElement
     >
       <Outcome report={report} />
       {!applied && (
-        <Row
-          icon="git-compare-outline"
-          title={t('columns.title')}
-          subtitle={reading.filter(Boolean).join('\n')}
-          onPress={onMatchColumns}
-        />
+        <Row icon="git-compare-outline" title={t('columns.title')} onPress={onMatchColumns}>
+          <Text color="muted">{reading.filter(Boolean).join('\n')}</Text>
+        </Row>
       )}
       {kind && (
         <>
-          <ChipRow label={t('directory.show')} exclusive>
+          <ChipRow label={t('directory.show')} exclusive wrap>
             {kinds.map((value) => (
               <Chip
                 key={value}

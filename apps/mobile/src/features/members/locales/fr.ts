@@ -103,7 +103,7 @@ export const fr: typeof en = {
   deskCode: {
     title: 'Code d’accueil',
     issue: 'Donner un code d’accueil',
-    why: 'Pour s’inscrire sans code par e-mail',
+    why: 'Si aucun e-mail ne lui parvient',
     how: '{{firstName}} s’inscrit dans l’appli avec le numéro {{memberNo}} et l’adresse e-mail de son choix, puis saisit ce code.',
     expires: 'À usage unique, jusqu’au {{when}}',
   },

@@ -26,7 +26,7 @@ export function BroadcastsScreen(): ReactElement {
       row={(broadcast) => ({
         leading: <IconDisc {...kindLooks[broadcast.kind]} />,
         title: broadcast.title,
-        subtitle: `${format.dayTime(broadcast.sendAt)} · ${audienceText(broadcast, format)}`,
+        subtitle: `${format.dayTime(broadcast.sendAt)}\n${audienceText(broadcast, format)}`,
         badge:
           broadcast.status === 'sent'
             ? { label: t('broadcasts.readBy', { read: broadcast.read, all: broadcast.recipients }) }

@@ -66,11 +66,7 @@ export function AnnouncementScreen({
   });
   const onAsked = giveUp ? () => navigation.setParams({ giveUp: undefined }) : undefined;
   return (
-    <QueryScreen
-      title={t('title')}
-      query={{ data: kept ?? data, error, refetch }}
-      skeleton="detail"
-    >
+    <QueryScreen title={t('title')} query={{ data: kept ?? data, error, refetch }} skeleton="cards">
       {(item) => <Detail item={item} onAsked={onAsked} />}
     </QueryScreen>
   );

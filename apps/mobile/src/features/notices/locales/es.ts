@@ -65,7 +65,7 @@ export const es: typeof en = {
     confirmed: 'Última confirmación con el club: {{when}}',
   },
   permission: {
-    off: 'Las notificaciones están desactivadas',
+    off: 'Notificaciones desactivadas',
     suggest: 'Actívalas para saber al momento si una clase cambia o queda una plaza libre.',
     turnOn: 'Activar las notificaciones',
     inPhone: 'Permítelas en los ajustes del teléfono para saber al momento si una clase cambia.',
@@ -172,8 +172,8 @@ export const es: typeof en = {
     readBy: 'Leído por {{read}} de {{all}}',
     figures: {
       recipients: 'Destinatarios',
-      received: 'Recibido',
-      read: 'Leído',
+      received: 'Entregas',
+      read: 'Lecturas',
       share: 'Tasa de lectura',
     },
     withdraw: {

@@ -65,7 +65,7 @@ export const fr: typeof en = {
     confirmed: 'Dernière confirmation auprès du club : {{when}}',
   },
   permission: {
-    off: 'Les notifications sont désactivées',
+    off: 'Notifications désactivées',
     suggest: 'Activez-les pour savoir aussitôt qu’un cours est déplacé ou qu’une place se libère.',
     turnOn: 'Activer les notifications',
     inPhone:
@@ -137,7 +137,7 @@ export const fr: typeof en = {
       time: 'Heure',
     },
     kindHint: {
-      info: 'Affichée dans l’application, jamais envoyée par e-mail.',
+      info: 'Affichée dans l’appli, jamais envoyée par e-mail.',
       event:
         'Aussi envoyée par e-mail aux membres qui l’ont accepté et ne la voient pas dans l’application.',
     },
@@ -175,8 +175,8 @@ export const fr: typeof en = {
     readBy: 'Lue par {{read}} sur {{all}}',
     figures: {
       recipients: 'Destinataires',
-      received: 'Reçue',
-      read: 'Lue',
+      received: 'Réceptions',
+      read: 'Lectures',
       share: 'Taux de lecture',
     },
     withdraw: {
