@@ -3,13 +3,13 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { concurrently } from 'concurrently';
 import { createDatabaseIfMissing, devDatabaseUrl } from '../apps/api/dev/databases.js';
-import { DEMO_PASSWORD, demoLogins, type DemoLogin } from '../apps/api/dev/demo/logins.js';
 import { openMailbox } from '../apps/api/dev/mailbox.js';
 import { freePortFrom } from '../apps/api/dev/ports.js';
 import { runCommand } from '../apps/api/src/platform/run-command.js';
 import { lanAddress } from './lan-address.js';
 import { serveMailboxPage } from './mailbox-page.js';
 import { warmBundle } from './warm-bundle.js';
+import { printWelcome } from './welcome.js';
 
 /** Random, and kept, so that sign-ins outlive a restart. */
 function keptSecret(): string {
@@ -17,24 +17,6 @@ function keptSecret(): string {
   mkdirSync('.data', { recursive: true });
   if (!existsSync(file)) writeFileSync(file, randomBytes(48).toString('base64'), { mode: 0o600 });
   return readFileSync(file, 'utf8');
-}
-
-function printWelcome(addresses: Record<string, string>): void {
-  const line = (name: string, value: string): string => `  ${name.padEnd(16)}${value}`;
-  const logins = Object.entries<DemoLogin>(demoLogins).map(([name, { email, memberNo }]) =>
-    line(
-      name.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`),
-      memberNo ? `${email}, number ${memberNo}` : email,
-    ),
-  );
-  console.log(
-    [
-      '\nSpotset is ready. Ctrl-C stops it.\n',
-      ...Object.entries(addresses).map(([name, address]) => line(name, address)),
-      `\nDemo logins, each with a button on the sign-in screen (password ${DEMO_PASSWORD}):\n`,
-      ...logins,
-    ].join('\n'),
-  );
 }
 
 await runCommand(async () => {
@@ -80,7 +62,8 @@ await runCommand(async () => {
   const serverReady = new Promise<void>((ready) =>
     commands[0]?.stdout.subscribe((text) => text.includes('The server is ready') && ready()),
   );
-  await Promise.all([serverReady, warmBundle(app)]);
+  // On a slow computer the wait may time out. Expo goes on bundling, so that is no reason to stop.
+  await Promise.all([serverReady, warmBundle(app).catch(() => undefined)]);
   printWelcome({
     app: `${app}/app/`,
     mailbox: `http://localhost:${mailPort}`,

@@ -13,7 +13,7 @@ export interface ReceivedMail {
   link?: string;
 }
 
-export interface Refusal {
+interface SmtpRefusal {
   at: 'RCPT TO' | 'DATA';
   responseCode: number;
   message: string;
@@ -26,7 +26,7 @@ export interface Mailbox {
   /** How it treats new connections. */
   behaviour: 'accept' | 'refuse' | 'hang';
   /** How it refuses the mail of single addresses. */
-  refusals: Map<string, Refusal>;
+  refusals: Map<string, SmtpRefusal>;
   /** Turns away the connections that it has left hanging. */
   hangUp(): void;
   close(): Promise<void>;
@@ -36,7 +36,7 @@ export interface Mailbox {
 export async function openMailbox(): Promise<Mailbox> {
   const hanging: (() => void)[] = [];
 
-  function refusalOf(address: string, at: Refusal['at']): Error | undefined {
+  function refusalOf(address: string, at: SmtpRefusal['at']): Error | undefined {
     const refusal = mailbox.refusals.get(address);
     return refusal?.at === at ? Object.assign(new Error(), refusal) : undefined;
   }
