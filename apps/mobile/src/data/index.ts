@@ -2,14 +2,7 @@ export { api, apiUrl } from './api';
 export type { ApiClient, CallOptions } from './api-client';
 export { ApiError, isApiError, isOffline } from './api-error';
 export { clock, useNow } from './clock';
-export {
-  isInFront,
-  isOnline,
-  onFrontChange,
-  onOnlineChange,
-  useInFront,
-  useOnline,
-} from './connection';
+export { isInFront, onFrontChange, onOnlineChange, useInFront, useOnline } from './connection';
 export { database, defineTables, type Database, type Sql, type SqlValue } from './database';
 export { takeTurns } from './in-turn';
 export { onLive, useLive } from './live';
