@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { book, makeSession } from '../../apps/api/test/classes/fixtures.js';
-import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
+import { clubForFile, cutOff, expect, look, loseAnswer, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
-import { field, fill, press, sees } from '../support/steps.js';
+import { confirm, field, fill, press, sees } from '../support/steps.js';
 import { signOut, typeSignIn } from './steps.js';
 
 const club = clubForFile();
@@ -184,7 +184,7 @@ test('a Japanese device gets English, and the language changes without a restart
   await look(page, 'accounts/profile-de');
   await page.reload();
   await press(page, 'Abmelden');
-  await press(page.getByRole('dialog'), 'Abmelden');
+  await confirm(page, 'Abmelden');
   await sees(page, 'Mitgliedsnummer');
   await look(page, 'accounts/sign-in-de');
 });
@@ -205,9 +205,7 @@ test('only a refused refresh signs out, and the next person sees nothing of the 
   await look(page, 'accounts/home-offline');
 
   await club.clock.advance(2 * HOUR);
-  await page.route('**/auth/refresh', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await loseAnswer(page, '**/auth/refresh');
   const lost = page.waitForEvent('requestfailed', (request) =>
     request.url().endsWith('/auth/refresh'),
   );

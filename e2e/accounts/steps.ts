@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { fill, press } from '../support/steps.js';
+import { confirm, fill, press } from '../support/steps.js';
 
 export async function typeSignIn(page: Page, { email, memberNo = '', password }) {
   await fill(page, { 'E-mail': email, 'Membership number': memberNo, Password: password });
@@ -9,6 +9,6 @@ export async function typeSignIn(page: Page, { email, memberNo = '', password })
 /** From the profile. */
 export async function signOut(page: Page) {
   await press(page, 'Sign out');
-  await press(page.getByRole('dialog'), 'Sign out');
+  await confirm(page, 'Sign out');
   await expect(page).toHaveURL(/\/app\/sign-in$/);
 }

@@ -1,6 +1,6 @@
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
-import { field, fill, press, sees } from '../support/steps.js';
+import { confirm, field, fill, press, sees } from '../support/steps.js';
 
 const club = clubForFile({ now: '2027-01-07T08:00:00Z' });
 const PANE = '/progress?tab=assessment';
@@ -57,7 +57,7 @@ test('a member enters her weight, sees it by week, and edits it offline', async 
   await press(page, 'Save');
   await entry(page, '3 Jan').click();
   await press(page, 'Delete entry');
-  await press(page.getByRole('dialog'), 'Delete entry');
+  await confirm(page, 'Delete entry');
   await restart(page);
   await expect(chart(page, 'Weight: 31 Dec 80 kg; 4 Jan 77.5 kg')).toBeVisible();
   await page.getByRole('radio', { name: 'Waist' }).click();

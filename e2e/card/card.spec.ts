@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { cameraForFile } from '../support/fake-camera.js';
 import { clubForFile, cutOff, demoPerson, expect, look, tablet, test } from '../support/journey.js';
-import { button } from '../support/steps.js';
+import { button, confirm } from '../support/steps.js';
 import { codeOn, decode, scan } from './read-card.js';
 
 // A Wednesday.
@@ -13,8 +13,6 @@ const club = clubForFile({ demo: true, now: NOON });
 
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
-const confirm = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name }).click();
 
 /** Sets the server's clock and the phone's, and starts the app anew. */
 async function restartAt(page: Page, time: string) {

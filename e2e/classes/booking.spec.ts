@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
-import { button, tab } from '../support/steps.js';
-import { book, card, loseAnswer, MONDAY_MORNING, schedule } from './support.js';
+import { clubForFile, cutOff, expect, look, loseAnswer, test } from '../support/journey.js';
+import { button, confirm, tab } from '../support/steps.js';
+import { book, card, MONDAY_MORNING, schedule } from './support.js';
 
 const club = clubForFile({ now: MONDAY_MORNING });
 
@@ -61,7 +61,7 @@ test('a cancellation three hours before promotes the first in the queue', async 
   const anas = await open(club, ana, '/classes?tab=bookings');
   await button(anas, 'Cancel: Boxing').click();
   await look(anas, 'classes/cancel-question');
-  await button(anas.getByRole('dialog'), 'Cancel booking').click();
+  await confirm(anas, 'Cancel booking');
   await expect(anas.getByText('No bookings yet')).toBeVisible();
 
   await expect(bens.getByRole('button', { name: 'You’re in: Boxing' })).toBeVisible();
@@ -84,7 +84,7 @@ test('an hour before the start she cannot cancel, but can leave a queue', async 
   await expect(card(page, 'Step')).toContainText('Waitlist · no. 2');
   await look(page, 'classes/my-bookings');
   await button(page, 'Leave: Step').click();
-  await button(page.getByRole('dialog'), 'Leave waitlist').click();
+  await confirm(page, 'Leave waitlist');
   await expect(card(page, 'Step')).toBeHidden();
 
   await card(page, 'Circuit').click();
@@ -109,7 +109,7 @@ test('she switches to an overlapping class, and chooses when a move gives her tw
   const page = await open(club, ana, `/sessions/${pilates.id}`);
   await button(page, 'Switch to this class').click();
   await expect(page.getByRole('dialog')).toContainText('You give up Yoga (18:00)');
-  await button(page.getByRole('dialog'), 'Switch').click();
+  await confirm(page, 'Switch');
   await button(page, 'Done').click();
   expect(await held()).toEqual(['Pilates', 'Dance']);
 
@@ -120,7 +120,7 @@ test('she switches to an overlapping class, and chooses when a move gives her tw
   await expect(prompt).toBeVisible();
   await look(page, 'classes/clash');
   await button(prompt, 'Give up Dance (19:00)').click();
-  await button(page.getByRole('dialog'), 'Cancel booking').click();
+  await confirm(page, 'Cancel booking');
   await expect(prompt).toBeHidden();
   expect(await held()).toEqual(['Pilates']);
 });
@@ -185,7 +185,7 @@ test('the timetable remembers her filter, and opens offline with its age', async
     await button(page.getByRole('dialog', { name: "You're booked" }), 'Done').click();
     await loseAnswer(page, '**/bookings/*');
     await button(page, 'Cancel booking').click();
-    await button(page.getByRole('dialog'), 'Cancel booking').click();
+    await confirm(page, 'Cancel booking');
     await expect(page.getByText('Booking cancelled')).toBeVisible();
   });
 });

@@ -1,6 +1,6 @@
-import { clubForFile, expect, look, tablet, test } from '../support/journey.js';
+import { clubForFile, expect, look, loseAnswer, tablet, test } from '../support/journey.js';
 import { button, tab } from '../support/steps.js';
-import { book, card, loseAnswer, MONDAY_MORNING, schedule } from './support.js';
+import { book, card, MONDAY_MORNING, schedule } from './support.js';
 
 const club = clubForFile({ now: MONDAY_MORNING });
 

@@ -29,10 +29,6 @@ export async function schedule(club: Club, name: string, at: string, wishes = {}
 export const book = (member, session) =>
   member.post(`/sessions/${session.id}/bookings`, { waitlist: true }).expect(201);
 
-/** The next call to that address reaches the server, but its answer never comes back. */
-export const loseAnswer = (page: Page, url: string) =>
-  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
-
 /** A session's card in any list. */
 export const card = (page: Page, className: string) =>
   page.getByRole('button', { name: new RegExp(`\\d:\\d\\d.* ${className} .*45 [Mm]in`) });

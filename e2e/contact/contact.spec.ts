@@ -6,17 +6,9 @@ import {
   subjects,
   write,
 } from '../../apps/api/test/contact/fixtures.js';
-import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
+import { clubForFile, cutOff, expect, look, loseAnswer, tablet, test } from '../support/journey.js';
 import { button } from '../support/steps.js';
-import {
-  addPhoto,
-  bubble,
-  isOnDisk,
-  loseNextAnswer,
-  messageBox,
-  secondTapHits,
-  send,
-} from './support.js';
+import { addPhoto, bubble, isOnDisk, messageBox, secondTapHits, send } from './support.js';
 
 const SATURDAY_NIGHT = '2027-01-09T01:30:00+01:00';
 const club = clubForFile({ now: SATURDAY_NIGHT });
@@ -173,7 +165,7 @@ test('nothing that she writes is lost, and nothing arrives twice', async ({ open
   await button(page, 'Back').click();
   await button(page, 'Write to the club').click();
 
-  await loseNextAnswer(page, `${club.url}/threads`);
+  await loseAnswer(page, `${club.url}/threads`);
   await button(page, 'Send').click();
   await expect(button(page, 'Try again')).toBeVisible();
   await restartAfter('Is the sauna open?","id"');
@@ -194,7 +186,7 @@ test('nothing that she writes is lost, and nothing arrives twice', async ({ open
   const [thread] = await club.sql('SELECT id FROM threads');
   const stored = async () => (await read(ada, thread)).messages.map(({ body }) => body);
   await page.route('**/messages', (route) => route.continue());
-  await loseNextAnswer(page, '**/messages');
+  await loseAnswer(page, '**/messages');
   await button(page, 'Try again').click();
   await expect(bubble(page, 'And the pool?')).toContainText("You're offline");
   expect(await stored()).toHaveLength(2);
@@ -240,7 +232,7 @@ test('an ending card and a member record each open the form with their context',
   await button(member, 'Contact the club').click();
   await expect(member.getByRole('radio', { name: 'Membership' })).toBeChecked();
   await member.getByLabel('Subject').fill('Renewal');
-  await loseNextAnswer(member, `${club.url}/threads`);
+  await loseAnswer(member, `${club.url}/threads`);
   await send(member, 'One more year');
   await expect(button(member, 'Try again')).toBeVisible();
   await send(member, 'Two more years');
@@ -253,7 +245,7 @@ test('an ending card and a member record each open the form with their context',
     await button(member, 'Write to the club').click();
     await expect(messageBox(member)).toHaveValue('');
     await member.getByLabel('Subject').fill(subject);
-    await loseNextAnswer(member, `${club.url}/threads`);
+    await loseAnswer(member, `${club.url}/threads`);
     await send(member, `${subject}? `);
     await expect(button(member, 'Try again')).toBeVisible();
   };

@@ -16,17 +16,6 @@ export async function addPhoto(page: Page, buffer: Buffer) {
   await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 
-/** The server stores the next such request, but its answer never arrives. */
-export function loseNextAnswer(page: Page, url: string) {
-  let lost = false;
-  return page.route(url, async (route) => {
-    if (lost || route.request().method() !== 'POST') return route.fallback();
-    lost = true;
-    await route.fetch();
-    await route.abort('connectionreset');
-  });
-}
-
 /** Whether the text has reached the files of the app's own database. */
 export function isOnDisk(page: Page, text: string) {
   return page.evaluate(async (wanted) => {

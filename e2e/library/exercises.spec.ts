@@ -1,11 +1,10 @@
 import { exerciseIdOf } from '../../apps/api/src/library/content/index.js';
 import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
-import { button } from '../support/steps.js';
+import { button, confirm, heading } from '../support/steps.js';
 import { musclePoints, tapMuscle } from './chart.js';
 
 const club = clubForFile();
-const title = (page, name) => page.getByRole('heading', { name, exact: true });
 const rows = (page) => page.getByRole('button').filter({ hasText: ' · ' });
 
 test('the chart, the search and the detail work offline, also after a cold start', async ({
@@ -20,7 +19,7 @@ test('the chart, the search and the detail work offline, also after a cold start
 
   for (const name of Object.keys(musclePoints)) {
     await tapMuscle(page, name);
-    await expect(title(page, name)).toBeVisible();
+    await expect(heading(page, name)).toBeVisible();
     await expect(rows(page).nth(5)).toContainText(name);
     await button(page, 'Back to the body chart').click();
   }
@@ -34,7 +33,7 @@ test('the chart, the search and the detail work offline, also after a cold start
   await look(page, 'library/no-match');
   await button(page, 'Search all muscles').click();
   await rows(page).first().click();
-  await expect(title(page, 'Pull-up')).toBeVisible();
+  await expect(heading(page, 'Pull-up')).toBeVisible();
   await expect(page.getByRole('listitem')).toHaveCount(4);
   await expect(page.getByText('Kicking the legs')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Muscles worked' })).toContainText(
@@ -83,8 +82,8 @@ test('a picture that does not load gives way to the body figure', async ({ open 
   const admin = await club.admin();
   await admin.patch(`/exercises/${id}`, { mediaUrl: `/media/${id}.jpg` }).expect(200);
   const page = await open(club, await club.member(), `/exercises/${id}`);
-  await expect(title(page, 'Plank')).toBeVisible();
-  await expect(title(page, 'Muscles worked')).toBeHidden();
+  await expect(heading(page, 'Plank')).toBeVisible();
+  await expect(heading(page, 'Muscles worked')).toBeHidden();
   await expect(page.getByRole('group', { name: 'Muscles worked' })).toBeInViewport({ ratio: 1 });
 });
 
@@ -127,7 +126,7 @@ test("an admin's new exercise reaches an open app, and leaves it when removed", 
   await desk.getByRole('searchbox').fill('tyre');
   await button(desk, /^Tyre flip/).click();
   await button(desk, 'Move to archive').click();
-  await button(desk.getByRole('dialog'), 'Move to archive').click();
+  await confirm(desk, 'Move to archive');
   await expect(page.getByText('The club no longer offers this exercise')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByText('No exercise found')).toBeVisible();

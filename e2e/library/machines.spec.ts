@@ -2,14 +2,14 @@ import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { exerciseIdOf } from '../../apps/api/src/library/content/index.js';
 import { cameraForFile } from '../support/fake-camera.js';
-import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
+import { clubForFile, cutOff, expect, look, loseAnswer, tablet, test } from '../support/journey.js';
+import { heading } from '../support/steps.js';
 
 const club = clubForFile();
 const camera = cameraForFile();
 const withCamera = { permissions: ['camera'] };
 
 const button = (page, name) => page.getByRole('button', { name });
-const title = (page, name) => page.getByRole('heading', { name, exact: true });
 
 async function addMachine(name, more = {}) {
   const admin = await club.admin();
@@ -72,8 +72,7 @@ test('acceptance 8: a printed label opens its machine, after a rename and offlin
   await expect(desk.getByText('Choose an MP4 or MOV video.')).toBeVisible();
   await upload('apps/api/dev/demo/media/squat.mp4');
   await expect(button(desk, /^Play video/)).toBeVisible();
-  const loseAnswer = (route) => route.fetch().then(() => route.abort());
-  await desk.route(`${club.url}/machines`, loseAnswer, { times: 1 });
+  await loseAnswer(desk, `${club.url}/machines`);
   await button(desk, 'Save').click();
   await expect(desk.getByRole('alert')).toContainText("You're offline");
   await button(desk, 'Save').click();
@@ -97,7 +96,7 @@ test('acceptance 8: a printed label opens its machine, after a rename and offlin
   await look(page, 'library/machines');
   await cutOff(page);
   await backToScan(page);
-  await expect(title(page, 'Plate-loaded leg press')).toBeVisible();
+  await expect(heading(page, 'Plate-loaded leg press')).toBeVisible();
   await expect(page.getByRole('listitem')).toHaveText([
     '1Load both sides.',
     '2Release the safety handles.',
@@ -108,9 +107,9 @@ test('acceptance 8: a printed label opens its machine, after a rename and offlin
   await expect(page.getByText('Strong legs, with your back supported.')).toBeVisible();
 
   await button(page, /^Leg press/).click();
-  await expect(title(page, 'Leg press')).toBeVisible();
+  await expect(heading(page, 'Leg press')).toBeVisible();
   await button(page, /^Plate-loaded leg press/).click();
-  await expect(title(page, 'Plate-loaded leg press')).toBeVisible();
+  await expect(heading(page, 'Plate-loaded leg press')).toBeVisible();
 });
 
 test('acceptance 9: any other code shows "Machine not found"', async ({ open }) => {
@@ -128,12 +127,12 @@ test('"Report a problem" writes to the desk about that machine', async ({ open }
   await page.getByLabel('Subject').fill('Frayed strap');
   await page.getByLabel('Message').fill('The left foot strap is about to tear.');
   await button(page, 'Send').click();
-  await expect(title(page, 'Frayed strap')).toBeVisible();
+  await expect(heading(page, 'Frayed strap')).toBeVisible();
 
   const desk = await open(club, await club.admin(), '/messages');
   await button(desk, /Frayed strap/).click();
   await button(desk, /^Rower/).click();
-  await expect(title(desk, 'Rower')).toBeVisible();
+  await expect(heading(desk, 'Rower')).toBeVisible();
 });
 
 test('with the camera denied she finds the machine by name, and adds it to her workout', async ({
@@ -154,6 +153,6 @@ test('with the camera denied she finds the machine by name, and adds it to her w
   await button(page, /^Pec-deck/).click();
   await look(page, 'library/machine-in-workout');
   await button(page, 'Add to workout').click();
-  await expect(title(page, 'Pec deck fly')).toBeVisible();
+  await expect(heading(page, 'Pec deck fly')).toBeVisible();
   await expect(button(page, /^Log set/)).toBeVisible();
 });

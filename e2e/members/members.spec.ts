@@ -1,10 +1,10 @@
 import { book, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
+import { confirm, shown } from '../support/steps.js';
 
 const club = clubForFile();
 const staff = true;
 const button = (within, name) => within.getByRole('button', { name });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function chooseFile(page, label: string, content: string) {
   const chooser = page.waitForEvent('filechooser');
@@ -95,7 +95,7 @@ test('the desk adds a member, gives her a code and a coach, then ends, renews an
     .auth(zoe.accessToken, { type: 'bearer' })
     .expect(201);
   await button(page, 'End membership').click();
-  await button(page.getByRole('dialog'), 'End membership').click();
+  await confirm(page, 'End membership');
   await expect(page.getByRole('dialog', { name: 'Release 1 booking?' })).toContainText('Boxing');
   await button(page, 'Release and save').click();
   await expect(button(page, 'End membership')).toHaveCount(0);
@@ -104,7 +104,7 @@ test('the desk adds a member, gives her a code and a coach, then ends, renews an
   await button(page, 'Renew membership').click();
   await page.getByRole('radio', { name: '3 months' }).click();
   await look(page, 'members/renew');
-  await button(page.getByRole('dialog'), 'Renew membership').click();
+  await confirm(page, 'Renew membership');
   await expect(button(page, 'End membership')).toBeVisible();
 
   await button(page, 'Edit member').click();
@@ -122,7 +122,7 @@ test('the desk adds a member, gives her a code and a coach, then ends, renews an
   await button(page, 'Delete for good').click();
   await expect(page.getByText('Not signed up yet')).toBeVisible();
   await button(page, 'Remove from the list').click();
-  await button(page.getByRole('dialog'), 'Remove').click();
+  await confirm(page, 'Remove');
   await expect(page.getByRole('searchbox')).toBeVisible();
   await expect(button(page, /Zoé/)).toHaveCount(0);
 });
@@ -158,7 +158,7 @@ test('on a tablet, in German, an admin invites, promotes and deactivates staff',
   await look(page, 'members/staff-de');
 
   await button(page, 'Deaktivieren').click();
-  await button(page.getByRole('dialog'), 'Deaktivieren').click();
+  await confirm(page, 'Deaktivieren');
   await expect(button(page, 'Wieder aktivieren')).toBeVisible();
   await expect(button(his, /^Sign in$/)).toBeVisible();
 
@@ -166,6 +166,6 @@ test('on a tablet, in German, an admin invites, promotes and deactivates staff',
   await button(page, admin.email).click();
   await button(page, 'Deaktivieren').click();
   await expect(page.getByRole('dialog')).toContainText('Das ist dein eigenes Konto.');
-  await button(page.getByRole('dialog'), 'Deaktivieren').click();
+  await confirm(page, 'Deaktivieren');
   await expect(page.getByRole('alert')).toContainText('mindestens einen Admin');
 });

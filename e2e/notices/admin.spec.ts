@@ -1,6 +1,6 @@
 import { book, makeSession, seen } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, expect, look, test } from '../support/journey.js';
-import { button } from '../support/steps.js';
+import { button, confirm } from '../support/steps.js';
 import { failCalls, HOUR, inboxIsKnown, mayNotify } from './support.js';
 
 const club = clubForFile();
@@ -60,7 +60,7 @@ test('an admin writes to a class, sees who read it, and withdraws a scheduled br
   await look(desk, 'notices/broadcasts', { staff: true });
   await button(desk, /Summer party/).click();
   await button(desk, 'Withdraw').click();
-  await desk.getByRole('dialog').getByRole('button', { name: 'Withdraw' }).click();
+  await confirm(desk, 'Withdraw');
   await expect(desk.getByText('It will not be sent')).toBeVisible();
   const { items } = (await admin.get('/broadcasts')).body;
   expect(items.map(({ status }) => status)).toEqual(['withdrawn', 'sent']);
@@ -83,7 +83,7 @@ test('a closure shows what it will cancel, then cancels it and tells her', async
   ).toBeVisible();
   await look(desk, 'notices/closure-form', { staff: true });
   await button(desk, 'Close the club').click();
-  await desk.getByRole('dialog').getByRole('button', { name: 'Close the club' }).click();
+  await confirm(desk, 'Close the club');
   await expect(button(desk, /^Call off/)).toBeVisible();
   await look(desk, 'notices/closures', { staff: true });
   expect(await seen(ana, session)).toMatchObject({ status: 'cancelled', myBooking: null });

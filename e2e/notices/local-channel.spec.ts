@@ -1,5 +1,5 @@
 import { clubForFile, cutOff, expect, test } from '../support/journey.js';
-import { button } from '../support/steps.js';
+import { button, confirm } from '../support/steps.js';
 import {
   HOUR,
   inboxIsKnown,
@@ -64,7 +64,7 @@ test('the local channel alerts her once, and nothing of hers stays on a shared p
   await test.step('she signs out offline', async () => {
     const reconnect = await cutOff(page);
     await button(page, 'Sign out').click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await confirm(page, 'Sign out');
     await expect(button(page, 'Sign in')).toBeVisible();
     await reconnect();
     await expect.poll(() => tokensOf(club, ana)).toEqual([]);

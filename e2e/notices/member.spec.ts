@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { book, makeClassType, makeSession, seen } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
-import { button } from '../support/steps.js';
+import { button, confirm } from '../support/steps.js';
 import {
   bannerOf,
   cancelBooking,
@@ -47,7 +47,7 @@ test('with no push channel, a promotion and a move alert her once each', async (
     await button(page, 'Keep my place').click();
     await look(page, 'notices/promotion');
     await button(page, 'Give up my place').click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Cancel booking' }).click();
+    await confirm(page, 'Cancel booking');
     await expect(page.getByText('no longer among your upcoming bookings')).toBeVisible();
     expect((await seen(ana, boxing.session)).myBooking).toBeNull();
     expect(await alerts.titles()).toHaveLength(2);

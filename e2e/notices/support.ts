@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { book, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { expect } from '../support/journey.js';
-import { button } from '../support/steps.js';
+import { button, confirm } from '../support/steps.js';
 
 export const mayNotify = { permissions: ['notifications'] };
 export const HOUR = 3_600_000;
@@ -73,7 +73,7 @@ export async function queueBehindSomeone(club, admin, member, name: string) {
 /** On a class's screen. */
 export async function cancelBooking(page: Page) {
   await button(page, 'Cancel booking').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Cancel booking' }).click();
+  await confirm(page, 'Cancel booking');
 }
 
 export function moveBy(admin, session, hours: number) {

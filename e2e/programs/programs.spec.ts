@@ -2,7 +2,7 @@ import { exerciseIdOf } from '../../apps/api/src/library/content/index.js';
 import { programIdOf } from '../../apps/api/src/programs/content/programs.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
-import { button } from '../support/steps.js';
+import { button, confirm } from '../support/steps.js';
 
 const club = clubForFile();
 const programRows = (page) => page.getByRole('button').filter({ hasText: '× a week' });
@@ -54,7 +54,7 @@ test('she starts a program, and a session finished offline advances it once', as
   await page.getByRole('tab', { name: 'Progress' }).click();
   await button(page, /^Bands and mat: lower/).click();
   await button(page, 'Delete entry').click();
-  await button(page.getByRole('dialog'), 'Delete entry').click();
+  await confirm(page, 'Delete entry');
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(card(page)).toContainText('0 of 12 sessions done');
 });
@@ -128,7 +128,7 @@ test('in German, switching programs and leaving one ask first', async ({ open })
   await expect(page.getByText('0 von 40 Einheiten erledigt').last()).toBeVisible();
   await look(page, 'programs/detail-de');
   await button(page, 'Programm beenden').click();
-  await button(page.getByRole('dialog'), 'Programm beenden').click();
+  await confirm(page, 'Programm beenden');
   await expect(button(page, 'Programm starten')).toBeVisible();
   expect((await ben.get('/enrolments')).body.items).toMatchObject([
     { active: false },

@@ -8,7 +8,7 @@ export { expect };
 export { launchOptions, tablet } from './chromium.js';
 export { clubForFile, demoPerson } from './club.js';
 export { look } from './look.js';
-export { cutOff } from './network.js';
+export { cutOff, loseAnswer } from './network.js';
 
 /**
  * Opens the app at a link, on a phone of its own, signed in as the person or, with null, not. If

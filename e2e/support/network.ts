@@ -30,3 +30,14 @@ export async function cutOff(page: Page) {
     await context.unroute(isApiCall);
   };
 }
+
+/** The next change sent to that address reaches the server, but its answer never comes back. */
+export function loseAnswer(page: Page, url: string) {
+  let lost = false;
+  return page.route(url, async (route) => {
+    if (lost || route.request().method() === 'GET') return route.fallback();
+    lost = true;
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
+}

@@ -1,19 +1,17 @@
 import { makeClassType, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
-import { button } from '../support/steps.js';
+import { button, confirm, heading, shown } from '../support/steps.js';
 import {
   beads,
   BENCH,
   doubleTap,
   field,
-  heading,
   historyOf,
   pickExercises,
   sessionLink,
   setsOf,
   sync,
   tap,
-  text,
   workout,
 } from './support.js';
 
@@ -38,7 +36,7 @@ test('a workout from a cold start with no signal is pending in History, then syn
   await page.reload();
   await expect(beads(page, '1 of 2')).toBeVisible();
   await tap(page, 'Log set', 'Finish workout');
-  await expect(text(page, 'It will sync when you are back online')).toBeVisible();
+  await expect(shown(page, 'It will sync when you are back online')).toBeVisible();
 
   await page.goto(`${club.url}/app/profile`);
   await tap(page, 'Sign out');
@@ -69,7 +67,7 @@ test('a new member finds empty states, then builds, edits and deletes a session'
   await tap(page, 'New session');
   await field(page, 'Name').fill('Monday');
   await tap(page, 'Save');
-  await expect(text(page, 'Add at least one exercise')).toBeVisible();
+  await expect(shown(page, 'Add at least one exercise')).toBeVisible();
   await tap(page, 'Add exercises');
   await pickExercises(page, 'Deadlift', 'Plank', 'Barbell bench press');
   await doubleTap(page, /^Remove .*deadlift/i);
@@ -92,7 +90,7 @@ test('a new member finds empty states, then builds, edits and deletes a session'
   await tap(page, 'Save');
   await expect(heading(page, 'Tuesday')).toBeVisible();
   await tap(page, 'Delete session');
-  await tap(page.getByRole('dialog'), 'Delete session');
+  await confirm(page, 'Delete session');
   await expect.poll(ownSessions).toEqual([]);
   await expect(heading(page, 'No sessions yet')).toBeVisible();
 
@@ -123,7 +121,7 @@ test('History gathers a class, a run, a quick set and what her other phone wrote
 
   const page = await open(club, ana, `/sessions/${held.id}`);
   await tap(page, 'I went');
-  await expect(text(page, 'This class is in your history')).toBeVisible();
+  await expect(shown(page, 'This class is in your history')).toBeVisible();
   await page.goto(`${club.url}/app/progress`);
   await tap(page, 'Add activity');
   await field(page, 'Activity').fill('Run by the river');
@@ -157,7 +155,7 @@ test('History gathers a class, a run, a quick set and what her other phone wrote
   await tap(page, 'Back');
   await look(page, 'training/records');
   await tap(page, 'Back', /^First try/, 'Delete entry');
-  await tap(page.getByRole('dialog'), 'Delete entry');
+  await confirm(page, 'Delete entry');
   await expect
     .poll(async () => (await historyOf(ana)).map(({ kind, title }) => `${kind}: ${title}`))
     .toEqual([
@@ -192,7 +190,7 @@ test('a refused entry stays on the phone with its reason until she discards it',
   await expect(page.getByRole('alert')).toContainText('not in the club’s library');
   await look(page, 'training/entry-refused');
   await tap(page, 'Discard change');
-  await tap(page.getByRole('dialog'), 'Discard change');
+  await confirm(page, 'Discard change');
   await tap(page, 'Go back');
   await expect(button(page, 'Start your first workout')).toBeVisible();
 });

@@ -1,18 +1,16 @@
 import { clubForFile, expect, look, test } from '../support/journey.js';
-import { button } from '../support/steps.js';
+import { button, heading, shown } from '../support/steps.js';
 import {
   beads,
   BENCH,
   doubleTap,
   field,
-  heading,
   historyOf,
   pickExercises,
   sessionLink,
   setsOf,
   sync,
   tap,
-  text,
   workout,
 } from './support.js';
 
@@ -61,9 +59,9 @@ test('she lifts what she lifted last time, one tap a set, and the rest survives 
 
   await tap(page, 'Log set', 'Weight: more', 'Log set');
   await expect(beads(page, '3 of 3')).toBeVisible();
-  await expect(text(page, /^Done$/)).toBeVisible();
+  await expect(shown(page, /^Done$/)).toBeVisible();
   await expect(page.getByRole('timer')).toHaveText('1:30');
-  await expect(text(page, 'New record!')).toBeVisible();
+  await expect(shown(page, 'New record!')).toBeVisible();
   await expect(button(page, 'Next: Lat pulldown')).toBeVisible();
   await expect(button(page, 'Log set')).toBeHidden();
   await look(page, 'training/player-done');
@@ -105,7 +103,7 @@ test('she warms up, repeats a pyramid in three taps, and bends the plan to the d
     await field(page, 'Weight').fill(weight);
     await tap(page, 'Log warm-up');
   }
-  await expect(text(page, 'Each side: 25 + 5')).toBeVisible();
+  await expect(shown(page, 'Each side: 25 + 5')).toBeVisible();
   await tap(page, 'Last time: 100 kg × 8');
   await expect(beads(page, '1 of 3')).toBeVisible();
   await tap(page, 'Last time: 90 kg × 8', 'Last time: 80 kg × 8');
@@ -135,7 +133,7 @@ test('she warms up, repeats a pyramid in three taps, and bends the plan to the d
   await tap(page, 'Stop and log', 'Skip', 'Overview', 'Move Leg press up');
   await look(page, 'training/overview');
   await tap(page, /^Barbell bench press/);
-  await expect(text(page, 'Bench on 4')).toBeVisible();
+  await expect(shown(page, 'Bench on 4')).toBeVisible();
   await tap(page, 'Back');
   await look(page, 'training/strip');
 
@@ -181,7 +179,7 @@ test('62,5 is 62.5, and 135 lb is still 135 lb on her next phone', async ({ open
   const nextPhone = await open(club, ana, link);
   await tap(nextPhone, 'Start workout');
   await expect(field(nextPhone, 'Weight')).toHaveValue('135');
-  await expect(text(nextPhone, 'Previous: 135 lb × 10')).toBeVisible();
+  await expect(shown(nextPhone, 'Previous: 135 lb × 10')).toBeVisible();
 });
 
 test('the end of a rest is announced on any tab, and by the system when the app is away', async ({

@@ -7,11 +7,7 @@ export * from '../../apps/api/test/training/fixtures.js';
 export { exerciseIdOf };
 
 export const field = (page, name: string) => page.getByRole('textbox', { name, exact: true });
-export const heading = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true });
 export const beads = (page: Page, count: string) => page.getByRole('img', { name: `${count} set` });
-export const text = (page: Page, words: string | RegExp) =>
-  page.getByText(words).filter({ visible: true });
 
 export async function tap(page, ...names: (string | RegExp)[]) {
   for (const name of names) await button(page, name).click();
