@@ -1,5 +1,5 @@
 import { clubForFile, expect, look, loseAnswer, tablet, test } from '../support/journey.js';
-import { button, tab } from '../support/steps.js';
+import { button, field, tab } from '../support/steps.js';
 import { book, card, MONDAY_MORNING, schedule } from './support.js';
 
 const club = clubForFile({ now: MONDAY_MORNING });
@@ -55,7 +55,7 @@ test('an admin adds a class with a video, runs it weekly, and ends the series', 
   await button(page, 'Add a class type').click();
   await button(page, 'Save').click();
   await expect(page.getByText('This is required.')).toBeVisible();
-  await page.getByLabel('Name').fill('Kettlebell');
+  await field(page, 'Name').fill('Kettlebell');
   await page.getByLabel('Duration').fill('45');
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Upload a video' }).click();

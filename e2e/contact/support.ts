@@ -1,4 +1,5 @@
-import type { Locator, Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+import { test, type Locator, type Page } from '@playwright/test';
 import { button } from '../support/steps.js';
 
 export const messageBox = (page: Page) => page.getByRole('textbox', { name: 'Message' });
@@ -11,9 +12,12 @@ export async function send(page: Page, text: string) {
 }
 
 export async function addPhoto(page: Page, buffer: Buffer) {
+  // From a file, since Playwright takes seconds to rebuild a large buffer inside the page.
+  const file = test.info().outputPath(`${buffer.length}.jpg`);
+  await writeFile(file, buffer);
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add a photo').click();
-  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await (await chooser).setFiles(file);
 }
 
 /** Whether the text has reached the files of the app's own database. */

@@ -1,7 +1,7 @@
 import { exerciseIdOf } from '../../apps/api/src/library/content/index.js';
 import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
-import { button, confirm, heading } from '../support/steps.js';
+import { button, confirm, field, heading } from '../support/steps.js';
 import { musclePoints, tapMuscle } from './chart.js';
 
 const club = clubForFile();
@@ -96,7 +96,7 @@ test("an admin's new exercise reaches an open app, and leaves it when removed", 
 
   const desk = await open(club, await club.admin(), '/manage/exercises');
   await button(desk, 'New exercise').click();
-  await desk.getByLabel('Name').fill('Tyre flip');
+  await field(desk, 'Name').fill('Tyre flip');
   await button(desk, /^Primary muscles/).click();
   await desk.getByRole('checkbox', { name: 'Quadriceps' }).click();
   await button(desk, 'Done').click();

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { exerciseIdOf } from '../../apps/api/src/library/content/index.js';
 import { cameraForFile } from '../support/fake-camera.js';
 import { clubForFile, cutOff, expect, look, loseAnswer, tablet, test } from '../support/journey.js';
-import { heading } from '../support/steps.js';
+import { field, heading } from '../support/steps.js';
 
 const club = clubForFile();
 const camera = cameraForFile();
@@ -55,7 +55,7 @@ test('acceptance 8: a printed label opens its machine, after a rename and offlin
   const desk = await open(club, admin, '/manage', tablet);
   await button(desk, 'Machines').click();
   await button(desk, 'New machine').click();
-  await desk.getByLabel('Name').fill('Sled <45°>');
+  await field(desk, 'Name').fill('Sled <45°>');
   await desk.getByLabel('How to use it').fill('Load both sides.\n\nRelease the safety handles.');
   await desk.getByLabel('Why use it').fill('Strong legs, with your back supported.');
   await button(desk, 'Add exercises').click();
@@ -83,7 +83,7 @@ test('acceptance 8: a printed label opens its machine, after a rename and offlin
   const [label] = await printedLabels(desk, 1);
   expect(label.name).toBe('Sled <45°>');
   await look(desk, 'library/machine-form', { staff: true });
-  await desk.getByLabel('Name').fill('Plate-loaded leg press');
+  await field(desk, 'Name').fill('Plate-loaded leg press');
   await button(desk, 'Save').click();
   await expect(button(desk, /^Plate-loaded/)).toBeVisible();
   await button(desk, 'Print all labels').click();

@@ -2,7 +2,7 @@ import { exerciseIdOf } from '../../apps/api/src/library/content/index.js';
 import { programIdOf } from '../../apps/api/src/programs/content/programs.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
-import { button, confirm } from '../support/steps.js';
+import { button, confirm, field } from '../support/steps.js';
 
 const club = clubForFile();
 const programRows = (page) => page.getByRole('button').filter({ hasText: '× a week' });
@@ -81,7 +81,7 @@ test('an admin builds a program and assigns it, and the member completes it', as
 
   const desk = await open(club, admin, '/manage/programs', tablet);
   await button(desk, 'New program').click();
-  await desk.getByLabel('Name').fill('Taster');
+  await field(desk, 'Name').fill('Taster');
   await desk.getByRole('radio', { name: 'Lose weight' }).click();
   await desk.getByLabel('Weeks').fill('1');
   await desk.getByLabel('Sessions a week').fill('1');
