@@ -2,7 +2,7 @@ import { goals, type Goal } from '@spotset/core/accounts';
 import type { Program } from '@spotset/core/programs';
 import { Cover, type RowProps } from '../../ui';
 import { t as accountsText } from '../accounts/locales';
-import { goalIcons } from '../accounts/profile/member-fields';
+import { goalIcons } from '../accounts/profile/fields';
 import { t } from './locales';
 
 export function goalName(goal: Goal): string {

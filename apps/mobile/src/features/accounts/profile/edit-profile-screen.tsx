@@ -4,8 +4,7 @@ import { useUser } from '../../../data';
 import { FormSubmit, Screen, toast, useAppForm, useClose } from '../../../ui';
 import { useT } from '../locales';
 import { changeProfile } from '../me-calls';
-import { aboutMemberSchema, MemberFields } from './member-fields';
-import { StaffFields } from './staff-fields';
+import { aboutMemberSchema, MemberFields, StaffFields } from './fields';
 
 function useSave(): (change: ProfileChange) => Promise<void> {
   const t = useT();

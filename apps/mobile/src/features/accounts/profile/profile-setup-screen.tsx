@@ -17,8 +17,7 @@ import { chooseLanguage, languageOptions } from '../language-choice';
 import { askThenSignOut } from '../leaving';
 import { useT } from '../locales';
 import { changeProfile } from '../me-calls';
-import { aboutMemberSchema, MemberFields } from './member-fields';
-import { StaffFields } from './staff-fields';
+import { aboutMemberSchema, MemberFields, StaffFields } from './fields';
 
 function LanguageAndSignOut(): ReactElement {
   const t = useT();

@@ -104,7 +104,7 @@ export const de: typeof en = {
   deskCode: {
     title: 'Startcode',
     issue: 'Startcode ausgeben',
-    why: 'Zum Registrieren ohne Code per E-Mail',
+    why: 'Wenn keine E-Mail ankommt',
     how: '{{firstName}} erstellt mit der Nummer {{memberNo}} und einer beliebigen Mailadresse ein Konto und gibt dann diesen Code ein.',
     expires: 'Einmal gültig, bis {{when}}',
   },

@@ -5,8 +5,10 @@ import {
   sexes,
   type Goal,
   type Profile,
+  type StaffProfile,
 } from '@spotset/core/accounts';
 import type { ReactElement } from 'react';
+import type { FieldValues, Path } from 'react-hook-form';
 import type { z } from 'zod';
 import { clock } from '../../../data';
 import { FormChoice, FormNumber, FormText, type AppForm, type IconName } from '../../../ui';
@@ -27,17 +29,36 @@ export const goalIcons: Record<Goal, IconName> = {
   general_fitness: 'heart-outline',
 };
 
+function FirstNameField<Values extends FieldValues>(props: {
+  form: AppForm<Values>;
+  name: Path<Values>;
+}): ReactElement {
+  const t = useT();
+  return <FormText {...props} kind="name" autoComplete="given-name" label={t('firstName')} />;
+}
+
+export function StaffFields({ form }: { form: AppForm<StaffProfile> }): ReactElement {
+  const t = useT();
+  return (
+    <>
+      <FirstNameField form={form} name="firstName" />
+      <FormText
+        form={form}
+        name="lastName"
+        kind="name"
+        autoComplete="family-name"
+        label={t('lastName')}
+        optional
+      />
+    </>
+  );
+}
+
 export function MemberFields({ form }: { form: AppForm<AboutMember> }): ReactElement {
   const t = useT();
   return (
     <>
-      <FormText
-        form={form}
-        name="firstName"
-        kind="name"
-        autoComplete="given-name"
-        label={t('firstName')}
-      />
+      <FirstNameField form={form} name="firstName" />
       <FormChoice
         form={form}
         name="sex"
