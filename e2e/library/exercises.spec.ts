@@ -14,14 +14,15 @@ test('the chart, the search and the detail work offline, also after a cold start
   await button(page, 'Lats').click();
   await expect(rows(page).first()).toContainText('Assisted pull-up');
   await look(page, 'library/muscle');
-  await button(page, 'Back to the body chart').click();
+  await page.goBack();
+  await expect(page.getByTestId('body-front')).toBeVisible();
   await cutOff(page);
 
   for (const name of Object.keys(musclePoints)) {
     await tapMuscle(page, name);
     await expect(heading(page, name)).toBeVisible();
     await expect(rows(page).nth(5)).toContainText(name);
-    await button(page, 'Back to the body chart').click();
+    await button(page, 'Back').click();
   }
   const buttons = page.getByRole('group', { name: 'Muscle groups' }).getByRole('button');
   await expect(buttons).toContainText(Object.keys(musclePoints));
@@ -102,6 +103,7 @@ test("an admin's new exercise reaches an open app, and leaves it when removed", 
   await button(desk, 'Done').click();
   await button(desk, /^Equipment/).click();
   await desk.getByRole('radio', { name: 'Other equipment' }).click();
+  await desk.getByLabel('Name of the equipment').fill('Tractor wheel');
   const step = (number) => desk.getByRole('textbox', { name: `Step ${number}` });
   await step(1).fill(
     'Squat and get your fingers under the tread, with your chest against the tyre.',
@@ -119,7 +121,7 @@ test("an admin's new exercise reaches an open app, and leaves it when removed", 
   await expect(button(desk, /^Play video/)).toBeVisible();
   await button(desk, 'Save').click();
 
-  await button(page, /^Tyre flip/).click();
+  await button(page, 'Tyre flip Quadriceps · Tractor wheel').click();
   await expect(page.getByRole('listitem')).toHaveText([/^1Squat/, /^2Drive/]);
   await expect(button(page, 'Play video: Tyre flip')).toBeVisible();
 

@@ -92,7 +92,12 @@ test('an admin builds a program and assigns it, and the member completes it', as
   await button(desk, 'Save').click();
   await expect(button(desk, /^Taster 1 week/)).toBeVisible();
 
-  const page = await open(club, ana);
+  const page = await open(club, null);
+  await page.route('**/workout-sessions?*', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal', message: 'Failed.' } }),
+  );
+  await signIn(page, club.url, ana);
+  await page.goto(`${club.url}/app/home`);
   await desk.goto(`${club.url}/app/members`);
   await button(desk, /Zoe/).click();
   await button(desk, 'Assign a program').click();
@@ -102,6 +107,11 @@ test('an admin builds a program and assigns it, and the member completes it', as
   await look(desk, 'programs/assigned', { staff: true });
 
   await expect(card(page)).toContainText('Assigned by Ada');
+  await button(card(page), 'Start next session').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'went wrong' })).toBeVisible();
+  await page.unroute('**/workout-sessions?*');
+  await button(card(page), 'Start next session').click();
+  await button(page, 'Back').click();
   await button(card(page), /Taster set/).click();
   await button(page, /^Taster set.*Next/).click();
   await button(page, 'Start workout').click();

@@ -9,7 +9,7 @@ import { found, Refusal } from '../platform/errors/refusal.js';
  * An exercise, a machine or a program. None is ever deleted, only archived: a phone without a
  * signal may be using it, and a deleted built-in one would come back at the next start.
  */
-export abstract class CatalogueRecord {
+export abstract class CatalogueItemEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
@@ -22,7 +22,7 @@ export abstract class CatalogueRecord {
 
 const cursorSchema = z.object({ name: textSchema(200), id: idSchema });
 
-export async function pageByName<Row extends CatalogueRecord>(
+export async function pageByName<Row extends CatalogueItemEntity>(
   manager: EntityManager,
   entity: EntityTarget<Row>,
   { cursor, limit, withArchived }: CatalogueQuery,
@@ -39,7 +39,7 @@ export async function pageByName<Row extends CatalogueRecord>(
 }
 
 /** The record, held against other changes until the transaction ends; or a 404. */
-export async function lockRecord<Row extends CatalogueRecord>(
+export async function lockItem<Row extends CatalogueItemEntity>(
   tx: EntityManager,
   entity: EntityTarget<Row>,
   id: string,

@@ -1,10 +1,10 @@
 import type { Equipment, Exercise, ExerciseKind, MuscleGroupId } from '@spotset/core/library';
 import { Column, Entity, Index, ManyToOne } from 'typeorm';
-import { CatalogueRecord } from './catalogue.js';
+import { CatalogueItemEntity } from './catalogue.js';
 import { MachineEntity } from './machine.entity.js';
 
 @Entity('exercises')
-export class ExerciseEntity extends CatalogueRecord implements Exercise {
+export class ExerciseEntity extends CatalogueItemEntity implements Exercise {
   @Column('text', { array: true })
   muscleGroupIds!: MuscleGroupId[];
 
@@ -19,6 +19,9 @@ export class ExerciseEntity extends CatalogueRecord implements Exercise {
 
   @Column('text')
   equipment!: Equipment;
+
+  @Column('text', { default: '' })
+  equipmentName!: string;
 
   @Column('text')
   kind!: ExerciseKind;

@@ -1,7 +1,8 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import type { Page } from '@spotset/core';
+import { listedOrOwn, type Page } from '@spotset/core';
 import {
   distinctMuscles,
+  equipmentKinds,
   libraryTopics,
   type CatalogueQuery,
   type Exercise,
@@ -10,7 +11,7 @@ import {
 } from '@spotset/core/library';
 import { DataSource, type EntityManager } from 'typeorm';
 import { LiveEvents } from '../platform/live/live-events.service.js';
-import { installBuiltIns, lockRecord, pageByName, unknownReference } from './catalogue.js';
+import { installBuiltIns, lockItem, pageByName, unknownReference } from './catalogue.js';
 import { builtInExercises } from './content/index.js';
 import { ExerciseEntity } from './exercise.entity.js';
 import { MachineEntity } from './machine.entity.js';
@@ -31,20 +32,30 @@ export class ExercisesService implements OnModuleInit {
   }
 
   add(fields: NewExercise): Promise<Exercise> {
-    return this.database.transaction((tx) => this.save(tx, tx.create(ExerciseEntity, fields)));
+    return this.database.transaction((tx) => this.save(tx, fields));
   }
 
   change(id: string, change: ExerciseChange): Promise<Exercise> {
     return this.database.transaction(async (tx) =>
-      this.save(tx, Object.assign(await lockRecord(tx, ExerciseEntity, id), change)),
+      this.save(tx, { ...(await lockItem(tx, ExerciseEntity, id)), ...change }),
     );
   }
 
-  private async save(tx: EntityManager, exercise: ExerciseEntity): Promise<Exercise> {
+  private async save(tx: EntityManager, exercise: NewExercise): Promise<Exercise> {
     if (exercise.machineId && !(await tx.existsBy(MachineEntity, { id: exercise.machineId }))) {
       throw unknownReference('machineId');
     }
     await this.live.publish(tx, 'everyone', { topic: libraryTopics.changed });
-    return tx.save(Object.assign(exercise, distinctMuscles(exercise)));
+    const [equipment, equipmentName] = listedOrOwn(
+      equipmentKinds,
+      exercise.equipment,
+      exercise.equipmentName,
+    );
+    return tx.save(ExerciseEntity, {
+      ...exercise,
+      ...distinctMuscles(exercise),
+      equipment,
+      equipmentName,
+    });
   }
 }

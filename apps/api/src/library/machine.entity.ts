@@ -1,8 +1,8 @@
 import { Column, Entity } from 'typeorm';
-import { CatalogueRecord } from './catalogue.js';
+import { CatalogueItemEntity } from './catalogue.js';
 
 @Entity('machines')
-export class MachineEntity extends CatalogueRecord {
+export class MachineEntity extends CatalogueItemEntity {
   @Column('text')
   howTo!: string;
 

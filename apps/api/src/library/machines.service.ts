@@ -12,7 +12,7 @@ import { DataSource, In, type EntityManager } from 'typeorm';
 import { statement } from '../platform/database/statement.js';
 import { LiveEvents } from '../platform/live/live-events.service.js';
 import { Settings } from '../platform/settings.js';
-import { lockRecord, pageByName, unknownReference } from './catalogue.js';
+import { lockItem, pageByName, unknownReference } from './catalogue.js';
 import { ExerciseEntity } from './exercise.entity.js';
 import { MachineEntity } from './machine.entity.js';
 
@@ -57,7 +57,7 @@ export class MachinesService {
 
   change(id: string, { exerciseIds, ...change }: MachineChange): Promise<Machine> {
     return this.database.transaction(async (tx) =>
-      this.save(tx, Object.assign(await lockRecord(tx, MachineEntity, id), change), exerciseIds),
+      this.save(tx, Object.assign(await lockItem(tx, MachineEntity, id), change), exerciseIds),
     );
   }
 

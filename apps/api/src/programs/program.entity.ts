@@ -2,10 +2,10 @@ import type { Goal } from '@spotset/core/accounts';
 import type { Program, ProgramSex } from '@spotset/core/programs';
 import { Column, Entity, JoinColumn, ManyToOne } from 'typeorm';
 import { UserEntity } from '../accounts/user.entity.js';
-import { CatalogueRecord } from '../library/catalogue.js';
+import { CatalogueItemEntity } from '../library/catalogue.js';
 
 @Entity('programs')
-export class ProgramEntity extends CatalogueRecord implements Program {
+export class ProgramEntity extends CatalogueItemEntity implements Program {
   @Column('text', { default: '' })
   description!: string;
 

@@ -8,7 +8,7 @@ import {
   type ProgramChange,
 } from '@spotset/core/programs';
 import { DataSource, In, IsNull, type EntityManager } from 'typeorm';
-import { installBuiltIns, lockRecord, pageByName, unknownReference } from '../library/catalogue.js';
+import { installBuiltIns, lockItem, pageByName, unknownReference } from '../library/catalogue.js';
 import type { Actor } from '../platform/http/access.js';
 import { LiveEvents } from '../platform/live/live-events.service.js';
 import { WorkoutSessionEntity } from '../training/workout-session.entity.js';
@@ -40,7 +40,7 @@ export class ProgramsService implements OnModuleInit {
 
   change(id: string, change: ProgramChange): Promise<Program> {
     return this.database.transaction(async (tx) =>
-      this.save(tx, Object.assign(await lockRecord(tx, ProgramEntity, id), change)),
+      this.save(tx, Object.assign(await lockItem(tx, ProgramEntity, id), change)),
     );
   }
 

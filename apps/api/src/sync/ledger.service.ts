@@ -7,7 +7,7 @@ import { LiveEvents } from '../platform/live/live-events.service.js';
 import type { RecordKey } from './record-type.js';
 import type { SyncVersionEntity } from './sync-version.entity.js';
 
-export type LedgerKey = RecordKey & { type: string };
+type LedgerKey = RecordKey & { type: string };
 
 // A number is never below the time, so cursors from before a restored backup miss nothing new.
 const advanceHead = statement<{ seq: string }>(`

@@ -1,10 +1,10 @@
-import type { HistoryEntry, HistoryRecord } from '@spotset/core/training';
+import type { HistoryRecord, OwnedHistoryRecord } from '@spotset/core/training';
 import type { EntityManager } from 'typeorm';
 import { statement, type Statement } from '../platform/database/statement.js';
 import type { RecordKey } from '../sync/record-type.js';
 
-function entries(conditions: string): Statement<HistoryEntry> {
-  return statement<HistoryEntry>(`
+function entries(conditions: string): Statement<OwnedHistoryRecord> {
+  return statement<OwnedHistoryRecord>(`
     SELECT id, "userId", kind, "refId", "programIndex", "durationMin", title, plan,
       to_char(date AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS date,
       (SELECT coalesce(json_agg(logged), '[]')

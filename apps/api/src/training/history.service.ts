@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { idSchema, instantSchema, type Page } from '@spotset/core';
-import type { HistoryEntry, HistoryQuery } from '@spotset/core/training';
+import { historyEntryOf, type HistoryEntry, type HistoryQuery } from '@spotset/core/training';
 import { DataSource } from 'typeorm';
 import { z } from 'zod';
 import { readCursor, toPage } from '../platform/database/paging.js';
@@ -17,11 +17,11 @@ export class HistoryService {
   async list(actor: Actor, { cursor, limit, kind }: HistoryQuery): Promise<Page<HistoryEntry>> {
     const before = readCursor(cursor, cursorSchema) ?? ['infinity', null];
     const rows = await entriesBefore(this.database.manager, actor.id, ...before, kind, limit + 1);
-    return toPage(rows, limit, ({ date, id }) => [date, id]);
+    return toPage(rows.map(historyEntryOf), limit, ({ date, id }) => [date, id]);
   }
 
   async read(actor: Actor, id: string): Promise<HistoryEntry> {
     const rows = await entriesById(this.database.manager, [id]);
-    return found(rows.find(({ userId }) => userId === actor.id));
+    return historyEntryOf(found(rows.find(({ userId }) => userId === actor.id)));
   }
 }

@@ -30,8 +30,8 @@ export class WorkoutSessionsController {
   @Post()
   @Roles('admin')
   @Answers(workoutSessionSchema)
-  create(@Body({ schema: sessionPlanSchema }) plan: SessionPlan): Promise<WorkoutSession> {
-    return this.sessions.create(plan);
+  add(@Body({ schema: sessionPlanSchema }) plan: SessionPlan): Promise<WorkoutSession> {
+    return this.sessions.add(plan);
   }
 
   @Put(':id')

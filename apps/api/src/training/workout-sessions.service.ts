@@ -42,7 +42,7 @@ export class WorkoutSessionsService {
     return toPage(rows, limit, ({ name, id }) => [name, id]);
   }
 
-  create(plan: SessionPlan): Promise<WorkoutSession> {
+  add(plan: SessionPlan): Promise<WorkoutSession> {
     return this.announced(async (tx) => {
       await requireKnownExercises(tx, plan.items);
       return tx.save(WorkoutSessionEntity, { ...plan, ownerId: null, archived: false });

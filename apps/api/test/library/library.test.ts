@@ -69,6 +69,27 @@ describe('exercises', () => {
     expect(await listed('/exercises')).toContainEqual(body);
   });
 
+  it("take the club's own equipment, which an app that knows only the list sees as other", async () => {
+    const added = await admin.post('/exercises', { ...tyreFlip, equipment: 'Tyre' }).expect(201);
+    const changed = async (change) =>
+      (await admin.patch(`/exercises/${added.body.id}`, change).expect(200)).body;
+    const own = { equipment: 'other', equipmentName: 'Tyre' };
+    expect(added.body).toMatchObject(own);
+    expect(await changed(tyreFlip)).toMatchObject(own);
+    expect(await changed({ equipment: 'Ball' })).toMatchObject({
+      equipment: 'ball',
+      equipmentName: '',
+    });
+  });
+
+  it('name only muscle groups that the server lists', async () => {
+    const groups = await listed('/muscle-groups');
+    expect(groups).toContainEqual({ id: 'upper_back', name: 'Upper back', side: 'back' });
+    expect(new Set(builtInExercises.flatMap((each) => each.muscleGroupIds))).toEqual(
+      new Set(groups.map(({ id }) => id)),
+    );
+  });
+
   it.each([
     [{ name: ' ' }, 'name'],
     [{ muscleGroupIds: [] }, 'muscleGroupIds'],

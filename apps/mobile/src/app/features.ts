@@ -11,6 +11,7 @@ import { members } from '../features/members';
 import { notices } from '../features/notices';
 import { programs } from '../features/programs';
 import { referrals } from '../features/referrals';
+import { sync } from '../features/sync';
 import { training } from '../features/training';
 import type { Feature } from '../shell';
 import { hubs } from './hubs';
@@ -30,5 +31,6 @@ export const features: readonly Feature[] = [
   notices,
   programs,
   referrals,
+  sync,
   training,
 ];

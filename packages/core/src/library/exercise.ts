@@ -22,8 +22,7 @@ export const equipmentKinds = [
   'bodyweight',
   'other',
 ] as const;
-const equipmentSchema = z.enum(equipmentKinds);
-export type Equipment = z.infer<typeof equipmentSchema>;
+export type Equipment = (typeof equipmentKinds)[number];
 
 /** How a set is counted: load and reps, reps, help and reps (less is better), or a duration. */
 export const exerciseKinds = ['weighted', 'bodyweight', 'assisted', 'timed'] as const;
@@ -31,6 +30,7 @@ const exerciseKindSchema = z.enum(exerciseKinds);
 export type ExerciseKind = z.infer<typeof exerciseKindSchema>;
 
 export const MAX_STEPS = 10;
+const MAX_EQUIPMENT_NAME = 40;
 
 const fields = {
   name: textSchema(80),
@@ -39,7 +39,10 @@ const fields = {
   secondaryMuscleGroupIds: z.array(muscleGroupIdSchema).max(8),
   steps: z.array(textSchema(300)).min(1).max(MAX_STEPS),
   mistake: textSchema(300, 0),
-  equipment: equipmentSchema,
+  /** A listed kind, or the club's own word. */
+  equipment: textSchema(MAX_EQUIPMENT_NAME),
+  /** The club's own word. Empty unless the equipment is `other`. */
+  equipmentName: textSchema(MAX_EQUIPMENT_NAME, 0),
   kind: exerciseKindSchema,
   mediaUrl: mediaAddressSchema.nullable(),
   machineId: idSchema.nullable(),
@@ -48,6 +51,7 @@ const fields = {
 export const exerciseSchema = z.object({
   id: idSchema,
   ...fields,
+  equipment: z.enum(equipmentKinds),
   /** No longer offered, but still named wherever it was used. */
   archived: z.boolean(),
 });
@@ -59,10 +63,11 @@ export const newExerciseSchema = z.object({
   kind: fields.kind.default('weighted'),
   secondaryMuscleGroupIds: fields.secondaryMuscleGroupIds.default([]),
   mistake: fields.mistake.default(''),
+  equipmentName: fields.equipmentName.default(''),
   mediaUrl: fields.mediaUrl.default(null),
   machineId: fields.machineId.default(null),
 });
 export type NewExercise = z.infer<typeof newExerciseSchema>;
 
-export const exerciseChangeSchema = exerciseSchema.omit({ id: true }).partial();
+export const exerciseChangeSchema = z.object({ ...fields, archived: z.boolean() }).partial();
 export type ExerciseChange = z.infer<typeof exerciseChangeSchema>;

@@ -30,6 +30,14 @@ export const muscleGroupIds = [...front, ...back] as const;
 export const muscleGroupIdSchema = z.enum(muscleGroupIds);
 export type MuscleGroupId = z.infer<typeof muscleGroupIdSchema>;
 
+export const muscleGroupSchema = z.object({
+  id: muscleGroupIdSchema,
+  /** In English. */
+  name: z.string(),
+  side: z.enum(bodySides),
+});
+export type MuscleGroup = z.infer<typeof muscleGroupSchema>;
+
 /** From head to foot. The app holds each group's name, in every language. */
 export const muscleGroupsBySide: Record<BodySide, readonly MuscleGroupId[]> = { front, back };
 

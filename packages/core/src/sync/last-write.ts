@@ -10,7 +10,7 @@ export interface Version {
   claims: number[];
 }
 
-export type Verdict = { status: 'applied'; version: Version } | { status: 'repeated' | 'outdated' };
+type Verdict = { status: 'applied'; version: Version } | { status: 'repeated' | 'outdated' };
 
 /** Only a device whose clock runs far ahead leaves more than one or two. */
 const MAX_CLAIMS = 1000;

@@ -14,7 +14,7 @@ import { historyRecordSchema, type HistoryRecord } from './history.ts';
 import { numberSets } from './set-lists.ts';
 import type { NewSet } from './workout-sets.ts';
 
-export type AttendedClass = Pick<ClassSession, 'id' | 'className' | 'startAt' | 'durationMin'>;
+type AttendedClass = Pick<ClassSession, 'id' | 'className' | 'startAt' | 'durationMin'>;
 
 /** The same entry whether the roster or her own "I went" puts it there. */
 export function classEntry({ id, className, startAt, durationMin }: AttendedClass): HistoryRecord {

@@ -52,8 +52,23 @@ export const historyRecordSchema = z.object({
 });
 export type HistoryRecord = z.infer<typeof historyRecordSchema>;
 
-export const historyEntrySchema = historyRecordSchema.extend({ id: idSchema, userId: idSchema });
+export const historyEntrySchema = historyRecordSchema.extend({
+  id: idSchema,
+  userId: idSchema,
+  sets: z.array(setLogSchema.safeExtend({ id: z.string(), historyEntryId: idSchema })),
+});
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+export type OwnedHistoryRecord = HistoryRecord & Pick<HistoryEntry, 'id' | 'userId'>;
+
+/** An entry is always written whole, so a set's id is only its place there. */
+export function historyEntryOf(record: OwnedHistoryRecord): HistoryEntry {
+  const sets = record.sets.map((set, index) => ({
+    id: `${record.id}-${index + 1}`,
+    historyEntryId: record.id,
+    ...set,
+  }));
+  return { ...record, sets };
+}
 
 export const historyQuerySchema = pageQuerySchema.extend({ kind: historyKindSchema.optional() });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;

@@ -9,6 +9,7 @@ export * from './prefill.ts';
 export * from './rest.ts';
 export * from './set-lists.ts';
 export * from './supersets.ts';
+export * from './topics.ts';
 export * from './typed-set.ts';
 export * from './units.ts';
 export * from './workout-end.ts';

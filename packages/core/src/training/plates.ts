@@ -17,7 +17,7 @@ export function barWeight({ barKg, unit }: Pick<TrainingPreferences, 'barKg' | '
   return barKg === null ? barWeights[unit][0] : fromKg(barKg, unit);
 }
 
-export interface Loading {
+interface Loading {
   /** The plates of one side, the heaviest first. */
   perSide: number[];
   /** What the plates cannot make up, of the whole weight. */

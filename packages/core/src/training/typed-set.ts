@@ -19,7 +19,7 @@ export type SetField = 'weight' | 'reps' | 'minutes' | 'seconds';
 /** The fields that she has changed, as she typed them. */
 export type TypedSet = Partial<Record<SetField, string>>;
 
-export type SetReading =
+type SetReading =
   { effort: Effort; errors?: undefined } | { effort?: undefined; errors: FieldErrors };
 
 const MAX_MINUTES = trainingLimits.durationSec.max / 60;

@@ -15,11 +15,6 @@ import {
   titleSchema,
 } from './fields.ts';
 
-export const trainingTopics = {
-  /** To everyone: a club session was added, changed or archived. */
-  clubSessions: 'training.club-sessions',
-} as const;
-
 export const sessionItemSchema = z.object({
   exerciseId: idSchema,
   sets: targetSetsSchema.default(DEFAULT_SETS),

@@ -52,6 +52,7 @@ export const builtInExercises: readonly Exercise[] = Object.entries<BuiltInExerc
     ...texts,
     muscleGroupIds: primary,
     secondaryMuscleGroupIds: secondary,
+    equipmentName: '',
     mediaUrl: null,
     machineId: null,
     archived: false,

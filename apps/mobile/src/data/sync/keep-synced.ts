@@ -10,18 +10,29 @@ import { report } from '../report';
 import { useUser } from '../use-user';
 import { exchange, readCursor } from './exchange';
 import { keepTrying } from './keep-trying';
-import { showChanges, writeListeners } from './own-records';
+import { showChanges, syncListeners } from './own-records';
+import { useSyncProgress } from './sync-progress';
 
 function startSyncing(accountId: string): () => void {
   const store = { database, accountId };
-  const { run, stop } = keepTrying(
-    () => exchange(store, api, showChanges),
-    (error) => isApiError(error) || report(error),
-  );
-  writeListeners.add(run);
+  let note: typeof useSyncProgress.setState | undefined = useSyncProgress.setState;
+
+  async function catchUp(): Promise<void> {
+    const showing: Promise<void>[] = [];
+    await exchange(store, api, (types) => showing.push(showChanges(types)));
+    await Promise.all(showing);
+    note?.({ caughtUp: true, error: null });
+  }
+
+  readCursor(store).then((cursor) => note?.({ hadSynced: cursor !== undefined }), report);
+  const { run, stop } = keepTrying(catchUp, (error) => {
+    note?.({ error });
+    if (!isApiError(error)) report(error);
+  });
+  syncListeners.add(run);
   const stops = [
     stop,
-    () => writeListeners.delete(run),
+    () => syncListeners.delete(run),
     onOnlineChange((online) => online && run()),
     onFrontChange((inFront) => inFront && run()),
     onLive(LIVE_READY, run),
@@ -30,7 +41,12 @@ function startSyncing(accountId: string): () => void {
     }),
   ];
   run();
-  return () => stops.forEach((each) => each());
+  return () => {
+    stops.forEach((each) => each());
+    // A call that is still under way must not speak for the next account.
+    note = undefined;
+    useSyncProgress.setState(useSyncProgress.getInitialState());
+  };
 }
 
 /** While it is mounted, sends each write and fetches what other devices wrote. */

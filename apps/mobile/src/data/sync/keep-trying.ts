@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from '@spotset/core';
 const FIRST_RETRY = 2 * SECOND;
 const LONGEST_RETRY = MINUTE;
 
-export interface Attempts {
+interface Attempts {
   /** Runs the work now or, if it is running, once more afterwards. */
   run: () => void;
   stop: () => void;

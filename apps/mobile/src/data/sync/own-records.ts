@@ -8,9 +8,11 @@ import type { RecordStore } from './record-table';
 import type { LocalRecord, RecordType } from './record-type';
 import { discardRefused, writeRecord } from './write-records';
 
-export const HAS_SYNCED_KEY = ['has-synced'];
+export const syncListeners = new Set<() => void>();
 
-export const writeListeners = new Set<() => void>();
+export function syncNow(): void {
+  syncListeners.forEach((listener) => listener());
+}
 
 /** The records of whoever is signed in. */
 export function ownStore(): RecordStore {
@@ -28,7 +30,7 @@ export function readsRecords(
 }
 
 export function showChanges(types: Iterable<string>): Promise<void> {
-  const keys = [HAS_SYNCED_KEY, ...[...types].map((type) => ['records', type])];
+  const keys = [...types].map((type) => ['records', type]);
   // A screen that opens later must not start from the old answer, even for a moment.
   for (const queryKey of keys) queryClient.removeQueries({ queryKey, type: 'inactive' });
   return refresh(...keys);
@@ -41,7 +43,7 @@ async function write<Fields>(
 ): Promise<void> {
   await writeRecord(ownStore(), type, { id, record }, clock.now());
   const shown = showChanges([type.name]);
-  writeListeners.forEach((listener) => listener());
+  syncNow();
   await shown;
 }
 

@@ -1,16 +1,26 @@
-import { useQuery } from '@tanstack/react-query';
-import { useOnline } from '../connection';
-import { notKept } from '../query-cache';
-import { readCursor } from './exchange';
-import { HAS_SYNCED_KEY, ownStore } from './own-records';
+import { syncNow } from './own-records';
+import { useSyncProgress } from './sync-progress';
 
-/** Holds back an empty list while a new phone is still fetching her records for the first time. */
-export function useOnceSynced<Item>(items: Item[] | undefined): Item[] | undefined {
-  const doubtful = useOnline() && items?.length === 0;
-  const { data: hasSynced } = useQuery({
-    ...notKept,
-    queryKey: HAS_SYNCED_KEY,
-    queryFn: async () => (await readCursor(ownStore())) !== undefined,
-  });
-  return doubtful && !hasSynced ? undefined : items;
+interface Reading {
+  data: unknown;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+/**
+ * Holds back "there is none" while the server may still know better: a missing record (null) until
+ * the phone has caught up, and an empty list on a phone that has never synced.
+ */
+export function useOnceSynced<Query extends Reading>(query: Query): Query {
+  const { data } = query;
+  const isEmpty = Array.isArray(data) && data.length === 0;
+  const doubtful = useSyncProgress(
+    ({ hadSynced, caughtUp }) => !caughtUp && (data === null || (isEmpty && !hadSynced)),
+  );
+  const failure = useSyncProgress(({ error }) => (doubtful ? error : null));
+  const refetch = (): unknown => {
+    syncNow();
+    return query.refetch();
+  };
+  return { ...query, refetch, ...(doubtful && { data: undefined, error: failure }) };
 }

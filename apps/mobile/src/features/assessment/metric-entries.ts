@@ -72,13 +72,13 @@ export function useEntries(userId: string): QueryLike<Entry[]> & { onlyUnsent: b
     if (hasRefused) void refetch();
   }, [hasRefused, refetch]);
 
-  const own = useOnceSynced(local.data);
-  const isKnown = isOwn ? !!own : !!data || !!local.data?.length;
+  const own = useOnceSynced(local);
+  const isKnown = isOwn ? !!own.data : !!data || !!local.data?.length;
   return {
     data: local.data && isKnown ? merged(data ?? [], local.data) : undefined,
     onlyUnsent: isKnown && !data && !!error,
-    error: local.error ?? error,
-    refetch: isOwn ? local.refetch : refetch,
+    error: isOwn ? own.error : (local.error ?? error),
+    refetch: isOwn ? own.refetch : refetch,
   };
 }
 

@@ -24,8 +24,8 @@ export interface Catalogue<Item> {
   useView: () => CatalogueView<Item>;
   /** Asks the server, whatever the phone holds. */
   reread: () => Promise<Item[]>;
-  add: (id: string, fields: Partial<Item>) => Promise<void>;
-  change: (id: string, fields: Partial<Item> | { archived: false }) => Promise<void>;
+  add: (id: string, fields: object) => Promise<void>;
+  change: (id: string, fields: object) => Promise<void>;
   archive: (id: string) => Promise<void>;
 }
 

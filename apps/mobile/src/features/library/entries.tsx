@@ -1,12 +1,20 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { navigate } from '../../shell';
-import { Button, Row } from '../../ui';
+import { Button, IconButton, Row } from '../../ui';
 import { useT } from './locales';
 import { useExercises } from './use-exercises';
 import { useMachines } from './use-machines';
 
+/** In larger text, a word on the button would break the title beside it. */
+const MAX_WORDED_SCALE = 1.3;
+
 export function ScanButton(): ReactElement {
   const t = useT();
+  const scan = (): void => navigate('ScanMachine');
+  if (useWindowDimensions().fontScale > MAX_WORDED_SCALE) {
+    return <IconButton icon="scan" label={t('scan.title')} onPress={scan} />;
+  }
   return (
     <Button
       small
@@ -14,7 +22,7 @@ export function ScanButton(): ReactElement {
       icon="scan"
       label={t('scan.action')}
       spokenLabel={t('scan.title')}
-      onPress={() => navigate('ScanMachine')}
+      onPress={scan}
     />
   );
 }

@@ -5,7 +5,7 @@ import {
   type Exercise,
   type MuscleGroupId,
 } from '@spotset/core/library';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import {
   Button,
@@ -31,9 +31,6 @@ import { useExercises } from './use-exercises';
 import { byPosition, useFirstScreenful } from './use-first-screenful';
 
 interface ExercisePickerProps {
-  /** It may also simply be mounted while it is open. */
-  visible?: boolean;
-  title?: string;
   multiple?: boolean;
   /** Opens on the other exercises for this one's muscle. */
   alternativesTo?: Exercise;
@@ -44,8 +41,9 @@ interface ExercisePickerProps {
 
 type Scope = MuscleGroupId | 'all' | 'alternatives';
 
-function OpenPicker(props: ExercisePickerProps): ReactElement {
-  const { title, multiple, alternativesTo: replaced, onPick, onClose } = props;
+/** A sheet that picks from the library, by search or by muscle. Mount it to show it. */
+export function ExercisePicker(props: ExercisePickerProps): ReactElement {
+  const { multiple, alternativesTo: replaced, onPick, onClose } = props;
   const t = useT();
   const { offered, byId, query } = useExercises();
   const search = useExerciseSearch(offered);
@@ -104,7 +102,7 @@ function OpenPicker(props: ExercisePickerProps): ReactElement {
 
   return (
     <Sheet
-      title={title ?? (multiple ? t('picker.many') : t('picker.one'))}
+      title={multiple ? t('picker.many') : t('picker.one')}
       onClose={onClose}
       scroll={false}
       footer={
@@ -132,9 +130,8 @@ function OpenPicker(props: ExercisePickerProps): ReactElement {
             ListEmptyComponent={
               <Empty
                 {...noExerciseFound(
-                  scope !== 'all',
-                  () => setScope('all'),
                   () => setTyped(''),
+                  scope === 'all' ? undefined : () => setScope('all'),
                 )}
               />
             }
@@ -145,11 +142,6 @@ function OpenPicker(props: ExercisePickerProps): ReactElement {
       </QueryState>
     </Sheet>
   );
-}
-
-/** A sheet that picks from the library, by search or by muscle. It works offline. */
-export function ExercisePicker({ visible = true, ...props }: ExercisePickerProps): ReactNode {
-  return visible && <OpenPicker {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { navigate, Slot, type ScreenProps } from '../../shell';
 import { Banner, Row, Screen, Section } from '../../ui';
 import { MediaPreview } from '../media/media-preview';
 import { CatalogueScreen } from './catalogue-screen';
-import { equipmentName } from './exercise-words';
+import { equipmentOf } from './exercise-words';
 import { MusclesCard } from './figure/muscles-card';
 import { useT } from './locales';
 import { NumberedSteps } from './numbered-steps';
@@ -27,7 +27,7 @@ function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactElement {
     <Screen
       compact
       title={name}
-      eyebrow={`${t('exercise.title')} · ${equipmentName(exercise.equipment)}`}
+      eyebrow={`${t('exercise.title')} · ${equipmentOf(exercise)}`}
       footer={<Slot name="exerciseActions" props={{ exercise }} />}
     >
       {exercise.archived && <Banner message={t('exercise.archived')} />}

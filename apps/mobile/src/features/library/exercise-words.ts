@@ -1,4 +1,4 @@
-import type { Equipment, Exercise, MuscleGroupId } from '@spotset/core/library';
+import type { Exercise, MuscleGroupId } from '@spotset/core/library';
 import { t } from './locales';
 
 export function muscleName(group: MuscleGroupId): string {
@@ -9,11 +9,11 @@ export function muscleNames(groups: readonly MuscleGroupId[]): string {
   return groups.map(muscleName).join(', ');
 }
 
-export function equipmentName(equipment: Equipment): string {
-  return t(`equipment.${equipment}`);
+export function equipmentOf({ equipment, equipmentName }: Exercise): string {
+  return equipmentName || t(`equipment.${equipment}`);
 }
 
 /** "Chest, Triceps · Barbell" */
-export function exerciseSummary({ muscleGroupIds, equipment }: Exercise): string {
-  return `${muscleNames(muscleGroupIds)} · ${equipmentName(equipment)}`;
+export function exerciseSummary(exercise: Exercise): string {
+  return `${muscleNames(exercise.muscleGroupIds)} · ${equipmentOf(exercise)}`;
 }

@@ -8,6 +8,7 @@ import { ManageMachinesScreen } from './admin/manage-machines-screen';
 import { KeepLibrary, ManageRows, ScanButton } from './entries';
 import { ExerciseScreen } from './exercise-screen';
 import { ExercisesPane } from './exercises-pane';
+import { ExercisesScreen } from './exercises-screen';
 import { t } from './locales';
 import { MachineScreen } from './machine-screen';
 import { MachinesScreen } from './machines-screen';
@@ -16,6 +17,7 @@ import { ScanScreen } from './scan-screen';
 declare module '../../shell/routes' {
   interface Screens {
     Exercise: { id: string };
+    Exercises: { muscle?: string } | undefined;
     Machine: { id: string };
     Machines: undefined;
     ScanMachine: undefined;
@@ -40,6 +42,7 @@ declare module '../../shell/slots' {
 export const library: Feature = {
   screens: {
     Exercise: { component: ExerciseScreen, link: 'exercises/:id' },
+    Exercises: { component: ExercisesScreen, link: 'exercises' },
     Machine: { component: MachineScreen, link: 'machines/:id' },
     Machines: { component: MachinesScreen, link: 'machines' },
     ScanMachine: { component: ScanScreen, link: 'scan' },

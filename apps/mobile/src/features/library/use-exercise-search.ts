@@ -19,7 +19,9 @@ export function useExerciseSearch(
       ...equipmentKinds.map((kind) => [kind, t(`equipment.${kind}`)] as const),
     ]);
     return createNameSearch(exercises ?? [], (exercise) =>
-      [...exercise.muscleGroupIds, exercise.equipment].map((key) => names.get(key) ?? ''),
+      [...exercise.muscleGroupIds, exercise.equipmentName || exercise.equipment].map(
+        (key) => names.get(key) ?? key,
+      ),
     );
   }, [exercises, t]);
 }

@@ -6,7 +6,7 @@ import { ProgramFormScreen } from './admin/program-form';
 import { ENROLMENT_KEY } from './enrolment-calls';
 import { KeepPrograms, ManageProgramsRow } from './entries';
 import { t } from './locales';
-import { MemberProgram } from './member-program';
+import { MemberProgramSection } from './member-program';
 import { NextSessionCard } from './next-session-card';
 import { ProgramScreen } from './program-screen';
 import { ProgramsPane } from './programs-pane';
@@ -31,7 +31,7 @@ export const programs: Feature = {
       { key: 'programs', label: () => t('programs'), component: ProgramsPane, order: 10 },
     ],
     manageTraining: [{ component: ManageProgramsRow, order: 40 }],
-    memberExtras: [{ component: MemberProgram, order: 30 }],
+    memberExtras: [{ component: MemberProgramSection, order: 30 }],
   },
   live: {
     [programTopics.changed]: () => refresh(['programs']),

@@ -15,7 +15,7 @@ export function MemberProgram(member: Assignee): ReactElement {
   const [assigning, setAssigning] = useState(false);
 
   return (
-    <Section title={t('program')}>
+    <Stack>
       <QueryState query={query} skeleton="rows">
         {() =>
           progress ? (
@@ -39,6 +39,15 @@ export function MemberProgram(member: Assignee): ReactElement {
         onPress={() => setAssigning(true)}
       />
       {assigning && <AssignProgramSheet {...member} onClose={() => setAssigning(false)} />}
+    </Stack>
+  );
+}
+
+export function MemberProgramSection(member: Assignee): ReactElement {
+  const t = useT();
+  return (
+    <Section title={t('program')}>
+      <MemberProgram {...member} />
     </Section>
   );
 }

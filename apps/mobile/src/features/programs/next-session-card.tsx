@@ -13,6 +13,7 @@ export function NextSessionCard({ amongPrograms }: { amongPrograms?: boolean }):
   const session = useWorkoutSessions().byId.get(progress?.next?.sessionId ?? '');
   if (!progress) return null;
   const { program, next } = progress;
+  const place = next && t('progress.place', { week: next.week, day: next.day });
 
   return (
     <Card spokenLabel={t('progress.yours')}>
@@ -22,12 +23,8 @@ export function NextSessionCard({ amongPrograms }: { amongPrograms?: boolean }):
             <Text variant="label" color={next ? 'muted' : 'good'}>
               {next ? program.name : t('progress.complete')}
             </Text>
-            <Text variant="heading">{session?.name ?? program.name}</Text>
-            {next && (
-              <Text color="secondary">
-                {t('progress.place', { week: next.week, day: next.day })}
-              </Text>
-            )}
+            <Text variant="heading">{session?.name ?? place ?? program.name}</Text>
+            {session && <Text color="secondary">{place}</Text>}
           </Stack>
           <Icon name="chevron-forward" size="sm" color="muted" />
         </Inline>

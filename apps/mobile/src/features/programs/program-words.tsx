@@ -1,5 +1,6 @@
 import { goals, type Goal } from '@spotset/core/accounts';
 import type { Program } from '@spotset/core/programs';
+import { joined } from '../../i18n';
 import { Cover, type RowProps } from '../../ui';
 import { t as accountsText } from '../accounts/locales';
 import { goalIcons } from '../accounts/profile/fields';
@@ -11,8 +12,11 @@ export function goalName(goal: Goal): string {
 
 /** "8 weeks · 3× a week · For women" */
 export function programSummary({ weeks, sessionsPerWeek, sex }: Program): string {
-  const parts = [t('weeks', { count: weeks }), t('timesAWeek', { times: sessionsPerWeek })];
-  return [...parts, ...(sex === 'any' ? [] : [t(`sex.${sex}`)])].join(' · ');
+  return joined(
+    t('weeks', { count: weeks }),
+    t('timesAWeek', { times: sessionsPerWeek }),
+    sex !== 'any' && t(`sex.${sex}`),
+  );
 }
 
 export function programRow(program: Program): RowProps {

@@ -2,7 +2,7 @@ import { programSuits } from '@spotset/core/programs';
 import { useState, type ReactElement } from 'react';
 import { useUser } from '../../data';
 import { navigate } from '../../shell';
-import { Chip, ChipRow, List, Row, type EmptyProps } from '../../ui';
+import { ChoiceField, List, Row, type EmptyProps } from '../../ui';
 import { useT } from './locales';
 import { NextSessionCard } from './next-session-card';
 import { byGoal, goalName, programRow } from './program-words';
@@ -12,9 +12,9 @@ export function ProgramsPane(): ReactElement {
   const t = useT();
   const user = useUser();
   const { offered, query } = usePrograms();
-  const [wantsAll, setWantsAll] = useState(false);
+  const [scope, setScope] = useState<'forMe' | 'all'>('forMe');
   // Staff have no goal to filter by.
-  const all = wantsAll || !user.goal;
+  const all = scope === 'all' || !user.goal;
   const shown = all ? byGoal(offered) : offered.filter((program) => programSuits(program, user));
 
   const none: EmptyProps = {
@@ -26,7 +26,7 @@ export function ProgramsPane(): ReactElement {
   const noneForMe: EmptyProps = {
     icon: 'calendar-outline',
     title: t('list.noneForMe'),
-    action: { label: t('list.showAll'), onPress: () => setWantsAll(true) },
+    action: { label: t('list.showAll'), onPress: () => setScope('all') },
   };
 
   return (
@@ -43,20 +43,16 @@ export function ProgramsPane(): ReactElement {
         <>
           <NextSessionCard amongPrograms />
           {user.goal && (
-            <ChipRow label={t('programs')} exclusive wrap>
-              <Chip
-                exclusive
-                label={t('list.forMe')}
-                selected={!all}
-                onPress={() => setWantsAll(false)}
-              />
-              <Chip
-                exclusive
-                label={t('list.all')}
-                selected={all}
-                onPress={() => setWantsAll(true)}
-              />
-            </ChipRow>
+            <ChoiceField
+              hideLabel
+              label={t('programs')}
+              options={[
+                { value: 'forMe', label: t('list.forMe') },
+                { value: 'all', label: t('list.all') },
+              ]}
+              value={scope}
+              onChange={setScope}
+            />
           )}
         </>
       }

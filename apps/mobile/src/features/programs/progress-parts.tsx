@@ -1,8 +1,18 @@
-import { programLength } from '@spotset/core/programs';
+import { programLength, type PlannedSession } from '@spotset/core/programs';
 import type { ReactElement, ReactNode } from 'react';
-import { Button, ProgressBar, Stack, Text, type ButtonProps } from '../../ui';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Inline,
+  ProgressBar,
+  space,
+  Stack,
+  Text,
+  useAction,
+  type ButtonProps,
+} from '../../ui';
+import { findClubSession } from '../training/club-session-calls';
 import { useStartWorkout } from '../training/use-start-workout';
-import { useWorkoutSessions } from '../training/use-workout-sessions';
 import { useT } from './locales';
 import type { Progress } from './use-progress';
 
@@ -15,11 +25,16 @@ export function ProgressLine({ progress }: { progress: Progress }): ReactElement
   return (
     <Stack gap="sm">
       <ProgressBar value={done / count} label={label} color={next ? 'accent' : 'good'} />
-      <Text variant="caption" color="muted">
-        {label}
-        {!!enrolment.assignedByName &&
-          ` · ${t('progress.assignedBy', { name: enrolment.assignedByName })}`}
-      </Text>
+      <Inline wrap justify="between" gap="xxs" style={styles.facts}>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+        {!!enrolment.assignedByName && (
+          <Text variant="caption" color="muted">
+            {t('progress.assignedBy', { name: enrolment.assignedByName })}
+          </Text>
+        )}
+      </Inline>
     </Stack>
   );
 }
@@ -29,16 +44,21 @@ export function StartNextButton({
   kind,
 }: { progress: Progress } & Pick<ButtonProps, 'kind'>): ReactNode {
   const t = useT();
-  const start = useStartWorkout();
-  const session = useWorkoutSessions().byId.get(next?.sessionId ?? '');
+  const startWorkout = useStartWorkout();
+  const start = useAction(async ({ sessionId, index }: PlannedSession) => {
+    const session = await findClubSession(sessionId);
+    await startWorkout({ session, program: { enrolmentId: enrolment.id, index } });
+  });
   if (!next) return null;
   return (
     <Button
       kind={kind}
       icon="play"
       label={t('progress.startNext')}
-      disabled={!session}
-      onPress={() => start({ session, program: { enrolmentId: enrolment.id, index: next.index } })}
+      busy={start.busy}
+      onPress={() => start.run(next)}
     />
   );
 }
+
+const styles = StyleSheet.create({ facts: { columnGap: space.md } });

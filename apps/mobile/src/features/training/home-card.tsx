@@ -12,9 +12,7 @@ export function StartWorkoutCard(): ReactElement {
   const format = useFormat();
   const running = runningWorkout.useValue();
   const last = useHistory().data?.find(({ record }) => record.sets.length > 0)?.record;
-  const invitation = last
-    ? t('start.last', { title: last.title, day: format.day(last.date) })
-    : t('start.invitation');
+  const invitation = last ? t('start.last', { title: last.title }) : t('start.invitation');
   return (
     <Unhurried>
       <Card onPress={() => navigate(running ? 'Workout' : 'StartWorkout')}>
@@ -23,6 +21,11 @@ export function StartWorkoutCard(): ReactElement {
           <Stack gap="xxs" grow>
             <Text variant="row">{running ? t('start.resume') : t('start.title')}</Text>
             <Text color="secondary">{running?.title ?? invitation}</Text>
+            {last && !running && (
+              <Text variant="caption" color="muted">
+                {format.day(last.date)}
+              </Text>
+            )}
           </Stack>
           <Icon name="chevron-forward" size="sm" color="muted" />
         </Inline>

@@ -1,7 +1,6 @@
 import { trainingTopics } from '@spotset/core/training';
-import { database, refresh } from '../../data';
-import { countUnsent, forgetSynced, KeepSynced, ownStore } from '../../data/sync';
 import type { Feature } from '../../shell';
+import { refreshClubSessions } from './club-session-calls';
 import { ExerciseActions, MachineExerciseAction } from './exercise/exercise-actions';
 import { ExerciseProgress } from './exercise/exercise-progress';
 import { EntryFormScreen } from './history/entry-form-screen';
@@ -27,7 +26,6 @@ import { SessionScreen } from './sessions/session-screen';
 import { SessionsPane } from './sessions/sessions-pane';
 import { SettingsRow } from './settings-sheet';
 import { StartScreen } from './start-screen';
-import { CLUB_SESSIONS_KEY } from './use-workout-sessions';
 
 declare module '../../shell/routes' {
   interface Screens {
@@ -43,15 +41,6 @@ declare module '../../shell/routes' {
     ClubSessions: undefined;
     ClubSessionForm: { id?: string } | undefined;
   }
-}
-
-async function unsentWork(): Promise<string | null> {
-  const count = await countUnsent(ownStore());
-  const warnings = [
-    count > 0 && t('sync.unsent', { count }),
-    runningWorkout.get() && t('sync.stillRunning'),
-  ];
-  return warnings.filter(Boolean).join(' ') || null;
 }
 
 export const training: Feature = {
@@ -87,10 +76,7 @@ export const training: Feature = {
     exerciseActions: [{ component: ExerciseActions, order: 10 }],
     machineExerciseAction: [{ component: MachineExerciseAction, order: 10 }],
   },
-  live: { [trainingTopics.clubSessions]: () => refresh(CLUB_SESSIONS_KEY) },
-  mounted: [KeepSynced, KeepTrainingReady, WorkoutAlarm],
-  signOut: {
-    warning: unsentWork,
-    after: (accountId, cause) => cause === 'asked' && forgetSynced({ database, accountId }),
-  },
+  live: { [trainingTopics.clubSessions]: refreshClubSessions },
+  mounted: [KeepTrainingReady, WorkoutAlarm],
+  signOut: { warning: () => runningWorkout.get() && t('start.staysRunning') },
 };

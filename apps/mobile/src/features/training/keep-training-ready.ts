@@ -1,5 +1,5 @@
 import { useRecords } from '../../data/sync';
-import { noteRecords } from './record-types';
+import { exerciseNoteRecords } from './record-types';
 import { usePasts } from './use-history';
 import { usePreferences } from './use-preferences';
 import { useWorkoutSessions } from './use-workout-sessions';
@@ -8,7 +8,7 @@ import { useWorkoutSessions } from './use-workout-sessions';
 export function KeepTrainingReady(): null {
   usePreferences();
   usePasts();
-  useRecords(noteRecords);
+  useRecords(exerciseNoteRecords);
   useWorkoutSessions();
   return null;
 }

@@ -16,12 +16,12 @@ export const historyRecords = defineRecordType({
   project: projectExerciseDays,
 });
 
-export const sessionRecords = defineRecordType({
+export const workoutSessionRecords = defineRecordType({
   name: trainingRecordTypes.session,
   schema: sessionPlanSchema,
 });
 
-export const noteRecords = defineRecordType({
+export const exerciseNoteRecords = defineRecordType({
   name: trainingRecordTypes.note,
   schema: exerciseNoteSchema,
 });

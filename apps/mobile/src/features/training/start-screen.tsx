@@ -1,10 +1,10 @@
 import { planOf } from '@spotset/core/training';
 import type { ReactElement } from 'react';
-import { useFormat } from '../../i18n';
+import { joined, useFormat } from '../../i18n';
 import { Button, Icon, ListScreen, Row, type RowProps } from '../../ui';
 import { useT } from './locales';
 import { ItemThumb } from './sessions/item-parts';
-import { sessionRow, sizeOf } from './sessions/session-row';
+import { sessionRow } from './sessions/session-row';
 import { useHistory } from './use-history';
 import { useStartWorkout, type WorkoutSource } from './use-start-workout';
 import { useWorkoutSessions, type KnownSession } from './use-workout-sessions';
@@ -23,7 +23,7 @@ export function StartScreen(): ReactElement {
   const t = useT();
   const format = useFormat();
   const start = useStartWorkout({ inPlace: true });
-  const { own, club = [] } = useWorkoutSessions();
+  const { own, club, query } = useWorkoutSessions();
   const { data: history } = useHistory();
 
   const recent = history
@@ -39,7 +39,7 @@ export function StartScreen(): ReactElement {
       source: { entry: record },
       row: {
         title: record.title,
-        subtitle: `${format.day(record.date)} · ${sizeOf(planOf(record))}`,
+        subtitle: joined(format.day(record.date), t('exercises', { count: planOf(record).length })),
         leading: <ItemThumb exerciseId={record.sets[0]?.exerciseId} />,
       },
     }));
@@ -50,18 +50,18 @@ export function StartScreen(): ReactElement {
       row: sessionRow(session),
       source: { session },
     }));
+  const choices = recent &&
+    own && [
+      ...recent,
+      ...choicesOf(t('sessions.tab'), own),
+      ...choicesOf(t('sessions.club'), club ?? []),
+    ];
 
   return (
     <ListScreen
       title={t('start.title')}
-      items={
-        recent &&
-        own && [
-          ...recent,
-          ...choicesOf(t('sessions.tab'), own),
-          ...choicesOf(t('sessions.club'), club),
-        ]
-      }
+      query={query}
+      items={club || choices?.length ? choices : undefined}
       keyOf={({ id }) => id}
       sectionOf={({ section }) => section}
       renderItem={({ row, source }) => (

@@ -12,7 +12,7 @@ import { useT } from './locales';
 import { usePreferences } from './use-preferences';
 
 /** Training's values in her language and her unit. */
-export interface TrainingWords {
+interface TrainingWords {
   nameOf: (exerciseId: string) => string;
   kindOf: KindOf;
   weight: (weightKg: number, maxDecimals?: number) => string;

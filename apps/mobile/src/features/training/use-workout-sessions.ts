@@ -1,17 +1,15 @@
-import { MAX_PAGE_SIZE, type Page } from '@spotset/core';
 import type { SessionPlan, WorkoutSession } from '@spotset/core/training';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { api, refresh, useUser } from '../../data';
+import { useUser } from '../../data';
 import { useRecords, type LocalRecord } from '../../data/sync';
-import { sessionRecords } from './record-types';
-
-export const CLUB_SESSIONS_KEY = ['training', 'club-sessions'];
+import { clubSessionsQuery } from './club-session-calls';
+import { workoutSessionRecords } from './record-types';
 
 /** One of her own also says where it stands with the server. */
 export type KnownSession = WorkoutSession & { local?: LocalRecord<SessionPlan> };
 
-export interface WorkoutSessions {
+interface WorkoutSessions {
   /** Undefined until they are read. */
   own: KnownSession[] | undefined;
   /** The club's sessions on offer. */
@@ -22,27 +20,11 @@ export interface WorkoutSessions {
   query: UseQueryResult<WorkoutSession[]>;
 }
 
-async function fetchClubSessions(cursor?: string): Promise<WorkoutSession[]> {
-  const params = { owner: 'club', limit: MAX_PAGE_SIZE, cursor };
-  const { items, next } = await api.get<Page<WorkoutSession>>('/workout-sessions', { params });
-  return next ? [...items, ...(await fetchClubSessions(next))] : items;
-}
-
-export async function saveClubSession(id: string | undefined, plan: SessionPlan): Promise<void> {
-  await (id ? api.put(`/workout-sessions/${id}`, plan) : api.post('/workout-sessions', plan));
-  await refresh(CLUB_SESSIONS_KEY);
-}
-
-export async function archiveClubSession(id: string): Promise<void> {
-  await api.delete(`/workout-sessions/${id}`);
-  await refresh(CLUB_SESSIONS_KEY);
-}
-
 export function useWorkoutSessions(): WorkoutSessions {
   const ownerId = useUser().id;
-  const query = useQuery({ queryKey: CLUB_SESSIONS_KEY, queryFn: () => fetchClubSessions() });
+  const query = useQuery(clubSessionsQuery);
   const { data: ofClub } = query;
-  const { data: records } = useRecords(sessionRecords);
+  const { data: records } = useRecords(workoutSessionRecords);
 
   const sessions = useMemo(() => {
     const own = records

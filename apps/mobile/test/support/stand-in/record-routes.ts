@@ -11,6 +11,7 @@ import {
   type SyncAnswer,
   type Version,
 } from '@spotset/core/sync';
+import { historyEntryOf } from '@spotset/core/training';
 import type { Member } from './member';
 
 /** Far smaller than the server's, so that a few records already take several pages. */
@@ -66,7 +67,7 @@ export function recordRoutes(member: Member) {
         more: news.length > page.length,
       };
     },
-    'GET /history': () => ({ items: recordsOf('history'), next: null }),
+    'GET /history': () => ({ items: recordsOf('history').map(historyEntryOf), next: null }),
     'GET /metrics': () => ({ items: recordsOf(METRIC_RECORD_TYPE), next: null }),
     'POST /metrics'(body: unknown) {
       const { id } = receive({

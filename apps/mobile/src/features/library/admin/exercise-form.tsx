@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../../shell';
 import { FormFrame } from '../../../ui';
 import { MediaField } from '../../media/media-field';
 import { CatalogueScreen } from '../catalogue-screen';
-import { equipmentName, muscleName } from '../exercise-words';
+import { muscleName } from '../exercise-words';
 import { useT } from '../locales';
 import { exerciseCatalogue, useExercises } from '../use-exercises';
 import { useMachines } from '../use-machines';
@@ -33,7 +33,7 @@ export function ExerciseForm({ exercise }: { exercise?: Exercise }): ReactElemen
       defaults={exercise ?? { kind: 'weighted', steps: [''] }}
       onSubmit={save}
       remove={removalOf(exerciseCatalogue, exercise, t('exerciseForm.removeMessage'))}
-      fields={[
+      fields={({ equipment }) => [
         !!exercise?.archived && {
           type: 'content',
           content: <ArchivedBanner catalogue={exerciseCatalogue} id={exercise.id} />,
@@ -57,7 +57,14 @@ export function ExerciseForm({ exercise }: { exercise?: Exercise }): ReactElemen
           type: 'picker',
           name: 'equipment',
           label: t('exerciseForm.equipment'),
-          options: equipmentKinds.map((value) => ({ value, label: equipmentName(value) })),
+          options: equipmentKinds.map((value) => ({ value, label: t(`equipment.${value}`) })),
+        },
+        equipment === 'other' && {
+          type: 'text',
+          name: 'equipmentName',
+          label: t('exerciseForm.equipmentName'),
+          hint: t('exerciseForm.equipmentNameHint'),
+          optional: true,
         },
         {
           type: 'choice',

@@ -1,6 +1,6 @@
 import { escapeHtml } from '../../../device/escape-html';
 
-export interface Label {
+interface Label {
   name: string;
   /** The QR code, as a data URL. */
   image: string;

@@ -46,12 +46,13 @@ export function MachineExercisesField(props: MachineExercisesFieldProps): ReactE
         label={t('picker.many')}
         onPress={() => setPicking(true)}
       />
-      <ExercisePicker
-        visible={picking}
-        multiple
-        onPick={(picked) => onChange([...new Set([...ids, ...picked.map(({ id }) => id)])])}
-        onClose={() => setPicking(false)}
-      />
+      {picking && (
+        <ExercisePicker
+          multiple
+          onPick={(picked) => onChange([...new Set([...ids, ...picked.map(({ id }) => id)])])}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </Field>
   );
 }

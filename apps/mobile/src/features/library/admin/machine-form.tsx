@@ -54,7 +54,6 @@ export function MachineForm({ machine }: { machine?: Machine }): ReactElement {
           label: t('machine.howTo'),
           hint: t('machineForm.howToHint'),
           multiline: true,
-          numberOfLines: 7,
         },
         { type: 'text', name: 'why', label: t('machine.why'), multiline: true },
         {

@@ -22,7 +22,6 @@ export function StepsField({ form, onChange }: StepsFieldProps): ReactElement {
             label={t('exerciseForm.step', { number: index + 1 })}
             multiline
             slim
-            numberOfLines={3}
             grow
           />
           {steps.length > 1 && (

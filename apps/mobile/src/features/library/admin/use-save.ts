@@ -6,7 +6,7 @@ import type { Catalogue, CatalogueItem } from '../catalogue';
 export function useSave<Item extends CatalogueItem>(
   catalogue: Catalogue<Item>,
   item: Item | undefined,
-): (fields: Partial<Item>) => Promise<void> {
+): (fields: object) => Promise<void> {
   const [newId] = useState(() => randomUUID());
   return (fields) => (item ? catalogue.change(item.id, fields) : catalogue.add(newId, fields));
 }

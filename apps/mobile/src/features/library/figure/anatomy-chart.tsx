@@ -7,9 +7,9 @@ import { BodyFigure } from './body-figure';
 import { muscleAt } from './body-map';
 import { BODY_FRAME } from './body-shapes';
 
-export interface ChartProps {
+interface ChartProps {
   /** A finger has come down on this group, and will probably pick it. */
-  onAim: (group: MuscleGroupId | undefined) => void;
+  onAim: (group: MuscleGroupId) => void;
   onPick: (group: MuscleGroupId) => void;
 }
 
@@ -27,7 +27,7 @@ function TappableFigure({ side, onAim, onPick }: ChartProps & { side: BodySide }
   const press = (event: GestureResponderEvent): void => {
     const group = muscleUnder(event);
     setPressed(group);
-    onAim(group);
+    if (group) onAim(group);
   };
   const release = (event: GestureResponderEvent): void => {
     const group = muscleUnder(event);

@@ -42,7 +42,7 @@ const halfBody = outline(`
 
 export const silhouette: Outline = [...halfBody, ...mirrored(halfBody)];
 
-export interface MuscleShape {
+interface MuscleShape {
   group: MuscleGroupId;
   half: Outline;
 }

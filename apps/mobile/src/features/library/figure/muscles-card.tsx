@@ -29,9 +29,9 @@ export function MusclesCard({ primary, secondary }: MusclesCardProps): ReactElem
           </View>
         ))}
       </Inline>
-      <Inline align="start" gap="md" wrap>
+      <Stack>
         {keys.map(({ label, groups, opacity }) => (
-          <Stack key={label} gap="xxs" style={styles.key}>
+          <Stack key={label} gap="xxs">
             <Inline>
               <View style={[styles.swatch, { opacity }]} />
               <Text variant="caption" color="muted">
@@ -41,7 +41,7 @@ export function MusclesCard({ primary, secondary }: MusclesCardProps): ReactElem
             <Text variant="bodyStrong">{muscleNames(groups)}</Text>
           </Stack>
         ))}
-      </Inline>
+      </Stack>
     </Card>
   );
 }
@@ -49,7 +49,6 @@ export function MusclesCard({ primary, secondary }: MusclesCardProps): ReactElem
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.surface1 },
   figure: { height: sizes.qr, aspectRatio: BODY_FRAME.width / BODY_FRAME.height },
-  key: { flexGrow: 1, flexBasis: '40%' },
   swatch: {
     width: sizes.dot,
     height: sizes.dot,

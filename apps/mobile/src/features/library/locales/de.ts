@@ -40,7 +40,7 @@ export const de: typeof en = {
     ball: 'Ball',
     cardio: 'Cardiogerät',
     bodyweight: 'Körpergewicht',
-    other: 'Anderes Zubehör',
+    other: 'Andere Ausrüstung',
   },
   side: {
     front: 'Vorne',
@@ -48,10 +48,9 @@ export const de: typeof en = {
   },
   browse: {
     search: 'Übungen suchen',
-    hint: 'Tippe auf einen Muskel für seine Übungen',
+    hint: 'Wähle einen Muskel und sieh die Übungen',
     muscleGroups: 'Muskelgruppen',
     all: 'Alle Übungen',
-    backToChart: 'Zurück zur Körperansicht',
     noMatch: 'Keine Übung gefunden',
     noMatchMessage: 'Versuch es mit weniger Wörtern, einem Muskel oder einem Gerät.',
     searchAll: 'In allen Muskeln suchen',
@@ -119,6 +118,8 @@ export const de: typeof en = {
     none: 'Noch keine Übungen',
     primaryHint: 'Wähle den wichtigsten zuerst.',
     equipment: 'Ausrüstung',
+    equipmentName: 'Name der Ausrüstung',
+    equipmentNameHint: 'Mitglieder sehen ihn statt „Andere Ausrüstung“.',
     kind: 'Ein Satz zählt',
     kinds: {
       weighted: 'Gewicht und Wiederholungen',

@@ -49,7 +49,6 @@ export const en = {
     hint: 'Tap a muscle to see its exercises',
     muscleGroups: 'Muscle groups',
     all: 'All exercises',
-    backToChart: 'Back to the body chart',
     noMatch: 'No exercise found',
     noMatchMessage: 'Try fewer words, or the name of a muscle or a piece of equipment.',
     searchAll: 'Search all muscles',
@@ -116,6 +115,8 @@ export const en = {
     none: 'No exercises yet',
     primaryHint: 'Pick the main one first.',
     equipment: 'Equipment',
+    equipmentName: 'Name of the equipment',
+    equipmentNameHint: 'Members see it in place of “Other equipment”.',
     kind: 'A set is counted in',
     kinds: {
       weighted: 'Weight and reps',

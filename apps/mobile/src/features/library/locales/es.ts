@@ -51,7 +51,6 @@ export const es: typeof en = {
     hint: 'Toca un músculo para ver sus ejercicios',
     muscleGroups: 'Grupos musculares',
     all: 'Todos los ejercicios',
-    backToChart: 'Volver al mapa del cuerpo',
     noMatch: 'No se encontró ningún ejercicio',
     noMatchMessage: 'Prueba con menos palabras, o con el nombre de un músculo o de un material.',
     searchAll: 'Buscar en todos los músculos',
@@ -117,6 +116,8 @@ export const es: typeof en = {
     none: 'Aún no hay ejercicios',
     primaryHint: 'Elige primero el más importante.',
     equipment: 'Material',
+    equipmentName: 'Nombre del material',
+    equipmentNameHint: 'Los socios lo ven en lugar de «Otro material».',
     kind: 'Una serie se cuenta en',
     kinds: {
       weighted: 'Peso y repeticiones',

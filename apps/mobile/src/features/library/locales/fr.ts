@@ -51,7 +51,6 @@ export const fr: typeof en = {
     hint: 'Touchez un muscle pour voir ses exercices',
     muscleGroups: 'Groupes musculaires',
     all: 'Tous les exercices',
-    backToChart: 'Retour au schéma du corps',
     noMatch: 'Aucun exercice trouvé',
     noMatchMessage: 'Essayez avec moins de mots, ou avec le nom d’un muscle ou d’un matériel.',
     searchAll: 'Chercher dans tous les muscles',
@@ -119,6 +118,8 @@ export const fr: typeof en = {
     none: 'Pas encore d’exercices',
     primaryHint: 'Choisissez d’abord le plus sollicité.',
     equipment: 'Matériel',
+    equipmentName: 'Nom du matériel',
+    equipmentNameHint: 'Les membres le voient à la place de « Autre matériel ».',
     kind: 'Une série se compte en',
     kinds: {
       weighted: 'Charge et répétitions',

@@ -8,8 +8,8 @@ export const de: typeof en = {
   timesAWeek: '{{times}}× pro Woche',
   sex: {
     any: 'Für alle',
-    female: 'Für Frauen',
-    male: 'Für Männer',
+    female: 'Für\u00a0Frauen',
+    male: 'Für\u00a0Männer',
   },
   list: {
     forMe: 'Für mich',

@@ -6,8 +6,8 @@ export const en = {
   timesAWeek: '{{times}}× a week',
   sex: {
     any: 'For everyone',
-    female: 'For women',
-    male: 'For men',
+    female: 'For\u00a0women',
+    male: 'For\u00a0men',
   },
   list: {
     forMe: 'For me',
@@ -21,7 +21,7 @@ export const en = {
   detail: {
     notFound: 'Program not found',
     weeks: 'Weeks',
-    perWeek: 'A week',
+    perWeek: 'Per week',
     sessions: 'Sessions',
     week: 'Week {{week}}',
     done: 'Done',

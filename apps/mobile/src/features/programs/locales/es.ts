@@ -8,8 +8,8 @@ export const es: typeof en = {
   timesAWeek: '{{times}}× por semana',
   sex: {
     any: 'Para todos',
-    female: 'Para mujeres',
-    male: 'Para hombres',
+    female: 'Para\u00a0mujeres',
+    male: 'Para\u00a0hombres',
   },
   list: {
     forMe: 'Para mí',
@@ -44,7 +44,7 @@ export const es: typeof en = {
     done_one: '{{done}} de {{count}} sesión hecha',
     done_other: '{{done}} de {{count}} sesiones hechas',
     assignedBy: 'Asignado por {{name}}',
-    startNext: 'Empezar la siguiente sesión',
+    startNext: 'Empezar la sesión',
     complete: 'Programa completado',
     chooseNext: 'Elige tu próximo programa',
   },

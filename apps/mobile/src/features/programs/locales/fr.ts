@@ -8,8 +8,8 @@ export const fr: typeof en = {
   timesAWeek: '{{times}}× par semaine',
   sex: {
     any: 'Pour tout le monde',
-    female: 'Pour les femmes',
-    male: 'Pour les hommes',
+    female: 'Pour\u00a0les\u00a0femmes',
+    male: 'Pour\u00a0les\u00a0hommes',
   },
   list: {
     forMe: 'Pour moi',

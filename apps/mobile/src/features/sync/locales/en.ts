@@ -7,4 +7,8 @@ export const en = {
   discard: 'Discard change',
   discardTitle: 'Discard what was not accepted?',
   discardMessage: 'Its last synced version comes back. If it was never synced, it is deleted.',
+  unsent_one:
+    '{{count}} change has not been sent yet. It stays on this device and is sent when you sign in here again.',
+  unsent_other:
+    '{{count}} changes have not been sent yet. They stay on this device and are sent when you sign in here again.',
 };

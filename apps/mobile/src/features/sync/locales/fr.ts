@@ -10,4 +10,8 @@ export const fr: typeof en = {
   discardTitle: 'Abandonner ce qui n’a pas été accepté ?',
   discardMessage:
     'La dernière version synchronisée revient. S’il n’y en a aucune, l’élément est supprimé.',
+  unsent_one:
+    '{{count}} modification n’a pas encore été envoyée. Elle reste sur cet appareil et partira à votre prochaine connexion ici.',
+  unsent_other:
+    '{{count}} modifications n’ont pas encore été envoyées. Elles restent sur cet appareil et partiront à votre prochaine connexion ici.',
 };

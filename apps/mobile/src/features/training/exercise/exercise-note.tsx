@@ -4,14 +4,14 @@ import { useUser } from '../../../data';
 import { saveRecord, useRecords } from '../../../data/sync';
 import { Card, FormSheet, FormText, Icon, Inline, Text, useAppForm } from '../../../ui';
 import { useT } from '../locales';
-import { noteRecords } from '../record-types';
+import { exerciseNoteRecords } from '../record-types';
 
 interface NoteProps {
   exerciseId: string;
 }
 
 function useNoteText(exerciseId: string): string {
-  const { data: notes } = useRecords(noteRecords);
+  const { data: notes } = useRecords(exerciseNoteRecords);
   return notes?.find(({ record }) => record.exerciseId === exerciseId)?.record.text ?? '';
 }
 
@@ -24,7 +24,7 @@ export function NoteSheet({
   const form = useAppForm({
     schema: exerciseNoteSchema,
     defaults: { exerciseId, text: useNoteText(exerciseId) },
-    onSubmit: (note) => saveRecord(noteRecords, id, note).then(onClose),
+    onSubmit: (note) => saveRecord(exerciseNoteRecords, id, note).then(onClose),
   });
   return (
     <FormSheet form={form} title={t('note.title')} onClose={onClose}>

@@ -1,6 +1,7 @@
 import type { Exercise } from '@spotset/core/library';
 import { bestSet, measuresByKind, scoreOf } from '@spotset/core/training';
 import type { ReactElement, ReactNode } from 'react';
+import { useOnceSynced } from '../../../data/sync';
 import { useFormat } from '../../../i18n';
 import { Card, Figures, Section, Text } from '../../../ui';
 import type { ExerciseDay } from '../exercise-days';
@@ -55,7 +56,7 @@ function Performance({
 /** Her own part of an exercise's detail. */
 export function ExerciseProgress({ exercise }: { exercise: Exercise }): ReactNode {
   const t = useT();
-  const { data: days } = useExerciseDays(exercise.id);
+  const { data: days } = useOnceSynced(useExerciseDays(exercise.id));
   return (
     days && (
       <Section title={t('progress.title')}>

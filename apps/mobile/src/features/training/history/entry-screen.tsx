@@ -1,10 +1,10 @@
 import { planOf } from '@spotset/core/training';
 import type { ReactElement } from 'react';
-import { deleteRecord } from '../../../data/sync';
 import { useFormat } from '../../../i18n';
-import { goBack, navigate, type ScreenProps } from '../../../shell';
-import { Button, confirm, IconButton, Screen, useAction } from '../../../ui';
+import { navigate, type ScreenProps } from '../../../shell';
+import { Button, Screen } from '../../../ui';
 import { useT } from '../locales';
+import { OwnRecordActions } from '../own-record-actions';
 import { historyRecords } from '../record-types';
 import { SyncNotice } from '../../sync/sync-state';
 import type { LocalEntry } from '../use-history';
@@ -19,32 +19,14 @@ function Entry({ entry }: { entry: LocalEntry }): ReactElement {
   const t = useT();
   const format = useFormat();
   const start = useStartWorkout();
-  const remove = useAction(async () => {
-    const agreed = await confirm({
-      title: t('deleteTitle', { name: record.title }),
-      message: t('history.deleteMessage'),
-      confirmLabel: t('history.delete'),
-      danger: true,
-    });
-    if (!agreed) return;
-    goBack();
-    await deleteRecord(historyRecords, id);
-  });
-
   const actions = (
-    <>
-      <IconButton
-        icon="create-outline"
-        label={t('history.edit')}
-        onPress={() => navigate('HistoryForm', { id })}
-      />
-      <IconButton
-        kind="danger"
-        icon="trash-outline"
-        label={t('history.delete')}
-        onPress={remove.run}
-      />
-    </>
+    <OwnRecordActions
+      type={historyRecords}
+      id={id}
+      name={record.title}
+      texts="history"
+      onEdit={() => navigate('HistoryForm', { id })}
+    />
   );
   return (
     <Screen

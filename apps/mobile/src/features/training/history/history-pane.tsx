@@ -1,7 +1,7 @@
 import { workingSets, type HistoryKind } from '@spotset/core/training';
 import type { ReactElement } from 'react';
 import { useOnceSynced } from '../../../data/sync';
-import { useFormat } from '../../../i18n';
+import { joined, useFormat } from '../../../i18n';
 import { navigate } from '../../../shell';
 import { Chip, ChipRow, IconDisc, List, Row, type IconName } from '../../../ui';
 import { useT } from '../locales';
@@ -28,7 +28,7 @@ function EntryRow({ entry: { id, record, state } }: { entry: LocalEntry }): Reac
     <Row
       leading={<IconDisc name={icons[record.kind]} tone={count > 0 ? 'accent' : 'neutral'} />}
       title={record.title}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joined(...facts)}
       badge={syncBadge(state)}
       onPress={() => navigate('HistoryEntry', { id })}
     />
@@ -38,8 +38,7 @@ function EntryRow({ entry: { id, record, state } }: { entry: LocalEntry }): Reac
 export function HistoryPane(): ReactElement {
   const t = useT();
   const format = useFormat();
-  const query = useHistory();
-  const entries = useOnceSynced(query.data);
+  const query = useOnceSynced(useHistory());
   const header = (
     <ChipRow wrap label={t('history.tab')}>
       <Chip icon="add" label={t('history.add')} onPress={() => navigate('HistoryForm')} />
@@ -56,7 +55,7 @@ export function HistoryPane(): ReactElement {
     <List
       header={header}
       query={query}
-      items={entries}
+      items={query.data}
       keyOf={({ id }) => id}
       sectionOf={({ record }) => format.date(record.date, 'month')}
       renderItem={(entry) => <EntryRow entry={entry} />}

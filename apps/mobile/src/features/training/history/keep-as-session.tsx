@@ -5,7 +5,7 @@ import { saveRecord } from '../../../data/sync';
 import { navigate } from '../../../shell';
 import { Button, toast, useAction } from '../../../ui';
 import { useT } from '../locales';
-import { sessionRecords } from '../record-types';
+import { workoutSessionRecords } from '../record-types';
 
 /** Turns a workout that came from no session into one. */
 export function KeepAsSession({ record }: { record: HistoryRecord }): ReactNode {
@@ -14,7 +14,7 @@ export function KeepAsSession({ record }: { record: HistoryRecord }): ReactNode 
   const items = planOf(record);
   const keep = useAction(async () => {
     const id = randomUUID();
-    await saveRecord(sessionRecords, id, { name: record.title, items });
+    await saveRecord(workoutSessionRecords, id, { name: record.title, items });
     setKept(true);
     toast(t('history.keptAsSession'), {
       action: { label: t('history.rename'), onPress: () => navigate('SessionBuilder', { id }) },

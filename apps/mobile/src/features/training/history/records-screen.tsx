@@ -1,6 +1,7 @@
 import { measuresByKind } from '@spotset/core/training';
 import type { ReactElement } from 'react';
 import { useOnceSynced } from '../../../data/sync';
+import { joined } from '../../../i18n';
 import { navigate } from '../../../shell';
 import { ListScreen, Row } from '../../../ui';
 import { useT } from '../locales';
@@ -12,13 +13,13 @@ import { useTrainingWords } from '../use-training-words';
 export function RecordsScreen(): ReactElement {
   const t = useT();
   const words = useTrainingWords();
-  const query = usePasts();
-  const pasts = useOnceSynced(query.data && Object.entries(query.data));
+  const { data, error, refetch } = usePasts();
+  const query = useOnceSynced({ data: data && Object.entries(data), error, refetch });
   return (
     <ListScreen
       title={t('records.title')}
       query={query}
-      items={pasts?.sort(([, a], [, b]) => b.date.localeCompare(a.date))}
+      items={query.data?.sort(([, a], [, b]) => b.date.localeCompare(a.date))}
       keyOf={([id]) => id}
       renderItem={([id, { bests }]) => {
         const [measure] = measuresByKind[words.kindOf(id)];
@@ -26,7 +27,7 @@ export function RecordsScreen(): ReactElement {
           <Row
             leading={<ItemThumb exerciseId={id} />}
             title={words.nameOf(id)}
-            subtitle={`${t(`measure.${measure}`)} ${words.score(measure, bests[measure])}`}
+            subtitle={joined(t(`measure.${measure}`), words.score(measure, bests[measure]))}
             onPress={() => navigate('Exercise', { id })}
           />
         );

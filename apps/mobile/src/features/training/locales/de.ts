@@ -24,12 +24,13 @@ export const de: typeof en = {
     action: 'Training starten',
     first: 'Starte dein erstes Training',
     invitation: 'Einmal tippen pro Satz, auch offline',
-    last: 'Zuletzt: {{title}} · {{day}}',
+    last: 'Zuletzt: {{title}}',
     empty: 'Freies Training',
     emptyMessage: 'Starte ein freies Training und füge Übungen nach und nach hinzu.',
     again: 'Wiederholen',
     resume: 'Training fortsetzen',
     resumeNamed: 'Laufendes Training: {{title}}',
+    staysRunning: 'Dein laufendes Training wartet auf diesem Gerät auf dich.',
     busyTitle: 'Ein Training läuft noch',
     busyMessage: 'Beende oder verwirf „{{title}}“, bevor du ein neues startest.',
   },
@@ -51,10 +52,10 @@ export const de: typeof en = {
     next: 'Weiter: {{name}}',
     supersetWith: 'Supersatz mit {{names}}',
     hint: 'Zuletzt hast du alles geschafft.',
-    tryWeight: 'Versuch {{weight}}',
+    tryWeight: '{{weight}} probieren',
     full: 'In dieses Training passt kein Satz mehr. Beende es und starte ein neues.',
     emptyTitle: 'Womit geht es los?',
-    emptyMessage: 'Füge eine oder mehrere Übungen hinzu. Weitere gehen jederzeit.',
+    emptyMessage: 'Füge eine oder mehrere Übungen hinzu. Du kannst jederzeit weitere ergänzen.',
     noneRunning: 'Gerade läuft kein Training',
   },
   overview: {
@@ -80,6 +81,7 @@ export const de: typeof en = {
     less: '{{label}}: weniger',
     more: '{{label}}: mehr',
     warmUp: 'Aufwärmen',
+    isWarmUp: 'Aufwärmsatz',
     warmUpLetter: 'A',
     edit: 'Satz {{setNo}} bearbeiten: {{text}}',
     editWarmUp: 'Aufwärmsatz bearbeiten: {{text}}',
@@ -94,7 +96,7 @@ export const de: typeof en = {
     over: 'Die Pause ist vorbei',
     alertBody: 'Tippe, um zum Training zurückzukehren.',
     channel: 'Pausentimer',
-    offer: 'Auch bei Sperre melden',
+    offer: 'Auf dem Sperrbildschirm melden',
     askTitle: 'Hör, wann die Pause endet',
     askMessage:
       'Mit Mitteilungen kannst du zwischen den Sätzen dein Handy sperren oder den Song wechseln. Spotset sagt dir trotzdem, wann es weitergeht.',
@@ -137,7 +139,7 @@ export const de: typeof en = {
     reps: 'Wdh.',
     durationSec: 'Dauer (s)',
     restSec: 'Pause (s)',
-    superset: 'Supersatz mit der nächsten',
+    superset: 'Supersatz mit nächster',
   },
   records: {
     title: 'Rekorde',
@@ -166,7 +168,7 @@ export const de: typeof en = {
   discard: {
     action: 'Training verwerfen',
     title: 'Dieses Training verwerfen?',
-    message: 'Seine Sätze werden nicht gespeichert.',
+    message: 'Die Sätze werden nicht gespeichert.',
     nothingLogged: 'Noch ist kein Satz eingetragen, also gibt es nichts zu speichern.',
   },
   forgotten: {
@@ -200,7 +202,7 @@ export const de: typeof en = {
   },
   history: {
     tab: 'Verlauf',
-    emptyTitle: 'Noch nichts hier',
+    emptyTitle: 'Noch keine Einträge',
     emptyMessage: 'Hier erscheinen deine Trainings und besuchten Kurse.',
     add: 'Neue Aktivität',
     edit: 'Eintrag bearbeiten',
@@ -241,13 +243,6 @@ export const de: typeof en = {
     },
     bar: 'Langhantelstange',
     sound: 'Ton am Ende der Pause',
-  },
-  sync: {
-    unsent_one:
-      '{{count}} Änderung wurde noch nicht gesendet. Sie bleibt auf diesem Gerät, bis du dich hier wieder anmeldest.',
-    unsent_other:
-      '{{count}} Änderungen wurden noch nicht gesendet. Sie bleiben auf diesem Gerät, bis du dich hier wieder anmeldest.',
-    stillRunning: 'Dein laufendes Training wartet auf diesem Gerät auf dich.',
   },
   errors: {
     unknown_exercise:

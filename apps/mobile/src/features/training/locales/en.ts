@@ -22,12 +22,13 @@ export const en = {
     action: 'Start workout',
     first: 'Start your first workout',
     invitation: 'One tap a set, also offline',
-    last: 'Last: {{title}} · {{day}}',
+    last: 'Last: {{title}}',
     empty: 'Empty workout',
     emptyMessage: 'Start an empty workout and add exercises as you go.',
     again: 'Do it again',
     resume: 'Resume workout',
     resumeNamed: 'Running workout: {{title}}',
+    staysRunning: 'Your running workout waits for you on this device.',
     busyTitle: 'A workout is running',
     busyMessage: 'Finish or discard “{{title}}” before you start another.',
   },
@@ -78,6 +79,7 @@ export const en = {
     less: '{{label}}: less',
     more: '{{label}}: more',
     warmUp: 'Warm-up',
+    isWarmUp: 'Warm-up set',
     warmUpLetter: 'W',
     edit: 'Edit set {{setNo}}: {{text}}',
     editWarmUp: 'Edit warm-up: {{text}}',
@@ -120,8 +122,8 @@ export const en = {
     howTo: 'How to do it',
     remove: 'Remove exercise',
     removeTitle: 'Remove {{name}}?',
-    removeMessage_one: 'Its {{count}} logged set goes with it.',
-    removeMessage_other: 'Its {{count}} logged sets go with it.',
+    removeMessage_one: 'Its {{count}} logged set is deleted too.',
+    removeMessage_other: 'Its {{count}} logged sets are deleted too.',
   },
   note: {
     title: 'Your note',
@@ -202,7 +204,7 @@ export const en = {
     add: 'Add activity',
     edit: 'Edit entry',
     delete: 'Delete entry',
-    deleteMessage: 'It goes from all your devices, with its sets. This cannot be undone.',
+    deleteMessage: 'It is deleted from all your devices, with its sets. This cannot be undone.',
     title: 'Activity',
     titleExample: 'Run in the park',
     day: 'Date',
@@ -238,13 +240,6 @@ export const en = {
     },
     bar: 'Barbell',
     sound: 'Sound when rest is over',
-  },
-  sync: {
-    unsent_one:
-      '{{count}} change has not been sent yet. It stays on this device and is sent when you sign in here again.',
-    unsent_other:
-      '{{count}} changes have not been sent yet. They stay on this device and are sent when you sign in here again.',
-    stillRunning: 'Your running workout waits for you on this device.',
   },
   errors: {
     unknown_exercise:

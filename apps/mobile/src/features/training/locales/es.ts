@@ -24,12 +24,13 @@ export const es: typeof en = {
     action: 'Empezar',
     first: 'Empieza tu primer entrenamiento',
     invitation: 'Un toque por serie, también sin conexión',
-    last: 'Último: {{title}} · {{day}}',
+    last: 'Último: {{title}}',
     empty: 'Entrenamiento libre',
     emptyMessage: 'Empieza un entrenamiento libre y añade ejercicios sobre la marcha.',
     again: 'Repetir',
     resume: 'Seguir entrenando',
     resumeNamed: 'Entrenamiento en curso: {{title}}',
+    staysRunning: 'Tu entrenamiento en curso te espera en este dispositivo.',
     busyTitle: 'Hay un entrenamiento en curso',
     busyMessage: 'Termina o descarta «{{title}}» antes de empezar otro.',
   },
@@ -80,6 +81,7 @@ export const es: typeof en = {
     less: '{{label}}: menos',
     more: '{{label}}: más',
     warmUp: 'Calentar',
+    isWarmUp: 'Serie de calentamiento',
     warmUpLetter: 'C',
     edit: 'Editar la serie {{setNo}}: {{text}}',
     editWarmUp: 'Editar el calentamiento: {{text}}',
@@ -137,7 +139,7 @@ export const es: typeof en = {
     reps: 'Reps.',
     durationSec: 'Tiempo (s)',
     restSec: 'Pausa (s)',
-    superset: 'Superserie con el siguiente',
+    superset: 'Unir en superserie',
   },
   records: {
     title: 'Récords',
@@ -240,13 +242,6 @@ export const es: typeof en = {
     },
     bar: 'Barra',
     sound: 'Sonido al acabar el descanso',
-  },
-  sync: {
-    unsent_one:
-      '{{count}} cambio aún no se ha enviado. Se queda en este dispositivo y se enviará cuando vuelvas a iniciar sesión aquí.',
-    unsent_other:
-      '{{count}} cambios aún no se han enviado. Se quedan en este dispositivo y se enviarán cuando vuelvas a iniciar sesión aquí.',
-    stillRunning: 'Tu entrenamiento en curso te espera en este dispositivo.',
   },
   errors: {
     unknown_exercise:

@@ -24,19 +24,20 @@ export const fr: typeof en = {
     action: 'Commencer',
     first: 'Lancez votre premier entraînement',
     invitation: 'Un geste par série, même hors ligne',
-    last: 'Dernier : {{title}} · {{day}}',
+    last: 'Dernier : {{title}}',
     empty: 'Entraînement libre',
     emptyMessage: 'Lancez un entraînement libre et ajoutez les exercices au fur et à mesure.',
     again: 'Refaire',
     resume: 'Reprendre l’entraînement',
     resumeNamed: 'Entraînement en cours : {{title}}',
+    staysRunning: 'Votre entraînement en cours vous attend sur cet appareil.',
     busyTitle: 'Un entraînement est en cours',
     busyMessage: 'Terminez ou abandonnez « {{title}} » avant d’en lancer un autre.',
   },
   player: {
     place: 'Exercice {{place}} sur {{of}}',
-    beads_one: '{{done}} sur {{count}} série',
-    beads_other: '{{done}} sur {{count}} séries',
+    beads_one: 'Séries faites : {{done}} sur {{count}}',
+    beads_other: 'Séries faites : {{done}} sur {{count}}',
     log: 'Valider la série',
     logWarmUp: 'Valider l’échauffement',
     logged: 'Validée',
@@ -80,6 +81,7 @@ export const fr: typeof en = {
     less: '{{label}} : moins',
     more: '{{label}} : plus',
     warmUp: 'Échauff.',
+    isWarmUp: 'Série d’échauffement',
     warmUpLetter: 'É',
     edit: 'Modifier la série {{setNo}} : {{text}}',
     editWarmUp: 'Modifier l’échauffement : {{text}}',
@@ -185,7 +187,7 @@ export const fr: typeof en = {
     edit: 'Modifier la séance',
     copy: 'Copier et modifier',
     delete: 'Supprimer la séance',
-    deleteMessage: 'Les entraînements faits avec elle restent dans votre historique.',
+    deleteMessage: 'Les entraînements déjà faits restent dans votre historique.',
     archive: 'Archiver la séance',
     archiveTitle: 'Archiver « {{name}} » ?',
     archiveMessage:
@@ -241,13 +243,6 @@ export const fr: typeof en = {
     },
     bar: 'Barre',
     sound: 'Son à la fin du repos',
-  },
-  sync: {
-    unsent_one:
-      '{{count}} modification n’a pas encore été envoyée. Elle reste sur cet appareil et partira à votre prochaine connexion ici.',
-    unsent_other:
-      '{{count}} modifications n’ont pas encore été envoyées. Elles restent sur cet appareil et partiront à votre prochaine connexion ici.',
-    stillRunning: 'Votre entraînement en cours vous attend sur cet appareil.',
   },
   errors: {
     unknown_exercise:

@@ -79,10 +79,12 @@ export function ExerciseStage(props: ExerciseStageProps): ReactElement {
       topKey={setKey}
     >
       <PastDoubleTap gap="md" layout={`${setKey} ${workout.rest !== null}`}>
-        <SetCounter workout={workout} exercise={exercise} />
-        <ExerciseNote exerciseId={exerciseId} />
-        <RecordCheer workout={workout} />
+        <SetCounter workout={workout} exercise={exercise}>
+          {isShort && <RecordCheer brief workout={workout} />}
+        </SetCounter>
         {workout.rest && <RestCard rest={workout.rest} />}
+        {!isShort && <RecordCheer workout={workout} />}
+        <ExerciseNote exerciseId={exerciseId} />
         {isFull(workout) && <Banner tone="wait" message={t('player.full')} />}
         {suggestedKg !== undefined && (
           <Banner

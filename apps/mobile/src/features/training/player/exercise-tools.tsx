@@ -77,7 +77,6 @@ export function ExerciseTools({ exercise }: { exercise: WorkoutExercise }): Reac
       )}
       {tool === 'swap' && (
         <ExercisePicker
-          visible
           alternativesTo={byId.get(exerciseId)}
           onPick={([other]) =>
             other && changeWorkout((workout) => swapExercise(workout, key, other.id))

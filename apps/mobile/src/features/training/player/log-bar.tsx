@@ -7,6 +7,7 @@ import {
   type SetFacts,
 } from '@spotset/core/training';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, Chip, Inline, PastDoubleTap } from '../../../ui';
 import { useT } from '../locales';
 import { changeWorkout } from '../running-workout';
@@ -53,20 +54,21 @@ export function LogBar({ facts, fields, justLogged, isExtra }: LogBarProps): Rea
           onPress={() => changeWorkout(cancelExtraSet)}
         />
       )}
-      <Inline>
+      <Inline wrap>
         {facts.kind === 'timed' ? (
           <Chip icon="play" label={t('hold.start')} onPress={startTimer} />
         ) : (
           <Chip label={t('set.warmUp')} selected={warmUp} onPress={() => setWarmUp(!warmUp)} />
         )}
         {offersLastTime && (
-          <LogButton
-            small
-            grow
-            kind="secondary"
-            label={t('player.lastTime', { set: words.effort(lastTime, facts.target.exerciseId) })}
-            onPress={() => log(lastTime)}
-          />
+          <View style={styles.lastTime}>
+            <LogButton
+              small
+              kind="secondary"
+              label={t('player.lastTime', { set: words.effort(lastTime, facts.target.exerciseId) })}
+              onPress={() => log(lastTime)}
+            />
+          </View>
         )}
       </Inline>
       {fields.steppers.map((stepper) => (
@@ -80,3 +82,8 @@ export function LogBar({ facts, fields, justLogged, isExtra }: LogBarProps): Rea
     </PastDoubleTap>
   );
 }
+
+const styles = StyleSheet.create({
+  // In large text it takes a line of its own.
+  lastTime: { flexGrow: 1, flexBasis: '45%' },
+});

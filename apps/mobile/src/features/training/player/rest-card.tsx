@@ -99,21 +99,17 @@ export function RestCard({ rest }: { rest: Countdown }): ReactElement {
       <Inline gap="md">
         <RestRing rest={rest} />
         <Stack gap="sm" grow>
-          <Inline>
-            <Button
-              small
-              grow
-              kind="secondary"
-              label={t('rest.shorter', step)}
-              onPress={() => adjust(-REST_STEP_SEC)}
-            />
-            <Button
-              small
-              grow
-              kind="secondary"
-              label={t('rest.longer', step)}
-              onPress={() => adjust(REST_STEP_SEC)}
-            />
+          <Inline wrap>
+            {[-REST_STEP_SEC, REST_STEP_SEC].map((seconds) => (
+              <View key={seconds} style={styles.adjust}>
+                <Button
+                  small
+                  kind="secondary"
+                  label={t(seconds < 0 ? 'rest.shorter' : 'rest.longer', step)}
+                  onPress={() => adjust(seconds)}
+                />
+              </View>
+            ))}
           </Inline>
           <Button
             small
@@ -131,5 +127,6 @@ export function RestCard({ rest }: { rest: Countdown }): ReactElement {
 const styles = StyleSheet.create({
   ring: { width: SIDE, height: SIDE, alignItems: 'center', justifyContent: 'center' },
   fromTop: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  adjust: { flexGrow: 1 },
   offer: { marginVertical: -space.sm },
 });

@@ -7,7 +7,7 @@ import {
   type Workout,
   type WorkoutExercise,
 } from '@spotset/core/training';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Badge, Beads, IconButton, Inline, Stack, Text, type BadgeProps } from '../../../ui';
 import { t, useT } from '../locales';
 import { changeWorkout, runningWorkout } from '../running-workout';
@@ -40,9 +40,11 @@ export function statusBadge(exercise: WorkoutExercise): BadgeProps | null {
 interface SetCounterProps {
   workout: Workout;
   exercise: WorkoutExercise;
+  /** Beside the target. */
+  children?: ReactNode;
 }
 
-export function SetCounter({ workout, exercise }: SetCounterProps): ReactElement {
+export function SetCounter({ workout, exercise, children }: SetCounterProps): ReactElement {
   const t = useT();
   const words = useTrainingWords();
   const status = statusBadge(exercise);
@@ -67,7 +69,10 @@ export function SetCounter({ workout, exercise }: SetCounterProps): ReactElement
           onPress={undo}
         />
       </Inline>
-      <Text color="secondary">{words.target(exercise)}</Text>
+      <Inline wrap>
+        <Text color="secondary">{words.target(exercise)}</Text>
+        {children}
+      </Inline>
       {partners.length > 0 && (
         <Badge
           tone="accent"

@@ -74,7 +74,7 @@ function Player({ workout, pasts, justLogged }: PlayerProps): ReactElement {
         </Screen>
       )}
       {sheet === 'overview' && <OverviewSheet workout={workout} onAdd={add} onClose={close} />}
-      {sheet === 'add' && <ExercisePicker visible multiple onPick={addExercises} onClose={close} />}
+      {sheet === 'add' && <ExercisePicker multiple onPick={addExercises} onClose={close} />}
     </>
   );
 }

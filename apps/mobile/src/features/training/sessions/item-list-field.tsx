@@ -62,9 +62,7 @@ export function ItemListField({ form }: { form: AppForm<SessionPlan> }): ReactEl
           onPress={() => setPicking(true)}
         />
       )}
-      {picking && (
-        <ExercisePicker visible multiple onPick={add} onClose={() => setPicking(false)} />
-      )}
+      {picking && <ExercisePicker multiple onPick={add} onClose={() => setPicking(false)} />}
     </PastDoubleTap>
   );
 }

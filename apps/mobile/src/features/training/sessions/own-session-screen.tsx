@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { saveRecord } from '../../../data/sync';
 import { replace, type ScreenProps } from '../../../shell';
-import { sessionRecords } from '../record-types';
+import { workoutSessionRecords } from '../record-types';
 import { SessionBuilder } from './session-builder';
 import { WithSession } from './with-session';
 
@@ -14,7 +14,7 @@ function OwnSessionForm({ id, plan }: { id?: string; plan?: SessionPlan }): Reac
     <SessionBuilder
       isNew={!id}
       plan={plan}
-      onSubmit={(changed) => saveRecord(sessionRecords, recordId, changed)}
+      onSubmit={(changed) => saveRecord(workoutSessionRecords, recordId, changed)}
       onSaved={isCopy ? () => replace('WorkoutSession', { id: recordId }) : undefined}
     />
   );

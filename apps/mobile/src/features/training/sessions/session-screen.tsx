@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { deleteRecord } from '../../../data/sync';
-import { goBack, navigate, type ScreenProps } from '../../../shell';
-import { Button, confirm, IconButton, Row, Rows, Screen, useAction } from '../../../ui';
+import { navigate, type ScreenProps } from '../../../shell';
+import { Button, Row, Rows, Screen } from '../../../ui';
 import { useT } from '../locales';
-import { sessionRecords } from '../record-types';
+import { OwnRecordActions } from '../own-record-actions';
+import { workoutSessionRecords } from '../record-types';
 import { SyncNotice } from '../../sync/sync-state';
 import { useStartWorkout, type WorkoutSource } from '../use-start-workout';
 import { useTrainingWords } from '../use-training-words';
@@ -20,32 +20,15 @@ function Session({
   const t = useT();
   const words = useTrainingWords();
   const start = useStartWorkout();
-  const remove = useAction(async () => {
-    const agreed = await confirm({
-      title: t('deleteTitle', { name }),
-      message: t('sessions.deleteMessage'),
-      confirmLabel: t('sessions.delete'),
-      danger: true,
-    });
-    if (!agreed) return;
-    goBack();
-    await deleteRecord(sessionRecords, id);
-  });
 
   const actions = local ? (
-    <>
-      <IconButton
-        icon="create-outline"
-        label={t('sessions.edit')}
-        onPress={() => navigate('SessionBuilder', { id })}
-      />
-      <IconButton
-        kind="danger"
-        icon="trash-outline"
-        label={t('sessions.delete')}
-        onPress={remove.run}
-      />
-    </>
+    <OwnRecordActions
+      type={workoutSessionRecords}
+      id={id}
+      name={name}
+      texts="sessions"
+      onEdit={() => navigate('SessionBuilder', { id })}
+    />
   ) : (
     <Button
       small
@@ -65,7 +48,7 @@ function Session({
         <Button icon="play" label={t('start.action')} onPress={() => start({ session, program })} />
       }
     >
-      {local && <SyncNotice type={sessionRecords} local={local} />}
+      {local && <SyncNotice type={workoutSessionRecords} local={local} />}
       <Rows>
         {items.map((item, index) => (
           <Row

@@ -3,8 +3,7 @@ import { useOnceSynced } from '../../../data/sync';
 import { navigate } from '../../../shell';
 import {
   Button,
-  Chip,
-  ChipRow,
+  ChoiceField,
   List,
   matchesSearch,
   Row,
@@ -17,9 +16,10 @@ import { sessionRow } from './session-row';
 
 export function SessionsPane(): ReactElement {
   const t = useT();
-  const { own: known, club, query } = useWorkoutSessions();
-  const own = useOnceSynced(known);
-  const [showsClub, setShowsClub] = useState(false);
+  const { own, club, query } = useWorkoutSessions();
+  const ownQuery = useOnceSynced({ data: own, error: null, refetch: () => undefined });
+  const [owner, setOwner] = useState<'me' | 'club'>('me');
+  const showsClub = owner === 'club';
   const [typed, setTyped] = useState('');
 
   const create = {
@@ -35,29 +35,25 @@ export function SessionsPane(): ReactElement {
   };
   const header = (
     <>
-      <ChipRow wrap exclusive label={t('sessions.tab')}>
-        <Chip
-          exclusive
-          label={t('sessions.mine')}
-          selected={!showsClub}
-          onPress={() => setShowsClub(false)}
-        />
-        <Chip
-          exclusive
-          label={t('sessions.club')}
-          selected={showsClub}
-          onPress={() => setShowsClub(true)}
-        />
-      </ChipRow>
+      <ChoiceField
+        hideLabel
+        label={t('sessions.tab')}
+        options={[
+          { value: 'me', label: t('sessions.mine') },
+          { value: 'club', label: t('sessions.club') },
+        ]}
+        value={owner}
+        onChange={setOwner}
+      />
       {showsClub && <SearchField value={typed} onChange={setTyped} />}
-      {!showsClub && !!own?.length && <Button kind="secondary" {...create} />}
+      {!showsClub && (!!own?.length || !!ownQuery.error) && <Button kind="secondary" {...create} />}
     </>
   );
   return (
     <List
       header={header}
-      items={showsClub ? club?.filter(({ name }) => matchesSearch(typed, name)) : own}
-      query={showsClub ? query : undefined}
+      items={showsClub ? club?.filter(({ name }) => matchesSearch(typed, name)) : ownQuery.data}
+      query={showsClub ? query : ownQuery}
       keyOf={({ id }) => id}
       renderItem={(session) => (
         <Row

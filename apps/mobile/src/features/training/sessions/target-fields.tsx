@@ -1,6 +1,6 @@
 import type { SessionPlan } from '@spotset/core/training';
 import type { ReactElement } from 'react';
-import { FormNumber, FormSwitch, Inline, type AppForm } from '../../../ui';
+import { FieldPair, FormNumber, FormSwitch, type AppForm } from '../../../ui';
 import { useT } from '../locales';
 import { useTrainingWords } from '../use-training-words';
 
@@ -16,18 +16,17 @@ export function TargetFields({ form, index, isLast }: TargetFieldsProps): ReactE
   const isTimed = useTrainingWords().kindOf(form.getValues(`${item}.exerciseId`)) === 'timed';
   return (
     <>
-      <Inline align="start">
+      <FieldPair>
         {(['sets', isTimed ? 'durationSec' : 'reps', 'restSec'] as const).map((field) => (
           <FormNumber
             key={field}
             whole
-            grow
             form={form}
             name={`${item}.${field}`}
             label={t(`target.${field}`)}
           />
         ))}
-      </Inline>
+      </FieldPair>
       {!isLast && (
         <FormSwitch form={form} name={`${item}.supersetWithNext`} label={t('target.superset')} />
       )}

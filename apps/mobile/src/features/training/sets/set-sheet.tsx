@@ -46,7 +46,7 @@ export function SetSheet(props: SetSheetProps): ReactElement {
         {fields.steppers.map((stepper) => (
           <Stepper key={stepper.label} {...stepper} />
         ))}
-        <SwitchField label={t('set.warmUp')} value={warmUp} onChange={setWarmUp} />
+        <SwitchField label={t('set.isWarmUp')} value={warmUp} onChange={setWarmUp} />
       </Stack>
     </Sheet>
   );

@@ -25,7 +25,8 @@ export interface StepperProps {
 }
 
 const MAX_TYPED = 7;
-const MAX_GROWTH = 1.4;
+/** Any larger, and 102.5 is cut off on a narrow phone. */
+const MAX_GROWTH = 1.2;
 
 /** A large number between two large buttons. A tap on the number opens the keypad. */
 export function Stepper(props: StepperProps): ReactElement {
@@ -104,7 +105,7 @@ const styles = StyleSheet.create({
   },
   number: {
     ...typography.figure,
-    flex: 5,
+    flex: 3,
     minWidth: 0,
     alignSelf: 'stretch',
     padding: space.none,
@@ -114,5 +115,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  unit: { flex: 4, marginLeft: space.sm },
+  unit: { flex: 2, marginLeft: space.sm },
 });
