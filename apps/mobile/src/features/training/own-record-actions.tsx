@@ -4,12 +4,17 @@ import { goBack } from '../../shell';
 import { confirm, IconButton, useAction } from '../../ui';
 import { useT } from './locales';
 
+const textKeys = {
+  history: { edit: 'history.edit', remove: 'history.delete', warning: 'history.deleteMessage' },
+  sessions: { edit: 'sessions.edit', remove: 'sessions.delete', warning: 'sessions.deleteMessage' },
+} as const;
+
 interface OwnRecordActionsProps {
   type: RecordType;
   id: string;
   name: string;
   /** The group of texts that names the record. */
-  texts: 'history' | 'sessions';
+  texts: keyof typeof textKeys;
   onEdit: () => void;
 }
 
@@ -22,11 +27,12 @@ export function OwnRecordActions({
   onEdit,
 }: OwnRecordActionsProps): ReactElement {
   const t = useT();
+  const keys = textKeys[texts];
   const remove = useAction(async () => {
     const agreed = await confirm({
       title: t('deleteTitle', { name }),
-      message: t(`${texts}.deleteMessage`),
-      confirmLabel: t(`${texts}.delete`),
+      message: t(keys.warning),
+      confirmLabel: t(keys.remove),
       danger: true,
     });
     if (!agreed) return;
@@ -35,13 +41,8 @@ export function OwnRecordActions({
   });
   return (
     <>
-      <IconButton icon="create-outline" label={t(`${texts}.edit`)} onPress={onEdit} />
-      <IconButton
-        kind="danger"
-        icon="trash-outline"
-        label={t(`${texts}.delete`)}
-        onPress={remove.run}
-      />
+      <IconButton icon="create-outline" label={t(keys.edit)} onPress={onEdit} />
+      <IconButton kind="danger" icon="trash-outline" label={t(keys.remove)} onPress={remove.run} />
     </>
   );
 }
