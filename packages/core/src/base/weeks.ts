@@ -1,8 +1,11 @@
-import { shiftDate, weekdayOf, type CalendarDate } from './club-time.ts';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import type { CalendarDate } from './club-time.ts';
 
 /** An ISO week is named here by its Monday. */
-function mondayOf(date: CalendarDate): CalendarDate {
-  return shiftDate(date, 1 - weekdayOf(date));
+export function mondayOf(date: CalendarDate): CalendarDate {
+  return formatISO(startOfISOWeek(parseISO(date)), { representation: 'date' });
 }
 
 /** What a chart shows: each ISO week's latest item, oldest first. Within a day, the last given. */

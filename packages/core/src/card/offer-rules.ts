@@ -1,5 +1,5 @@
 import { membershipCovers } from '../accounts/index.ts';
-import { dateInZone, shiftDate, weekdayOf, type CalendarDate } from '../index.ts';
+import { dateInZone, mondayOf, shiftDate, type CalendarDate } from '../index.ts';
 import type { LimitPeriod, Offer } from './offer.ts';
 
 export type OfferFacts = Pick<Offer, 'startsOn' | 'endsOn' | 'limitPer' | 'limitCount' | 'usedAt'>;
@@ -34,7 +34,7 @@ function periodAround(
     case 'day':
       return { first: date, next: shiftDate(date, 1) };
     case 'week': {
-      const first = shiftDate(date, 1 - weekdayOf(date));
+      const first = mondayOf(date);
       return { first, next: shiftDate(first, 7) };
     }
     case 'month': {

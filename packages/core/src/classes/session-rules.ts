@@ -1,4 +1,6 @@
-import { HOUR, MINUTE, type Instant } from '../index.ts';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subHours } from 'date-fns/subHours';
+import type { Instant } from '../index.ts';
 import type { ClassSession } from './session.ts';
 
 export const CANCEL_CUTOFF_HOURS = 2;
@@ -30,21 +32,17 @@ export type SessionFacts = TimeSlot &
     | 'waitlistCount'
   >;
 
-function fromStart({ startAt }: Starting, offset: number): Date {
-  return new Date(new Date(startAt).getTime() + offset);
-}
-
 export function bookingOpensAt(session: Starting & { bookingOpensHours: number }): Date {
-  return fromStart(session, -session.bookingOpensHours * HOUR);
+  return subHours(session.startAt, session.bookingOpensHours);
 }
 
 /** The last instant at which a member may give up her place. */
 export function cancelDeadline(session: Starting): Date {
-  return fromStart(session, -CANCEL_CUTOFF_HOURS * HOUR);
+  return subHours(session.startAt, CANCEL_CUTOFF_HOURS);
 }
 
 export function sessionEndsAt(session: TimeSlot): Date {
-  return fromStart(session, session.durationMin * MINUTE);
+  return addMinutes(session.startAt, session.durationMin);
 }
 
 export function hasStarted(session: Starting, now: Date): boolean {

@@ -4,6 +4,7 @@ import {
   dateInZone,
   daysBetween,
   instantInZone,
+  mondayOf,
   shiftDate,
   timeInZone,
   weekdayOf,
@@ -42,6 +43,7 @@ test('a wall-clock time comes back unchanged in any zone', () => {
         expect([dateInZone(instant, zone), timeInZone(instant, zone)]).toEqual([date, time]);
         expect(daysBetween('2024-01-01', date)).toBe(days);
         expect(weekdayOf(date)).toBe((days % 7) + 1);
+        expect(mondayOf(date)).toBe(shiftDate(date, -(days % 7)));
       },
     ),
   );

@@ -1,4 +1,4 @@
-import { shiftDate, weekdayOf, type CalendarDate } from '@spotset/core';
+import { mondayOf, shiftDate, type CalendarDate } from '@spotset/core';
 import type {
   ChangeScope,
   Impact,
@@ -21,7 +21,7 @@ export const classKeys = {
 
 /** Weeks are cached from Monday, so that what was read yesterday is still found today. */
 export function weekQuery(date: CalendarDate): UseQueryOptions<TimetableSession[]> {
-  const monday = shiftDate(date, 1 - weekdayOf(date));
+  const monday = mondayOf(date);
   return {
     queryKey: [...classKeys.weeks, monday],
     queryFn: () => sessionCalls.list(monday, shiftDate(monday, 6)),
