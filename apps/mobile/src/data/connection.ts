@@ -8,7 +8,7 @@ const PROBE_EVERY = 4 * SECOND;
 // "Online" means that our server answers, whatever the browser believes about the internet.
 onlineManager.setEventListener(() => undefined);
 
-export const isOnline = (): boolean => onlineManager.isOnline();
+const isOnline = (): boolean => onlineManager.isOnline();
 export const isInFront = (): boolean => focusManager.isFocused();
 
 export function onOnlineChange(listener: (online: boolean) => void): () => void {

@@ -1,9 +1,9 @@
 export { api, apiUrl } from './api';
-export type { ApiClient, CallOptions } from './api-client';
+export type { CallOptions } from './api-client';
 export { ApiError, isApiError, isOffline } from './api-error';
 export { clock, useNow } from './clock';
-export { isInFront, onFrontChange, onOnlineChange, useInFront, useOnline } from './connection';
-export { database, defineTables, type Database, type Sql, type SqlValue } from './database';
+export { isInFront, onOnlineChange, useInFront, useOnline } from './connection';
+export { database, defineTables, type Sql } from './database';
 export { takeTurns } from './in-turn';
 export { onLive, useLive } from './live';
 export { notKept, queryClient, refresh } from './query-cache';

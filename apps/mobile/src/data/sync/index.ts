@@ -8,7 +8,7 @@ export {
   useRecord,
   useRecords,
 } from './own-records';
-export { countUnsent, findRecord, listRecords } from './read-records';
+export { countUnsent, listRecords } from './read-records';
 export type { RecordStore } from './record-table';
 export {
   defineRecordType,
