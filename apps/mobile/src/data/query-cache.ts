@@ -6,7 +6,7 @@ import { report } from './report';
 
 const MAX_KEPT_QUERIES = 400;
 
-// A release that changes an answer's shape adds the step `DELETE FROM queries`.
+// A release that cannot draw an earlier one's answers adds the step `DELETE FROM queries`.
 defineTables('queries', [
   `CREATE TABLE queries (
      accountId TEXT NOT NULL, key TEXT NOT NULL, updatedAt REAL NOT NULL, data TEXT NOT NULL,
