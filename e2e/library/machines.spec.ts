@@ -47,9 +47,7 @@ async function printedLabels(page, count) {
   return Promise.all((await labels.all()).map(read));
 }
 
-test('acceptance 8: a printed label opens its machine, after a rename and offline', async ({
-  open,
-}) => {
+test('a printed label opens its machine, after a rename and offline', async ({ open }) => {
   await addMachine('Lat pulldown', { exerciseIds: [exerciseIdOf('lat-pulldown')] });
   const admin = await club.admin();
   const desk = await open(club, admin, '/manage', tablet);
@@ -112,7 +110,7 @@ test('acceptance 8: a printed label opens its machine, after a rename and offlin
   await expect(heading(page, 'Plate-loaded leg press')).toBeVisible();
 });
 
-test('acceptance 9: any other code shows "Machine not found"', async ({ open }) => {
+test('any other code shows "Machine not found"', async ({ open }) => {
   await camera.show('Protein bar, 55 g');
   const page = await open(club, await club.member(), '/scan', withCamera);
   await expect(page.getByRole('alert')).toContainText('Machine not found');
