@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { request } from 'undici';
 
 /** The server's own list of routes, each with the JSON schemas of what it takes. */
 export async function routesOf(club) {
@@ -70,14 +71,13 @@ export async function send(
   { id = randomUUID(), query = {}, body = undefined } = {},
 ) {
   const path = route.path.replace(/\{\w+\}/g, encodeURIComponent(id));
-  const answer = await fetch(`${club.url}${path}?${new URLSearchParams(query)}`, {
+  const answer = await request(`${club.url}${path}?${new URLSearchParams(query)}`, {
     method: route.method,
-    redirect: 'manual',
     headers: {
       'content-type': 'application/json',
       ...(person && { authorization: `Bearer ${person.accessToken()}` }),
     },
     body: JSON.stringify(body),
   });
-  return { status: answer.status, text: await answer.text() };
+  return { status: answer.statusCode, text: await answer.body.text() };
 }
