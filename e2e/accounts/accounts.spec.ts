@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { book, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, cutOff, expect, look, loseAnswer, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
-import { confirm, field, fill, press, sees } from '../support/steps.js';
+import { confirm, field, fill, press, sees, tab } from '../support/steps.js';
 import { signOut, typeSignIn } from './steps.js';
 
 const club = clubForFile();
@@ -172,6 +172,15 @@ test('a Japanese device gets English, and the language changes without a restart
   ]);
   await expect(page.locator('#root')).not.toContainText(/\b[a-z]+\.[a-z]\w+/, {
     useInnerText: true,
+  });
+
+  await test.step('at twice the size, no tab of a screen is out of sight', async () => {
+    const size = page.viewportSize();
+    await tab(page, 'Classes').click();
+    await page.setViewportSize({ ...size, width: 180 });
+    await expect(tab(page, 'My bookings')).toBeInViewport({ ratio: 1 });
+    await page.setViewportSize(size);
+    await tab(page, 'Home').click();
   });
 
   await press(page, 'Profile');

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Pressable } from '../base/pressable';
 import { Text } from '../base/text';
 import { colors, radius, sizes, space } from '../tokens';
@@ -21,48 +21,40 @@ export function Tabs<Value extends string>({
   const look = kind === 'underlined' ? underlined : segmented;
   const selectedInk = kind === 'underlined' ? 'text' : 'inverse';
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.fill}
-    >
-      <View role="tablist" style={[styles.fill, styles.list, look.list]}>
-        {options.map((option) => {
-          const selected = option.value === value;
-          const ink = selected ? selectedInk : 'muted';
-          return (
-            <Pressable
-              key={option.value}
-              role="tab"
-              aria-selected={selected}
-              onPress={() => onChange(option.value)}
-              style={[styles.tab, look.tab, selected && look.selected]}
-            >
-              <Text variant="bodyStrong" color={ink}>
-                {option.label}
+    <View role="tablist" style={[styles.list, look.list]}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        const ink = selected ? selectedInk : 'muted';
+        return (
+          <Pressable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, look.tab, selected && look.selected]}
+          >
+            <Text variant="bodyStrong" color={ink}>
+              {option.label}
+            </Text>
+            {option.count !== undefined && (
+              <Text variant="caption" color={ink} tabular>
+                {option.count}
               </Text>
-              {option.count !== undefined && (
-                <Text variant="caption" color={ink} tabular>
-                  {option.count}
-                </Text>
-              )}
-            </Pressable>
-          );
-        })}
-      </View>
-    </ScrollView>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  fill: { flexGrow: 1 },
-  list: { flexDirection: 'row' },
+  // In large text a tab moves to the next line, so that none is out of sight.
+  list: { flexDirection: 'row', flexWrap: 'wrap' },
   tab: {
     minHeight: sizes.touch,
     minWidth: sizes.touch,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -71,7 +63,7 @@ const styles = StyleSheet.create({
 });
 
 const underlined = StyleSheet.create({
-  list: { gap: space.card, borderBottomWidth: sizes.line, borderColor: colors.hairline },
+  list: { columnGap: space.card, borderBottomWidth: sizes.line, borderColor: colors.hairline },
   tab: { borderBottomWidth: space.xxs, borderColor: colors.clear },
   selected: { borderColor: colors.text },
 });
