@@ -61,7 +61,10 @@ test('a question reaches the desk, and the answer comes back', async ({ open }) 
     await look(member, 'contact/new');
     await addPhoto(member, Buffer.alloc(15 * 1024 * 1024 + 1));
     await expect(member.getByText('This picture is larger than 15 MB.')).toBeVisible();
+    await member.route('**/thread-photos', (route) => route.abort(), { times: 1 });
     await addPhoto(member, await phonePhoto());
+    await expect(member.getByText('The photo was not uploaded')).toBeVisible();
+    await button(member, 'Try again').click();
     await expect(button(member, 'Remove the photo')).toBeVisible();
     await send(member, ODD_TEXT);
     await expect(bubble(member, 'Très bien')).toContainText('Sent');

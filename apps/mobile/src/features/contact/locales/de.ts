@@ -49,6 +49,7 @@ export const de: typeof en = {
     remove: 'Foto entfernen',
     open: 'Foto öffnen',
     uploading: 'Foto wird hochgeladen…',
+    notUploaded: 'Foto nicht hochgeladen',
     failed: 'Das Foto wurde nicht geladen. Tippe zum Neuladen.',
   },
   thread: {

@@ -47,6 +47,7 @@ export const en = {
     remove: 'Remove the photo',
     open: 'Open the photo',
     uploading: 'Uploading the photo…',
+    notUploaded: 'The photo was not uploaded',
     failed: 'The photo did not load. Tap to reload.',
   },
   thread: {

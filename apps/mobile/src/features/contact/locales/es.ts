@@ -49,6 +49,7 @@ export const es: typeof en = {
     remove: 'Quitar la foto',
     open: 'Abrir la foto',
     uploading: 'Subiendo la foto…',
+    notUploaded: 'La foto no se ha subido',
     failed: 'La foto no se ha cargado. Toca para reintentar.',
   },
   thread: {

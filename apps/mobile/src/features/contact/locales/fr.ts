@@ -49,6 +49,7 @@ export const fr: typeof en = {
     remove: 'Retirer la photo',
     open: 'Ouvrir la photo',
     uploading: 'Envoi de la photo…',
+    notUploaded: 'La photo n’a pas été envoyée',
     failed: 'La photo n’a pas été chargée. Touchez pour réessayer.',
   },
   thread: {

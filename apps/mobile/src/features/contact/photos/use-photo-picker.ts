@@ -1,9 +1,10 @@
 import type { ThreadPhoto } from '@spotset/core/contact';
 import { MAX_PRIVATE_PICTURE_MB, mediaErrors, MEGABYTE } from '@spotset/core/media';
 import { useMutation } from '@tanstack/react-query';
-import { api, ApiError } from '../../../data';
+import { api, ApiError, isApiError, isOffline } from '../../../data';
 import { pickMedia, type PickedFile } from '../../../device/pick';
-import { toastError } from '../../../ui';
+import { toast, toastError } from '../../../ui';
+import { t } from '../locales';
 
 interface PhotoPicker {
   pick: () => Promise<void>;
@@ -29,7 +30,11 @@ export function usePhotoPicker(onUploaded: (photo: ThreadPhoto) => void): PhotoP
   const { mutate, isPending } = useMutation({
     mutationFn: upload,
     onSuccess: onUploaded,
-    onError: toastError,
+    onError: (error, file): void => {
+      if (isApiError(error) && !isOffline(error) && error.status < 500) return toastError(error);
+      const action = { label: t('unsent.retry'), onPress: (): void => mutate(file) };
+      toast(t('photo.notUploaded'), { tone: 'bad', action });
+    },
   });
   return {
     pick: () =>
