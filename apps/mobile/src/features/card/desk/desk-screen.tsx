@@ -11,6 +11,7 @@ import {
   Screen,
   SearchField,
   Stack,
+  Text,
   useDebounced,
   useIsWide,
 } from '../../../ui';
@@ -90,7 +91,15 @@ export function DeskScreen(): ReactElement {
           </Stack>
         </Inline>
       ) : (
-        matches || visitor || camera
+        matches ||
+        visitor || (
+          <>
+            {camera}
+            <Text color="muted" align="center">
+              {t('desk.readyHint')}
+            </Text>
+          </>
+        )
       )}
     </Screen>
   );
