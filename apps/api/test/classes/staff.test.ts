@@ -106,6 +106,12 @@ describe('a session', () => {
       coachName: 'Cleo Roux',
     });
     expect(await toldOf(ana, spin)).toEqual(['moved', 'moved']);
+
+    await change(spin, { startAt: later(startAt, 1), room: 'Roof' }).expect(200);
+    const { items } = (await ana.get('/announcements')).body;
+    expect(items.map(({ body }) => body)).toContainEqual(
+      expect.stringMatching(/^It starts on .*\. New room: Roof\.$/),
+    );
   });
 
   it('releases and tells everyone, once, when it is cancelled', async () => {

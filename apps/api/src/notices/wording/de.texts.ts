@@ -33,7 +33,7 @@ export const de: NoticeTexts = {
   ],
   changed: (notice, write) => [
     `Änderung bei ${notice.session.className}`,
-    `Die Zeit bleibt gleich: ${write.when(notice.session.startAt)}.`,
+    `Beginn: ${write.when(notice.session.startAt)}.`,
     notice.newRoom && `Neuer Raum: ${notice.newRoom}.`,
     notice.newCoachName && `Den Kurs leitet jetzt ${notice.newCoachName}.`,
     notice.following && following,

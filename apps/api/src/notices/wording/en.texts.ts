@@ -33,7 +33,7 @@ export const en: NoticeTexts = {
   ],
   changed: (notice, write) => [
     `${notice.session.className} has changed`,
-    `The time is the same: ${write.when(notice.session.startAt)}.`,
+    `It starts on ${write.when(notice.session.startAt)}.`,
     notice.newRoom && `New room: ${notice.newRoom}.`,
     notice.newCoachName && `New coach: ${notice.newCoachName}.`,
     notice.following && following,

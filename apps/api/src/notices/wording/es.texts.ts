@@ -33,7 +33,7 @@ export const es: NoticeTexts = {
   ],
   changed: (notice, write) => [
     `Cambios en ${notice.session.className}`,
-    `La hora no cambia: ${write.when(notice.session.startAt)}.`,
+    `Inicio: ${write.when(notice.session.startAt)}.`,
     notice.newRoom && `Nueva sala: ${notice.newRoom}.`,
     notice.newCoachName && `La clase la dará ${notice.newCoachName}.`,
     notice.following && following,

@@ -33,7 +33,7 @@ export const fr: NoticeTexts = {
   ],
   changed: (notice, write) => [
     `Cours modifié\u00a0: ${notice.session.className}`,
-    `L’horaire ne change pas\u00a0: ${write.when(notice.session.startAt)}.`,
+    `Début\u00a0: ${write.when(notice.session.startAt)}.`,
     notice.newRoom && `Nouvelle salle\u00a0: ${notice.newRoom}.`,
     notice.newCoachName && `Le cours sera assuré par ${notice.newCoachName}.`,
     notice.following && following,
