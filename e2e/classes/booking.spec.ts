@@ -21,7 +21,7 @@ test('a member books the last place, and finds it in My bookings and on Home', a
   await expect(page.getByText('Spinning for every level.')).toBeVisible();
   await expect(page.getByRole('group', { name: 'kcal: 420' })).toBeVisible();
   await look(page, 'classes/detail');
-  await button(page, 'Book').click();
+  await button(page, 'Book').dblclick({ delay: 100 });
 
   const confirmation = page.getByRole('dialog', { name: "You're booked" });
   await expect(confirmation).toContainText('You can cancel until Tue 23 Mar, 10:15.');
@@ -56,7 +56,7 @@ test('a cancellation three hours before promotes the first in the queue', async 
 
   await button(bens, 'Join waitlist').click();
   await button(bens.getByRole('dialog', { name: "You're no. 1 on the waitlist" }), 'Done').click();
-  await expect(button(bens, 'Leave waitlist')).toBeVisible();
+  await button(bens, 'Leave waitlist').click();
 
   const anas = await open(club, ana, '/classes?tab=bookings');
   await button(anas, 'Cancel: Boxing').click();
@@ -64,6 +64,11 @@ test('a cancellation three hours before promotes the first in the queue', async 
   await confirm(anas, 'Cancel booking');
   await expect(anas.getByText('No bookings yet')).toBeVisible();
 
+  await test.step('promoted while asked about leaving the queue, he is asked again', async () => {
+    await expect(bens.getByText('Booked', { exact: true }).first()).toBeAttached();
+    await confirm(bens, 'Leave waitlist');
+    await confirm(bens, 'Keep my place');
+  });
   await expect(bens.getByRole('button', { name: 'You’re in: Boxing' })).toBeVisible();
   await expect(button(bens, 'Cancel booking')).toBeEnabled();
   await anas.getByRole('radio', { name: 'Past' }).click();
@@ -156,7 +161,9 @@ test('the timetable remembers her filter, and opens offline with its age', async
   await schedule(club, 'Aqua', '2027-03-22T17:00', {
     type: { icon: 'swimming', bookingRequired: false },
   });
-  await schedule(club, 'Strength', '2027-03-22T19:00', { type: { icon: 'strength' } });
+  const strength = await schedule(club, 'Strength', '2027-03-22T19:00', {
+    type: { icon: 'strength' },
+  });
   const page = await open(club, await club.member(), '/classes');
   await expect(card(page, 'Aqua')).toContainText('No booking needed');
   await page.getByRole('checkbox', { name: 'Strength' }).press('Space');
@@ -187,6 +194,14 @@ test('the timetable remembers her filter, and opens offline with its age', async
     await button(page, 'Cancel booking').click();
     await confirm(page, 'Cancel booking');
     await expect(page.getByText('Booking cancelled')).toBeVisible();
+  });
+
+  await test.step('the confirmation goes when the booking does', async () => {
+    await button(page, 'Book').click();
+    await expect(page.getByRole('dialog', { name: "You're booked" })).toBeVisible();
+    const admin = await club.admin();
+    await admin.patch(`/sessions/${strength.id}`, { status: 'cancelled' }).expect(200);
+    await expect(page.getByRole('dialog')).toBeHidden();
   });
 });
 

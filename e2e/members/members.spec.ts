@@ -101,7 +101,7 @@ test('the desk adds a member, gives her a code and a coach, then ends, renews an
   await expect(button(page, 'End membership')).toHaveCount(0);
   expect((await admin.get(`/sessions/${session.id}`)).body.bookedCount).toBe(0);
 
-  await button(page, 'Renew membership').click();
+  await button(page, 'Renew membership').dblclick({ delay: 60 });
   await page.getByRole('radio', { name: '3 months' }).click();
   await look(page, 'members/renew');
   await confirm(page, 'Renew membership');

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { Stack } from '../base/layout';
 import { Text } from '../base/text';
 import { Button } from '../controls/button';
+import { PastDoubleTap } from '../controls/past-double-tap';
 import { useT } from '../locales';
 import { createLayers } from './layers';
 import { useOverlayStore } from './overlay-store';
@@ -31,7 +32,7 @@ export function Overlays(): ReactElement | null {
                 </Text>
                 {!!question.message && <Text color="secondary">{question.message}</Text>}
               </Stack>
-              <Stack gap="sm">
+              <PastDoubleTap>
                 <Button
                   kind={question.danger ? 'danger' : 'primary'}
                   label={question.confirmLabel}
@@ -42,7 +43,7 @@ export function Overlays(): ReactElement | null {
                   label={question.cancelLabel ?? t('notNow')}
                   onPress={() => question.answer(false)}
                 />
-              </Stack>
+              </PastDoubleTap>
             </Stack>
           </ScrollView>
         </Panel>

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Inline, Stack } from '../base/layout';
 import { Text } from '../base/text';
 import { IconButton } from '../controls/icon-button';
+import { PastDoubleTap } from '../controls/past-double-tap';
 import { useT } from '../locales';
 import { space } from '../tokens';
 import { Overlays } from './overlays';
@@ -48,8 +49,8 @@ export function Sheet({
         </Stack>
       )}
       {!!footer && (
-        <Stack gap="sm" style={styles.footer}>
-          {footer}
+        <Stack style={styles.footer}>
+          <PastDoubleTap>{footer}</PastDoubleTap>
         </Stack>
       )}
     </Panel>

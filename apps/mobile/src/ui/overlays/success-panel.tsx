@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { IconName } from '../base/icon';
 import { Button } from '../controls/button';
+import { PastDoubleTap } from '../controls/past-double-tap';
 import { useT } from '../locales';
 import { Empty } from '../states/empty';
 import { space, type Tone } from '../tokens';
@@ -32,8 +33,10 @@ export function SuccessPanel({
     <Panel label={title} onClose={onClose} overlays={<Overlays />}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <Empty icon={icon} tone={tone} title={title} message={message} />
-        {children}
-        <Button label={t('done')} onPress={onClose} />
+        <PastDoubleTap>
+          {children}
+          <Button label={t('done')} onPress={onClose} />
+        </PastDoubleTap>
       </ScrollView>
     </Panel>
   );

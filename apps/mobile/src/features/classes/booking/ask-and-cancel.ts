@@ -33,6 +33,12 @@ export async function askAndCancel({
   });
   if (!confirmed) return false;
 
+  // Promoted while the question was open: she agreed to lose a rank, not a place.
+  const latest = queryClient
+    .getQueryData(upcomingBookingsQuery.queryKey)
+    ?.find((one) => one.id === id);
+  if (kind === 'queue' && latest?.status === 'booked') return askAndCancel(latest);
+
   await thenRefresh(
     cancel(id, session.id).then(() => {
       applyOwnBooking(session.id, null);

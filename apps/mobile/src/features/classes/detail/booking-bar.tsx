@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useNow, useOnline, useUser } from '../../../data';
 import { errorCodeText, useFormat } from '../../../i18n';
-import { Banner, Button, Text, useAction } from '../../../ui';
+import { Banner, Button, PastDoubleTap, Text, useAction } from '../../../ui';
 import { askAndCancel } from '../booking/ask-and-cancel';
 import { askAndSwitch, book } from '../booking/book';
 import { BookedPanel } from '../booking/booked-panel';
@@ -46,9 +46,11 @@ export function BookingBar({ session }: { session: SessionDetail }): ReactElemen
           </Text>
         )
       )}
-      <Button {...button} busy={act.busy} onPress={act.run} />
-      {made && (
-        <BookedPanel session={session} booking={myBooking ?? made} onClose={() => setMade(null)} />
+      <PastDoubleTap layout={`${action.kind} ${made?.id}`}>
+        <Button {...button} busy={act.busy} onPress={act.run} />
+      </PastDoubleTap>
+      {myBooking && myBooking.id === made?.id && (
+        <BookedPanel session={session} booking={myBooking} onClose={() => setMade(null)} />
       )}
     </>
   );

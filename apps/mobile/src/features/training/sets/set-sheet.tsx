@@ -1,6 +1,6 @@
 import type { NewSet } from '@spotset/core/training';
 import { useState, type ReactElement } from 'react';
-import { Button, PastDoubleTap, Sheet, Stack, SwitchField, useAction } from '../../../ui';
+import { Button, Sheet, Stack, SwitchField, useAction } from '../../../ui';
 import { useT } from '../locales';
 import { useTrainingWords } from '../use-training-words';
 import { Stepper } from './stepper';
@@ -35,10 +35,10 @@ export function SetSheet(props: SetSheetProps): ReactElement {
   });
 
   const footer = (
-    <PastDoubleTap>
+    <>
       {onDelete && <Button small kind="danger" label={t('set.delete')} onPress={remove.run} />}
       <Button label={saveLabel} busy={save.busy} onPress={save.run} />
-    </PastDoubleTap>
+    </>
   );
   return (
     <Sheet title={nameOf(exerciseId)} onClose={onClose} footer={footer}>
