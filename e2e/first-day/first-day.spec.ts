@@ -174,7 +174,7 @@ test('the owner sets the club up, and its first member signs up, books, trains a
     await press(phone, 'Start next session');
     await field(phone, 'Weight').fill('20');
     for (const name of [/^Log set/, /^Finish/, 'Finish anyway']) await press(phone, name);
-    await expect(phone.getByRole('group', { name: 'Sets: 1' })).toBeVisible();
+    await expect(phone.getByRole('group', { name: 'Set: 1' })).toBeVisible();
     await press(phone, 'Done');
     await expect.poll(() => club.sql('SELECT FROM history_entries')).toHaveLength(1);
   });

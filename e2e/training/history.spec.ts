@@ -188,6 +188,7 @@ test('a refused entry stays on the phone with its reason until she discards it',
   await page.goto(`${club.url}/app/progress`);
   await tap(page, /^Tyre flip.*Not accepted/);
   await expect(page.getByRole('alert')).toContainText('not in the club’s library');
+  await expect(page.getByRole('group', { name: /^(Set|Volume):/ })).toHaveText(['1Set']);
   await look(page, 'training/entry-refused');
   await tap(page, 'Discard change');
   await confirm(page, 'Discard change');

@@ -112,7 +112,7 @@ test('she warms up, repeats a pyramid in three taps, and bends the plan to the d
     await field(page, 'Weight').fill(weight);
     await tap(page, 'Log warm-up');
   }
-  await expect(shown(page, 'Each side: 25 + 5')).toBeVisible();
+  await expect(shown(page, 'Each side: 25 + 5 kg')).toBeVisible();
   await tap(page, 'Last time: 100 kg × 8');
   await expect(beads(page, '1 of 3')).toBeVisible();
   await tap(page, 'Last time: 90 kg × 8', 'Last time: 80 kg × 8');

@@ -14,7 +14,8 @@ import { readProgramUnderWay, useOwnProgress } from './use-progress';
 
 function ProgramDetail({ program }: { program: Program }): ReactElement {
   const t = useT();
-  const { id, name, description, archived } = program;
+  const { id, name, description, weeks, archived } = program;
+  const sessions = programLength(program);
   const user = useUser();
   const followed = useOwnProgress();
   const progress = followed?.program.id === id ? followed : undefined;
@@ -64,9 +65,9 @@ function ProgramDetail({ program }: { program: Program }): ReactElement {
         <Figures
           kind="row"
           figures={[
-            { label: t('detail.weeks'), value: program.weeks },
+            { label: t('detail.weeks', { count: weeks }), value: weeks },
             { label: t('detail.perWeek'), value: `${program.sessionsPerWeek}×` },
-            { label: t('detail.sessions'), value: programLength(program) },
+            { label: t('detail.sessions', { count: sessions }), value: sessions },
           ]}
         />
         {progress && <ProgressLine progress={progress} />}

@@ -13,14 +13,15 @@ export function ManageMachinesScreen(): ReactElement {
   const t = useT();
   const view = useMachines();
   const exercises = useExercises().byId;
+  const shelf = useShelf(view);
   return (
     <ListFrame
       title={t('machines')}
       query={view.query}
-      {...useShelf(view)}
+      {...shelf}
       search
       header={
-        view.offered.length > 0 && (
+        shelf.items?.some(({ archived }) => !archived) && (
           <PrintLabelsButton label={t('label.printAll')} machines={view.offered} />
         )
       }

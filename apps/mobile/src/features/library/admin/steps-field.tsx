@@ -1,7 +1,8 @@
 import { MAX_STEPS, type NewExercise } from '@spotset/core/library';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button, FormText, IconButton, Inline, Stack, type AppForm } from '../../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, FormText, IconButton, Inline, space, Stack, type AppForm } from '../../../ui';
 import { useT } from '../locales';
 
 interface StepsFieldProps {
@@ -25,12 +26,14 @@ export function StepsField({ form, onChange }: StepsFieldProps): ReactElement {
             grow
           />
           {steps.length > 1 && (
-            <IconButton
-              kind="quiet"
-              icon="close"
-              label={t('exerciseForm.removeStep', { number: index + 1 })}
-              onPress={() => onChange(steps.filter((_, other) => other !== index))}
-            />
+            <View style={styles.belowLabel}>
+              <IconButton
+                kind="quiet"
+                icon="close"
+                label={t('exerciseForm.removeStep', { number: index + 1 })}
+                onPress={() => onChange(steps.filter((_, other) => other !== index))}
+              />
+            </View>
           )}
         </Inline>
       ))}
@@ -46,3 +49,5 @@ export function StepsField({ form, onChange }: StepsFieldProps): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ belowLabel: { marginTop: space.gutter } });

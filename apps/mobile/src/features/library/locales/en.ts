@@ -86,7 +86,7 @@ export const en = {
   scan: {
     title: 'Scan a machine',
     action: 'Scan',
-    hint: 'Point the camera at the QR code on the machine.',
+    hint: 'Point the camera at its QR code.',
     unknown: "This code is not on any of the club's machines. Scan another, or search by name.",
     unknownOffline:
       "The club's list of machines could not be refreshed, so a new machine may be missing from it.",

@@ -61,7 +61,7 @@ export function ProgramForm({ program }: { program?: Program }): ReactElement {
         {
           type: 'pair',
           fields: [
-            { type: 'number', name: 'weeks', label: t('detail.weeks'), whole: true },
+            { type: 'number', name: 'weeks', label: t('form.weeks'), whole: true },
             {
               type: 'number',
               name: 'sessionsPerWeek',

@@ -46,7 +46,7 @@ export function SessionOrderField({
   };
 
   return (
-    <Field label={t('detail.sessions')} hint={t('form.sessionsHint')} error={error}>
+    <Field label={t('form.sessions')} hint={t('form.sessionsHint')} error={error}>
       <Rows>{ids.map(row)}</Rows>
       {ids.length < MAX_PROGRAM_SESSIONS && (
         <Button

@@ -22,9 +22,11 @@ export const de: typeof en = {
   },
   detail: {
     notFound: 'Programm nicht gefunden',
-    weeks: 'Wochen',
+    weeks_one: 'Woche',
+    weeks_other: 'Wochen',
     perWeek: 'Pro Woche',
-    sessions: 'Einheiten',
+    sessions_one: 'Einheit',
+    sessions_other: 'Einheiten',
     week: 'Woche {{week}}',
     done: 'Erledigt',
     next: 'Als Nächstes',
@@ -66,6 +68,8 @@ export const de: typeof en = {
     description: 'Beschreibung',
     sex: 'Zielgruppe',
     goal: 'Ziel',
+    weeks: 'Wochen',
+    sessions: 'Einheiten',
     sessionsPerWeek: 'Einheiten pro Woche',
     sessionsHint:
       'Mitglieder machen sie immer wieder in dieser Reihenfolge, bis die Wochen um sind.',

@@ -22,9 +22,11 @@ export const fr: typeof en = {
   },
   detail: {
     notFound: 'Programme introuvable',
-    weeks: 'Semaines',
+    weeks_one: 'Semaine',
+    weeks_other: 'Semaines',
     perWeek: 'Par semaine',
-    sessions: 'Séances',
+    sessions_one: 'Séance',
+    sessions_other: 'Séances',
     week: 'Semaine {{week}}',
     done: 'Terminée',
     next: 'À suivre',
@@ -67,6 +69,8 @@ export const fr: typeof en = {
     description: 'Description',
     sex: 'Public',
     goal: 'Objectif',
+    weeks: 'Semaines',
+    sessions: 'Séances',
     sessionsPerWeek: 'Séances par semaine',
     sessionsHint:
       'Les membres les enchaînent dans cet ordre, en boucle, jusqu’à la dernière semaine.',

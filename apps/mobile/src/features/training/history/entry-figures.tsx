@@ -25,12 +25,17 @@ export function EntryFigures({ record }: { record: HistoryRecord }): ReactElemen
     standingRecords(recordsBroken(done, before?.[exerciseId], words.kindOf(exerciseId))),
   );
 
+  const volume = volumeKg(sets, words.kindOf);
   const [hasDuration, hasSets] = [record.durationMin > 0, sets.length > 0];
   const figures = [
     hasDuration && { label: t('history.duration'), value: format.minutes(record.durationMin) },
-    hasSets && { label: t('target.sets'), value: sets.length },
-    hasSets && { label: t('history.volume'), value: words.weight(volumeKg(sets, words.kindOf), 0) },
-    hasSets && hasDuration && { label: t('records.title'), value: records.length },
+    hasSets && { label: t('history.sets', { count: sets.length }), value: sets.length },
+    volume > 0 && { label: t('history.volume'), value: words.weight(volume, 0) },
+    hasSets &&
+      hasDuration && {
+        label: t('history.records', { count: records.length }),
+        value: before ? records.length : '–',
+      },
   ].filter((figure) => figure !== false);
   return (
     <>

@@ -33,7 +33,7 @@ export function Plates({ weightKg }: { weightKg: number }): ReactNode {
       </View>
       <Stack gap="none" grow>
         <Text variant="bodyStrong">
-          {plates ? t('plates.perSide', { plates }) : t('plates.barOnly')}
+          {plates ? t('plates.perSide', { plates, unit }) : t('plates.barOnly')}
         </Text>
         <Text variant="caption" color={short > 0 ? 'wait' : 'muted'}>
           {short > 0 ? t('plates.short', { bar, short, unit }) : t('plates.bar', { bar, unit })}
