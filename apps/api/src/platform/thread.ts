@@ -8,7 +8,7 @@ type Outcome<Result> = { result: Result } | Pick<Refusal, 'status' | 'body'>;
 async function runThread<Result>(entry: URL, maxHeapMb: number, input: unknown): Promise<Result> {
   const thread = new Worker(entry, {
     workerData: input,
-    resourceLimits: { maxOldGenerationSizeMb: maxHeapMb, maxYoungGenerationSizeMb: 16 },
+    resourceLimits: { maxOldGenerationSizeMb: maxHeapMb, maxYoungGenerationSizeMb: 4 },
   });
   const [outcome] = (await once(thread, 'message')
     .catch((error: NodeJS.ErrnoException) => {
