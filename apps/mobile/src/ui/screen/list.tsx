@@ -66,7 +66,12 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
         return (
           <View style={kind === 'cards' && styles.card}>
             {!!heading && (
-              <Text variant="label" color="muted" heading={2} style={index > 0 && styles.heading}>
+              <Text
+                variant="label"
+                color="muted"
+                heading={2}
+                style={[index > 0 && styles.heading, kind === 'rows' && styles.overRow]}
+              >
                 {heading}
               </Text>
             )}
@@ -111,5 +116,6 @@ const styles = StyleSheet.create({
   content: { paddingTop: space.sm, paddingBottom: space.section },
   header: { marginBottom: space.md },
   heading: { marginTop: space.card },
+  overRow: { marginBottom: space.sm },
   card: { gap: space.md, paddingBottom: space.md },
 });
