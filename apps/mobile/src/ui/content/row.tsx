@@ -25,18 +25,21 @@ export interface RowProps {
   onPress?: () => unknown;
   selected?: boolean;
   danger?: boolean;
+  /** A choice that cannot be made now, among others that can. */
+  dimmed?: boolean;
   spokenLabel?: string;
 }
 
 export function Row(props: RowProps): ReactElement {
   const { title, subtitle, icon, badge, value, actions, onPress, danger } = props;
   const roomy = !hasLargeText();
+  const ink = props.dimmed ? 'muted' : 'text';
   const content = (
     <>
       {props.leading ??
         (icon && roomy && <IconDisc name={icon} tone={danger ? 'bad' : 'neutral'} />)}
       <Stack gap="xxs" grow>
-        <Text variant="row" color={danger ? 'bad' : 'text'}>
+        <Text variant="row" color={danger ? 'bad' : ink}>
           {title}
         </Text>
         {!!subtitle && (

@@ -94,6 +94,7 @@ export function RosterRow({ entry, session, now }: RosterRowProps): ReactElement
                   trailing={false}
                   title={t(`roster.mark.${mark}`)}
                   subtitle={refusal && errorCodeText(refusal)}
+                  dimmed={refusal !== null}
                   onPress={refusal ? undefined : () => marking.run(mark)}
                 />
               );
