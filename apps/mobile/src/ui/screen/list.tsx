@@ -33,7 +33,9 @@ export interface ListProps<Item> {
 
 function NextPage({ query }: { query: QueryLike | undefined }): ReactNode {
   if (!query?.hasNextPage) return null;
-  if (!query.isFetchNextPageError) return <Skeleton count={1} />;
+  if (!query.isFetchNextPageError) {
+    return <Skeleton count={1} still={query.fetchStatus !== 'fetching'} />;
+  }
   return <ErrorState error={query.error} onRetry={() => query.fetchNextPage?.()} />;
 }
 

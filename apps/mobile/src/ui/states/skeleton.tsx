@@ -13,6 +13,8 @@ import { colors, motion, radius, sizes, space } from '../tokens';
 export interface SkeletonProps {
   shape?: 'rows' | 'cards' | 'detail';
   count?: number;
+  /** Holds a place without pulsing, which would keep the phone drawing though nothing loads. */
+  still?: boolean;
 }
 
 function Lines(): ReactElement {
@@ -25,13 +27,13 @@ function Lines(): ReactElement {
 }
 
 /** Stands in for content that is on its way, when nothing is cached. */
-export function Skeleton({ shape = 'rows', count = 4 }: SkeletonProps): ReactElement {
+export function Skeleton({ shape = 'rows', count = 4, still }: SkeletonProps): ReactElement {
   const t = useT();
   const opacity = useSharedValue(1);
   useEffect(() => {
     const fade = withTiming(motion.disabledOpacity, { duration: motion.pulseMs });
-    opacity.set(withRepeat(fade, -1, true));
-  }, [opacity]);
+    opacity.set(still ? 1 : withRepeat(fade, -1, true));
+  }, [opacity, still]);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <View accessible role="progressbar" aria-label={t('loading')}>
