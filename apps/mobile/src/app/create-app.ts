@@ -4,6 +4,8 @@ import { onLive, report } from '../data';
 import { setApiUrl } from '../data/api';
 import { setTimeSource } from '../data/clock';
 import { signOutHooks } from '../data/sign-in';
+import { addRecordTypes } from '../data/sync/record-type';
+import { addErrorTexts } from '../i18n/error-texts';
 import { install, type AppParts } from '../shell/registry';
 import { whenStarted } from '../shell/start';
 import { App } from './app';
@@ -17,9 +19,12 @@ export function createApp(parts: AppParts): ComponentType {
   setTimeSource(parts.clock);
   install(parts, features);
 
-  for (const { live = {}, signOut } of features) {
+  for (const { texts, recordTypes = [], live = {}, signOut, loaded } of features) {
+    addErrorTexts(texts);
+    addRecordTypes(recordTypes);
     for (const [topic, handler] of Object.entries(live)) onLive(topic, handler);
     if (signOut) signOutHooks.add(signOut);
+    loaded?.();
   }
 
   watchDevice();

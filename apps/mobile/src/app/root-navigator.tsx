@@ -66,11 +66,11 @@ const Screens = memo(function Screens({ audience, accountId }: ScreensProps): Re
           .filter(([, entry]) => admits(entry, audience))
           // An emptied stack starts again at whichever screen is listed first.
           .sort(([a], [b]) => Number(b === first) - Number(a === first))
-          .map(([name, { component, modal }]) => (
+          .map(([name, { getComponent, modal }]) => (
             <Stack.Screen
               key={name}
               name={name}
-              component={component}
+              getComponent={getComponent}
               options={modal ? fromBelow : undefined}
             />
           ))}

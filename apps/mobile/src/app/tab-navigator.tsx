@@ -70,11 +70,11 @@ export function TabNavigator(): ReactElement {
         )}
         tabBar={(props) => <TabBar {...props} above={<Slot name="aboveTabBar" />} />}
       >
-        {tabs.map(({ name, component }, index) => (
+        {tabs.map(({ name, getComponent }, index) => (
           <Tab.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={{
               lazy: index >= drawnAhead,
               title: t(`tabs.${name}`),

@@ -5,9 +5,6 @@ import { api } from './api';
 
 const PROBE_EVERY = 4 * SECOND;
 
-// "Online" means that our server answers, whatever the browser believes about the internet.
-onlineManager.setEventListener(() => undefined);
-
 const isOnline = (): boolean => onlineManager.isOnline();
 export const isInFront = (): boolean => focusManager.isFocused();
 
@@ -41,6 +38,8 @@ export function probeServer(): void {
 }
 
 export function keepProbingWhileOffline(): void {
+  // "Online" means that our server answers, whatever the browser believes about the internet.
+  onlineManager.setEventListener(() => undefined);
   setInterval(() => {
     if (!isOnline() && isInFront()) probeServer();
   }, PROBE_EVERY);

@@ -29,14 +29,13 @@ export interface Database extends Sql {
 
 export type Migration = string | ((tx: Sql) => Promise<void>);
 
-const migrationsByOwner = new Map<string, readonly Migration[]>();
-
 /**
- * Declares some tables by the steps that build them; a later release only ever adds a step. A
- * table of personal rows has an `accountId` column, which every statement names.
+ * Some tables, by the steps that build them; a later release only ever adds a step. A table of
+ * personal rows has an `accountId` column, which every statement names.
  */
-export function defineTables(owner: string, migrations: readonly Migration[]): void {
-  migrationsByOwner.set(owner, migrations);
+export interface Tables {
+  owner: string;
+  migrations: readonly Migration[];
 }
 
 function sqlOver(all: SqlDriver['all']): Sql {
@@ -47,12 +46,12 @@ function sqlOver(all: SqlDriver['all']): Sql {
   };
 }
 
-async function migrate(driver: SqlDriver, tx: Sql): Promise<void> {
+async function migrate(driver: SqlDriver, tx: Sql, tables: readonly Tables[]): Promise<void> {
   await driver.exec(
     'CREATE TABLE IF NOT EXISTS versions (owner TEXT PRIMARY KEY, version INTEGER)',
   );
   const versions = await tx.all<{ owner: string; version: number }>('SELECT * FROM versions');
-  for (const [owner, migrations] of migrationsByOwner) {
+  for (const { owner, migrations } of tables) {
     const due = migrations.slice(versions.find((row) => row.owner === owner)?.version);
     if (due.length === 0) continue;
     for (const step of due) await (typeof step === 'string' ? driver.exec(step) : step(tx));
@@ -60,8 +59,11 @@ async function migrate(driver: SqlDriver, tx: Sql): Promise<void> {
   }
 }
 
-/** Brings every declared table up to date, all or nothing. */
-export async function openDatabase(driver: SqlDriver): Promise<Database> {
+/** Brings the tables up to date, all or nothing. */
+export async function openDatabase(
+  driver: SqlDriver,
+  tables: readonly Tables[],
+): Promise<Database> {
   const inTurn = takeTurns();
   const direct = sqlOver((sql, params) => driver.all(sql, params));
   const opened: Database = {
@@ -81,7 +83,7 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
         }
       }, options),
   };
-  await opened.transaction((tx) => migrate(driver, tx));
+  await opened.transaction((tx) => migrate(driver, tx, tables));
   return opened;
 }
 

@@ -3,7 +3,7 @@ export type { CallOptions } from './api-client';
 export { ApiError, isApiError, isOffline } from './api-error';
 export { clock, useNow } from './clock';
 export { isInFront, onOnlineChange, useInFront, useOnline } from './connection';
-export { database, defineTables, type Sql } from './database';
+export { database, type Sql, type Tables } from './database';
 export { takeTurns } from './in-turn';
 export { onLive, useLive } from './live';
 export { notKept, queryClient, refresh } from './query-cache';

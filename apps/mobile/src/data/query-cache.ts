@@ -1,17 +1,20 @@
 import { MINUTE, SECOND } from '@spotset/core';
 import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { isApiError } from './api-error';
-import { database, defineTables, type Sql } from './database';
+import { database, type Sql, type Tables } from './database';
 import { report } from './report';
 
 const MAX_KEPT_QUERIES = 400;
 
 // A release that cannot draw an earlier one's answers adds the step `DELETE FROM queries`.
-defineTables('queries', [
-  `CREATE TABLE queries (
+export const queryTables: Tables = {
+  owner: 'queries',
+  migrations: [
+    `CREATE TABLE queries (
      accountId TEXT NOT NULL, key TEXT NOT NULL, updatedAt REAL NOT NULL, data TEXT NOT NULL,
      PRIMARY KEY (accountId, key))`,
-]);
+  ],
+};
 
 export const queryClient = new QueryClient({
   defaultOptions: {

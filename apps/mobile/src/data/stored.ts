@@ -1,13 +1,16 @@
 import type { z } from 'zod';
 import { create } from 'zustand';
-import { database, defineTables, type Sql } from './database';
+import { database, type Sql, type Tables } from './database';
 import { report } from './report';
 
-defineTables('stored', [
-  `CREATE TABLE stored (
+export const storedTables: Tables = {
+  owner: 'stored',
+  migrations: [
+    `CREATE TABLE stored (
      accountId TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL,
      PRIMARY KEY (accountId, key))`,
-]);
+  ],
+};
 
 /** A small value of the signed-in account, such as a preference or a draft. Reads never wait. */
 export interface Stored<Value> {

@@ -4,16 +4,13 @@ import { defineTask } from 'expo-task-manager';
 /** The shortest that Android allows. Both systems may wait much longer. */
 const EVERY_MINUTES = 15;
 
-/**
- * Declares work that the system runs now and then while the app is not in front. Call it as the
- * bundle loads; the function that it returns asks the system to start.
- */
-export function defineBackgroundWork(name: string, work: () => Promise<void>): () => Promise<void> {
+/** Has the system run the work now and then while the app is not in front. Call it as the bundle loads. */
+export function runInBackground(name: string, work: () => Promise<void>): Promise<void> {
   defineTask(name, () =>
     work().then(
       () => BackgroundTaskResult.Success,
       () => BackgroundTaskResult.Failed,
     ),
   );
-  return () => registerTaskAsync(name, { minimumInterval: EVERY_MINUTES });
+  return registerTaskAsync(name, { minimumInterval: EVERY_MINUTES });
 }

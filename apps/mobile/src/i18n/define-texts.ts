@@ -23,7 +23,12 @@ export type TextValues = Record<string, unknown> & { count?: number };
 
 export type Translate<Tree> = (key: TextKey<Tree>, values?: TextValues) => string;
 
-export interface Texts<Tree> {
+export interface TextSource {
+  /** For a key that is not known until it is needed, such as an error's. */
+  find: (key: string, values?: TextValues) => string | undefined;
+}
+
+export interface Texts<Tree> extends TextSource {
   /** For components: they draw again when the language changes. */
   useT: () => Translate<Tree>;
   /** For everything else, in the language of the moment. */
@@ -69,14 +74,12 @@ function translate(lng: Language, ns: string, key: string, values: TextValues = 
   return i18n.t(key, { lng, ns, count: values.count, replace });
 }
 
-/** For a key that is unique across the product, such as an error's: its text, whoever owns it. */
-export function findText(key: string, values?: TextValues): string | undefined {
+function find(ns: string, key: string, values?: TextValues): string | undefined {
   const lng = currentLanguage();
-  const owner = [...waiting.keys()].find((ns) => {
-    load(lng, ns);
-    return i18n.exists(key, { lng, ns, count: values?.count });
-  });
-  return owner && translate(lng, owner, key, values);
+  load(lng, ns);
+  return i18n.exists(key, { lng, ns, count: values?.count })
+    ? translate(lng, ns, key, values)
+    : undefined;
 }
 
 /** Makes one namespace known, in every language. English gives the keys that the others need. */
@@ -87,6 +90,7 @@ export function defineTexts<Tree extends TextTree>(
   waiting.set(namespace, { ...locales });
 
   return {
+    find: (key, values) => find(namespace, key, values),
     t: (key, values) => translate(currentLanguage(), namespace, key, values),
     useT: function useT() {
       const language = useLanguage();

@@ -1,7 +1,22 @@
 import { commonErrors, type FieldError } from '@spotset/core';
 import { isApiError } from '../data/api-error';
-import { findText, type TextValues } from './define-texts';
-import { t } from './locales';
+import type { TextSource, TextValues } from './define-texts';
+import { t, texts } from './locales';
+
+const sources: TextSource[] = [texts];
+
+export function addErrorTexts(source: TextSource): void {
+  sources.push(source);
+}
+
+/** An error's code is unique across the product, so one source at most has its text. */
+function findText(key: string, values?: TextValues): string | undefined {
+  for (const { find } of sources) {
+    const text = find(key, values);
+    if (text !== undefined) return text;
+  }
+  return undefined;
+}
 
 /** A field's fault in the member's language, from some feature's `fieldErrors`. */
 export function fieldErrorText({ code, params }: Pick<FieldError, 'code' | 'params'>): string {

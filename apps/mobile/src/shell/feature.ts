@@ -1,7 +1,10 @@
 import type { Role } from '@spotset/core/accounts';
 import type { ComponentType } from 'react';
+import type { Tables } from '../data/database';
 import type { LiveHandler } from '../data/live';
 import type { SignOutHooks } from '../data/sign-in';
+import type { RecordType } from '../data/sync';
+import type { TextSource } from '../i18n/define-texts';
 import type { ScreenName, ScreenProps, TabName } from './routes';
 import type { PartOf, SlotName } from './slots';
 
@@ -9,7 +12,7 @@ import type { PartOf, SlotName } from './slots';
 export type Audience = 'signedOut' | 'setup' | Role;
 
 export interface ScreenEntry<Name extends ScreenName = ScreenName> {
-  component: ComponentType<ScreenProps<Name>>;
+  getComponent: () => ComponentType<ScreenProps<Name>>;
   /** Such as `threads/:id`. Other params follow as a query. */
   link: string;
   /** By default, every role. */
@@ -21,12 +24,19 @@ export interface ScreenEntry<Name extends ScreenName = ScreenName> {
 }
 
 export interface TabEntry {
-  component: ComponentType;
+  getComponent: () => ComponentType;
   useBadge?: () => number | undefined;
 }
 
-/** All that a feature adds to the app. */
+/**
+ * All that a feature adds to the app. A module is run when something of it is first used, so
+ * nothing may count on being imported, and a component is named in a function.
+ */
 export interface Feature {
+  /** Also where the texts of its error codes are found. */
+  texts: TextSource;
+  tables?: Tables[];
+  recordTypes?: RecordType[];
   screens?: { [Name in ScreenName]?: ScreenEntry<Name> };
   tabs?: { [Name in TabName]?: TabEntry };
   slots?: { [Name in SlotName]?: PartOf<Name>[] };
@@ -34,6 +44,8 @@ export interface Feature {
   live?: Record<string, LiveHandler>;
   /** Mounted over the screens for as long as someone is signed in and set up. */
   mounted?: ComponentType[];
+  /** Called as the bundle loads, for what the system has to find in place at once. */
+  loaded?: () => void;
   /** Called once the local data is open, signed in or not, even when no screen is drawn. */
   started?: () => void;
   signOut?: SignOutHooks;

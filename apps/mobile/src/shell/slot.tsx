@@ -23,8 +23,8 @@ type SlotProps<Name extends keyof Slots> = { name: Name } & (object extends Slot
 
 /** Draws a slot's parts side by side in the parent's layout. */
 export function Slot<Name extends keyof Slots>({ name, props }: SlotProps<Name>): ReactNode {
-  return useSlot<keyof Slots>(name).map(({ component }, index) => {
-    const Part = component as ComponentType<object>;
+  return useSlot<keyof Slots>(name).map(({ getComponent }, index) => {
+    const Part = getComponent() as ComponentType<object>;
     return (
       <ErrorBoundary key={index} fallback={() => null}>
         <Part {...props} />

@@ -28,7 +28,7 @@ export interface Slots {
 export type PaneSlot = 'trainTabs' | 'progressTabs';
 
 export interface SlotPart<Props = object> {
-  component: ComponentType<Props>;
+  getComponent: () => ComponentType<Props>;
   /** Lower comes first. */
   order: number;
   /** By default, everyone. */

@@ -1,18 +1,28 @@
 import { openDatabase, setDatabase } from '../data/database';
 import { openDeviceMemory, recall } from '../data/device-memory';
+import { queryTables } from '../data/query-cache';
 import { resumeSignIn } from '../data/sign-in';
-import { setWriteAhead } from '../data/stored';
+import { setWriteAhead, storedTables } from '../data/stored';
 import { secureStorage } from '../device/secure-storage';
 import { soleInstance } from '../device/sole-instance';
 import { openSqlite } from '../device/sqlite';
 import { writeAhead } from '../device/write-ahead';
 import { deviceLanguage, setLanguage } from '../i18n';
+import { installedFeatures } from './registry';
 
 let started: Promise<void> | undefined;
 
 async function start(): Promise<void> {
   const driver = await soleInstance.run(openSqlite);
-  const [opened] = await Promise.all([openDatabase(driver), openDeviceMemory(secureStorage)]);
+  const tables = [
+    queryTables,
+    storedTables,
+    ...installedFeatures().flatMap(({ tables = [] }) => tables),
+  ];
+  const [opened] = await Promise.all([
+    openDatabase(driver, tables),
+    openDeviceMemory(secureStorage),
+  ]);
   setDatabase(opened);
   setWriteAhead(writeAhead);
   setLanguage(recall().language ?? deviceLanguage());

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach, expect, it, vi } from 'vitest';
 import { ApiError } from '../../src/data';
 import { openDatabase, setDatabase } from '../../src/data/database';
-import { openStoredValues } from '../../src/data/stored';
+import { openStoredValues, storedTables } from '../../src/data/stored';
 import { draftOf } from '../../src/features/contact/conversation/drafts';
 import { sendDraft, sendUnsent } from '../../src/features/contact/conversation/outbox';
 import { memorySqlite } from '../support/memory-sqlite';
@@ -26,7 +26,7 @@ function send(body: string, { photo = null, note = false } = {}) {
 }
 
 beforeAll(async () => {
-  setDatabase(await openDatabase(await memorySqlite()));
+  setDatabase(await openDatabase(await memorySqlite(), [storedTables]));
   await openStoredValues('ana');
 });
 

@@ -1,31 +1,31 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { defineTables, openDatabase } from '../../src/data/database';
+import { openDatabase } from '../../src/data/database';
 import { memorySqlite } from '../support/memory-sqlite';
 
 const first = 'CREATE TABLE counts (n INTEGER); INSERT INTO counts VALUES (0)';
 const second = "ALTER TABLE counts ADD COLUMN unit TEXT DEFAULT 'kg'";
+const counts = (...migrations) => [{ owner: 'counts', migrations }];
 
 it('runs only the steps that a later release added, and none if one fails', async () => {
   const driver = await memorySqlite();
-  defineTables('counts', [first]);
-  await (await openDatabase(driver)).run('UPDATE counts SET n = 5');
+  await (await openDatabase(driver, counts(first))).run('UPDATE counts SET n = 5');
 
-  defineTables('counts', [first, second, 'NOT SQL']);
-  await expect(openDatabase(driver)).rejects.toThrow('syntax error');
+  await expect(openDatabase(driver, counts(first, second, 'NOT SQL'))).rejects.toThrow(
+    'syntax error',
+  );
 
-  defineTables('counts', [first, second, (tx) => tx.run('UPDATE counts SET n = n * 2')]);
-  await openDatabase(driver);
-  expect(await (await openDatabase(driver)).all('SELECT * FROM counts')).toEqual([
+  const latest = counts(first, second, (tx) => tx.run('UPDATE counts SET n = n * 2'));
+  await openDatabase(driver, latest);
+  expect(await (await openDatabase(driver, latest)).all('SELECT * FROM counts')).toEqual([
     { n: 10, unit: 'kg' },
   ]);
 });
 
 it('keeps exactly the transactions that succeed, however many run at once', async () => {
-  defineTables('counts', [first]);
   await fc.assert(
     fc.asyncProperty(fc.array(fc.boolean()), async (outcomes) => {
-      const database = await openDatabase(await memorySqlite());
+      const database = await openDatabase(await memorySqlite(), counts(first));
       await Promise.allSettled(
         outcomes.map((succeeds, index) =>
           database.transaction(

@@ -18,7 +18,7 @@ async function newPhone(secret: string | null = null) {
       ...(await import('../../src/data/sign-in')),
       ...(await import('../../src/data/stored')),
     };
-    app.setDatabase(await app.openDatabase(driver));
+    app.setDatabase(await app.openDatabase(driver, [app.queryTables, app.storedTables]));
     await app.openDeviceMemory({
       get: async () => secret,
       set: async (_, value) => void (secret = value),

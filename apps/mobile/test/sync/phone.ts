@@ -3,9 +3,14 @@ import type { ApiClient } from '../../src/data/api-client';
 import { openDatabase, type SqlDriver } from '../../src/data/database';
 import { exchange } from '../../src/data/sync/exchange';
 import { listRecords } from '../../src/data/sync/read-records';
+import { recordTables } from '../../src/data/sync/record-table';
+import { addRecordTypes } from '../../src/data/sync/record-type';
 import { writeRecord } from '../../src/data/sync/write-records';
+import { exerciseDayTables } from '../../src/features/training/exercise-days';
 import { historyRecords } from '../../src/features/training/record-types';
 import { memorySqlite } from '../support/memory-sqlite';
+
+addRecordTypes([historyRecords]);
 
 /** The app's real queue on real SQLite. Hand in another phone's `driver` to restart that phone. */
 export async function openPhone(
@@ -17,7 +22,10 @@ export async function openPhone(
   }: { driver?: SqlDriver; accountId?: string; now?: () => Date } = {},
 ) {
   driver ??= await memorySqlite();
-  const store = { database: await openDatabase(driver), accountId };
+  const store = {
+    database: await openDatabase(driver, [recordTables, exerciseDayTables]),
+    accountId,
+  };
   return {
     driver,
     store,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createElement, type ReactElement, type ReactNode } from 'react';
 import { Slot, useSlot, useTabParams } from '../../shell';
 import type { PaneSlot } from '../../shell/slots';
 import { Screen, Tabs } from '../../ui';
@@ -23,7 +23,7 @@ function PaneHub({ title, slot, actions }: PaneHubProps): ReactElement {
   );
   return (
     <Screen title={title} actions={actions} sticky={tabs} scroll={false}>
-      {shown && <shown.component key={shown.key} />}
+      {shown && createElement(shown.getComponent(), { key: shown.key })}
     </Screen>
   );
 }

@@ -9,9 +9,8 @@ export {
   useRecords,
 } from './own-records';
 export { countUnsent, listRecords } from './read-records';
-export type { RecordStore } from './record-table';
+export { recordTables, type RecordStore } from './record-table';
 export {
-  defineRecordType,
   type LocalRecord,
   type RecordType,
   type RecordUpdate,

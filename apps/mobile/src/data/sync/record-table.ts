@@ -1,8 +1,10 @@
-import { defineTables, type Database, type Sql } from '../database';
+import type { Database, Sql, Tables } from '../database';
 import type { RecordType, RecordUpdate, SyncState } from './record-type';
 
-defineTables('sync', [
-  `CREATE TABLE records (
+export const recordTables: Tables = {
+  owner: 'sync',
+  migrations: [
+    `CREATE TABLE records (
      accountId TEXT NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL,
      state TEXT NOT NULL, updatedAt TEXT NOT NULL, sortKey TEXT NOT NULL, refId TEXT,
      refusal TEXT, record TEXT, serverCopy TEXT,
@@ -12,7 +14,8 @@ defineTables('sync', [
    CREATE INDEX records_by_state ON records (accountId, state, updatedAt);
    CREATE TABLE sync_cursors (
      accountId TEXT PRIMARY KEY, cursor TEXT NOT NULL, types TEXT NOT NULL)`,
-]);
+  ],
+};
 
 /** One account's records in one database. */
 export interface RecordStore {

@@ -34,8 +34,7 @@ export interface LocalRecord<Fields> {
 
 export const recordTypes = new Map<string, RecordType>();
 
-/** Call it at module level, so that the type is known before the first sync. */
-export function defineRecordType<Fields>(type: RecordType<Fields>): RecordType<Fields> {
-  recordTypes.set(type.name, type);
-  return type;
+/** The queue passes over any type that it has not been told of. */
+export function addRecordTypes(types: readonly RecordType[]): void {
+  for (const type of types) recordTypes.set(type.name, type);
 }

@@ -21,6 +21,8 @@ export interface AlertTap {
 export type AlertPermission = 'granted' | 'denied' | 'unasked';
 
 export interface SystemAlerts {
+  /** A phone loses a tap unless this is called as the bundle loads, also when no screen is drawn. */
+  listen?: () => void;
   permission(): Promise<AlertPermission>;
   requestPermission(): Promise<AlertPermission>;
   /** Where a refusal can be undone. A browser has no way to open that page. */

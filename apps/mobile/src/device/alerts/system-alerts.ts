@@ -74,13 +74,14 @@ function relayEvent({ type, detail }: Event): void {
   if (type === EventType.PRESS || type === EventType.ACTION_PRESS) relayPress(detail);
 }
 
-// notifee needs its observers as soon as the bundle loads, also when no screen is drawn.
-notifee.onForegroundEvent(relayEvent);
-notifee.onBackgroundEvent((event) => Promise.resolve(relayEvent(event)));
-if (isAndroid) {
-  void notifee.getInitialNotification().then((press) => {
-    if (press && press.notification.id !== lastTap) relayPress(press);
-  });
+function listen(): void {
+  notifee.onForegroundEvent(relayEvent);
+  notifee.onBackgroundEvent((event) => Promise.resolve(relayEvent(event)));
+  if (isAndroid) {
+    void notifee.getInitialNotification().then((press) => {
+      if (press && press.notification.id !== lastTap) relayPress(press);
+    });
+  }
 }
 
 async function permission(): Promise<AlertPermission> {
@@ -92,6 +93,7 @@ async function permission(): Promise<AlertPermission> {
 }
 
 export const systemAlerts: SystemAlerts = {
+  listen,
   permission,
   async requestPermission() {
     await notifee.requestPermission();

@@ -6,6 +6,7 @@ import { ForgotScreen } from './entering/forgot-screen';
 import { MailedLinkScreen } from './entering/mailed-link-screen';
 import { SignInScreen } from './entering/sign-in-screen';
 import { SignUpScreen } from './entering/sign-up-screen';
+import { texts } from './locales';
 import { DeleteAccountScreen } from './profile/delete-account-screen';
 import { EditProfileScreen } from './profile/edit-profile-screen';
 import { PasswordScreen } from './profile/password-screen';
@@ -28,22 +29,33 @@ declare module '../../shell/routes' {
 }
 
 export const accounts: Feature = {
+  texts,
   screens: {
-    SignIn: { component: SignInScreen, link: 'sign-in', roles: ['signedOut'], first: true },
-    SignUp: { component: SignUpScreen, link: 'sign-up', roles: ['signedOut'] },
-    Forgot: { component: ForgotScreen, link: 'forgot', roles: ['signedOut'] },
+    SignIn: {
+      getComponent: () => SignInScreen,
+      link: 'sign-in',
+      roles: ['signedOut'],
+      first: true,
+    },
+    SignUp: { getComponent: () => SignUpScreen, link: 'sign-up', roles: ['signedOut'] },
+    Forgot: { getComponent: () => ForgotScreen, link: 'forgot', roles: ['signedOut'] },
     MailedLink: {
-      component: MailedLinkScreen,
+      getComponent: () => MailedLinkScreen,
       link: 'link/:purpose',
       roles: ['signedOut', 'setup', ...roles],
     },
-    ProfileSetup: { component: ProfileSetupScreen, link: 'welcome', roles: ['setup'], first: true },
-    Profile: { component: ProfileScreen, link: 'profile' },
-    EditProfile: { component: EditProfileScreen, link: 'profile/edit' },
-    Password: { component: PasswordScreen, link: 'profile/password' },
-    DeleteAccount: { component: DeleteAccountScreen, link: 'profile/delete' },
+    ProfileSetup: {
+      getComponent: () => ProfileSetupScreen,
+      link: 'welcome',
+      roles: ['setup'],
+      first: true,
+    },
+    Profile: { getComponent: () => ProfileScreen, link: 'profile' },
+    EditProfile: { getComponent: () => EditProfileScreen, link: 'profile/edit' },
+    Password: { getComponent: () => PasswordScreen, link: 'profile/password' },
+    DeleteAccount: { getComponent: () => DeleteAccountScreen, link: 'profile/delete' },
   },
-  slots: { headerButtons: [{ component: ProfileButton, order: 30 }] },
+  slots: { headerButtons: [{ getComponent: () => ProfileButton, order: 30 }] },
   live: { [accountTopics.account]: () => refresh(meKey) },
   mounted: [AccountKeeper],
   started: keepRevoking,

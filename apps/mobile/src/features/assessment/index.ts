@@ -9,8 +9,8 @@ import { ForgetFormerMembers } from './coach/forget-former-members';
 import { refreshCoachedMembers } from './coach/member-calls';
 import { MyMembersScreen } from './coach/my-members-screen';
 import { MetricFormScreen } from './metric-form-screen';
-import { t } from './locales';
-import { METRICS_KEY } from './metric-entries';
+import { t, texts } from './locales';
+import { metricRecords, METRICS_KEY } from './metric-entries';
 
 declare module '../../shell/routes' {
   interface Screens {
@@ -20,20 +20,22 @@ declare module '../../shell/routes' {
 }
 
 export const assessment: Feature = {
-  tabs: { MyMembers: { component: MyMembersScreen } },
+  texts,
+  recordTypes: [metricRecords],
+  tabs: { MyMembers: { getComponent: () => MyMembersScreen } },
   screens: {
-    MetricForm: { component: MetricFormScreen, link: 'assessment/entry' },
+    MetricForm: { getComponent: () => MetricFormScreen, link: 'assessment/entry' },
     CoachedMember: {
-      component: CoachedMemberScreen,
+      getComponent: () => CoachedMemberScreen,
       link: 'coaching/:userId',
       roles: ['coach', 'admin'],
     },
   },
   slots: {
     progressTabs: [
-      { key: 'assessment', label: () => t('title'), component: AssessmentPane, order: 20 },
+      { key: 'assessment', label: () => t('title'), getComponent: () => AssessmentPane, order: 20 },
     ],
-    memberExtras: [{ component: AssessmentRow, order: 10 }],
+    memberExtras: [{ getComponent: () => AssessmentRow, order: 10 }],
   },
   live: {
     [assessmentTopics.changed]: ({ userId }: MetricNews) => refresh([METRICS_KEY, userId]),

@@ -9,23 +9,23 @@ import { useEffect } from 'react';
 import { isApiError, notKept, queryClient, useUser } from '../../data';
 import { readAll } from '../../data/read-all';
 import {
-  defineRecordType,
   deleteRecord,
   saveRecord,
   useOnceSynced,
   useRecords,
   type LocalRecord,
+  type RecordType,
 } from '../../data/sync';
 import type { QueryLike } from '../../ui';
 import { refreshCoachedMembers } from './coach/member-calls';
 
 export const METRICS_KEY = 'metrics';
 
-export const metricRecords = defineRecordType({
+export const metricRecords: RecordType<MetricRecord> = {
   name: METRIC_RECORD_TYPE,
   schema: metricRecordSchema,
   refId: ({ userId }) => userId ?? null,
-});
+};
 
 export type Entry = LocalRecord<MetricRecord>;
 type FetchedEntry = MetricRecord & { id: string };

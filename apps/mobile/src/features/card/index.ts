@@ -10,6 +10,7 @@ import { ReportScreen } from './admin/report-screen';
 import { DeskButton, ManagePartnerRows, ResetCardRow } from './admin/staff-entries';
 import { holdersKey } from './desk/desk-calls';
 import { DeskScreen } from './desk/desk-screen';
+import { texts } from './locales';
 import { OfferScreen } from './offers/offer-screen';
 import { PartnerScreen } from './offers/partner-screen';
 import { partnersKey } from './offers/partner-calls';
@@ -44,29 +45,38 @@ const admin = { roles: ['admin'] } as const;
 const partnerLink = 'manage/partners/:partnerId';
 
 export const card: Feature = {
+  texts,
   screens: {
-    Card: { component: CardScreen, link: 'card', ...member },
-    UsedOffers: { component: UsedOffersScreen, link: 'card/used', ...member },
-    Partner: { component: PartnerScreen, link: 'partners/:partnerId', ...member },
-    Offer: { component: OfferScreen, link: 'partners/:partnerId/offers/:offerId', ...member },
-    CardDesk: { component: DeskScreen, link: 'scan-card', ...staff },
-    ManagePartners: { component: PartnerListScreen, link: 'manage/partners', ...admin },
-    NewPartner: { component: NewPartnerScreen, link: 'manage/partners/new', ...admin },
-    ManagePartner: { component: PartnerOverviewScreen, link: partnerLink, ...admin },
-    EditPartner: { component: EditPartnerScreen, link: `${partnerLink}/edit`, ...admin },
-    NewOffer: { component: NewOfferScreen, link: `${partnerLink}/offers/new`, ...admin },
-    EditOffer: { component: EditOfferScreen, link: `${partnerLink}/offers/:offerId`, ...admin },
-    RedemptionReport: { component: ReportScreen, link: 'manage/redemptions', ...admin },
+    Card: { getComponent: () => CardScreen, link: 'card', ...member },
+    UsedOffers: { getComponent: () => UsedOffersScreen, link: 'card/used', ...member },
+    Partner: { getComponent: () => PartnerScreen, link: 'partners/:partnerId', ...member },
+    Offer: {
+      getComponent: () => OfferScreen,
+      link: 'partners/:partnerId/offers/:offerId',
+      ...member,
+    },
+    CardDesk: { getComponent: () => DeskScreen, link: 'scan-card', ...staff },
+    ManagePartners: { getComponent: () => PartnerListScreen, link: 'manage/partners', ...admin },
+    NewPartner: { getComponent: () => NewPartnerScreen, link: 'manage/partners/new', ...admin },
+    ManagePartner: { getComponent: () => PartnerOverviewScreen, link: partnerLink, ...admin },
+    EditPartner: { getComponent: () => EditPartnerScreen, link: `${partnerLink}/edit`, ...admin },
+    NewOffer: { getComponent: () => NewOfferScreen, link: `${partnerLink}/offers/new`, ...admin },
+    EditOffer: {
+      getComponent: () => EditOfferScreen,
+      link: `${partnerLink}/offers/:offerId`,
+      ...admin,
+    },
+    RedemptionReport: { getComponent: () => ReportScreen, link: 'manage/redemptions', ...admin },
   },
   slots: {
-    homeCards: [{ component: EndingNotice, order: 10, ...member }],
+    homeCards: [{ getComponent: () => EndingNotice, order: 10, ...member }],
     headerButtons: [
-      { component: CardButton, order: 20, ...member },
-      { component: DeskButton, order: 20, ...staff },
+      { getComponent: () => CardButton, order: 20, ...member },
+      { getComponent: () => DeskButton, order: 20, ...staff },
     ],
-    clubSections: [{ component: CardSummary, order: 10, ...member }],
-    manageClub: [{ component: ManagePartnerRows, order: 40 }],
-    memberExtras: [{ component: ResetCardRow, order: 30, ...admin }],
+    clubSections: [{ getComponent: () => CardSummary, order: 10, ...member }],
+    manageClub: [{ getComponent: () => ManagePartnerRows, order: 40 }],
+    memberExtras: [{ getComponent: () => ResetCardRow, order: 30, ...admin }],
   },
   live: {
     [accountTopics.account]: () => refresh(cardKey),

@@ -12,6 +12,7 @@ import { ClashPrompt } from './booking/clash-prompt';
 import { ClassesScreen } from './classes-screen';
 import { ClassDetailScreen } from './detail/class-detail-screen';
 import { KeepClassesCached } from './keep-classes-cached';
+import { texts } from './locales';
 import { NextClassCard } from './my-bookings/next-class-card';
 import { classKeys } from './queries';
 import { RosterScreen } from './roster/roster-screen';
@@ -34,26 +35,47 @@ const admin = ['admin'] as const;
 const member = ['member'] as const;
 
 export const classes: Feature = {
+  texts,
   tabs: {
-    Classes: { component: ClassesScreen },
-    Today: { component: TodayScreen },
-    Timetable: { component: AdminTimetableScreen },
+    Classes: { getComponent: () => ClassesScreen },
+    Today: { getComponent: () => TodayScreen },
+    Timetable: { getComponent: () => AdminTimetableScreen },
   },
   screens: {
-    ClassDetail: { component: ClassDetailScreen, link: 'sessions/:id' },
-    Roster: { component: RosterScreen, link: 'sessions/:id/roster', roles: ['coach', 'admin'] },
-    NewClassSession: { component: NewSessionScreen, link: 'manage/timetable/new', roles: admin },
-    EditClassSession: { component: EditSessionScreen, link: 'sessions/:id/edit', roles: admin },
-    ClassTypes: { component: ClassTypesScreen, link: 'manage/class-types', roles: admin },
-    ClassTypeForm: { component: ClassTypeFormScreen, link: 'manage/class-type', roles: admin },
-    BookingPolicy: { component: BookingPolicyScreen, link: 'manage/booking-limit', roles: admin },
+    ClassDetail: { getComponent: () => ClassDetailScreen, link: 'sessions/:id' },
+    Roster: {
+      getComponent: () => RosterScreen,
+      link: 'sessions/:id/roster',
+      roles: ['coach', 'admin'],
+    },
+    NewClassSession: {
+      getComponent: () => NewSessionScreen,
+      link: 'manage/timetable/new',
+      roles: admin,
+    },
+    EditClassSession: {
+      getComponent: () => EditSessionScreen,
+      link: 'sessions/:id/edit',
+      roles: admin,
+    },
+    ClassTypes: { getComponent: () => ClassTypesScreen, link: 'manage/class-types', roles: admin },
+    ClassTypeForm: {
+      getComponent: () => ClassTypeFormScreen,
+      link: 'manage/class-type',
+      roles: admin,
+    },
+    BookingPolicy: {
+      getComponent: () => BookingPolicyScreen,
+      link: 'manage/booking-limit',
+      roles: admin,
+    },
   },
   slots: {
     homeCards: [
-      { component: ClashPrompt, order: 10, roles: member },
-      { component: NextClassCard, order: 20, roles: member },
+      { getComponent: () => ClashPrompt, order: 10, roles: member },
+      { getComponent: () => NextClassCard, order: 20, roles: member },
     ],
-    manageClasses: [{ component: ManageRows, order: 10 }],
+    manageClasses: [{ getComponent: () => ManageRows, order: 10 }],
   },
   live: {
     [classTopics.places]: applyPlaces,

@@ -6,6 +6,7 @@ import { ClubDetailsForm } from './club-details-form';
 import { ClubInfoCard, ClubKeeper, ManageClubRows } from './club-entries';
 import { ClubHoursForm } from './club-hours-form';
 import { ClubInfoScreen } from './club-info-screen';
+import { texts } from './locales';
 import { SetupReminder } from './setup-reminder';
 
 declare module '../../shell/routes' {
@@ -17,15 +18,16 @@ declare module '../../shell/routes' {
 }
 
 export const club: Feature = {
+  texts,
   screens: {
-    ClubInfo: { component: ClubInfoScreen, link: 'club/info' },
-    ClubDetailsForm: { component: ClubDetailsForm, link: 'manage/club', roles: ['admin'] },
-    ClubHoursForm: { component: ClubHoursForm, link: 'manage/hours', roles: ['admin'] },
+    ClubInfo: { getComponent: () => ClubInfoScreen, link: 'club/info' },
+    ClubDetailsForm: { getComponent: () => ClubDetailsForm, link: 'manage/club', roles: ['admin'] },
+    ClubHoursForm: { getComponent: () => ClubHoursForm, link: 'manage/hours', roles: ['admin'] },
   },
   slots: {
-    setupReminders: [{ component: SetupReminder, order: 10 }],
-    clubSections: [{ component: ClubInfoCard, order: 20 }],
-    manageClub: [{ component: ManageClubRows, order: 10 }],
+    setupReminders: [{ getComponent: () => SetupReminder, order: 10 }],
+    clubSections: [{ getComponent: () => ClubInfoCard, order: 20 }],
+    manageClub: [{ getComponent: () => ManageClubRows, order: 10 }],
   },
   live: { [clubTopics.info]: () => refresh(clubKey) },
   mounted: [ClubKeeper],

@@ -8,6 +8,7 @@ import { forgetSendings } from './conversation/outbox';
 import { useOpenCount } from './desk/desk-calls';
 import { InboxScreen } from './desk/inbox-screen';
 import { AskAboutClassRow, ContactSection, ManageAnswersRows, WriteToMemberRow } from './entries';
+import { texts } from './locales';
 import { ThreadKeeper } from './member/thread-keeper';
 import { ThreadsScreen } from './member/threads-screen';
 import type { Occasion } from './new-thread/new-thread-draft';
@@ -33,26 +34,31 @@ const admin = { roles: ['admin'] } as const;
 const both = { roles: ['member', 'admin'] } as const;
 
 export const contact: Feature = {
+  texts,
   screens: {
-    Threads: { component: ThreadsScreen, link: 'threads', ...member },
-    Thread: { component: ThreadScreen, link: 'threads/:id', ...both },
-    NewThread: { component: NewThreadScreen, link: 'contact/new', ...both },
-    Faq: { component: FaqScreen, link: 'contact/faq', ...member },
-    ManageFaq: { component: ManageFaqScreen, link: 'manage/faq', ...admin },
-    FaqForm: { component: FaqFormScreen, link: 'manage/faq/edit', ...admin },
-    SavedReplies: { component: SavedRepliesScreen, link: 'manage/saved-replies', ...admin },
+    Threads: { getComponent: () => ThreadsScreen, link: 'threads', ...member },
+    Thread: { getComponent: () => ThreadScreen, link: 'threads/:id', ...both },
+    NewThread: { getComponent: () => NewThreadScreen, link: 'contact/new', ...both },
+    Faq: { getComponent: () => FaqScreen, link: 'contact/faq', ...member },
+    ManageFaq: { getComponent: () => ManageFaqScreen, link: 'manage/faq', ...admin },
+    FaqForm: { getComponent: () => FaqFormScreen, link: 'manage/faq/edit', ...admin },
+    SavedReplies: {
+      getComponent: () => SavedRepliesScreen,
+      link: 'manage/saved-replies',
+      ...admin,
+    },
     SavedReplyForm: {
-      component: SavedReplyFormScreen,
+      getComponent: () => SavedReplyFormScreen,
       link: 'manage/saved-replies/edit',
       ...admin,
     },
   },
-  tabs: { Messages: { component: InboxScreen, useBadge: useOpenCount } },
+  tabs: { Messages: { getComponent: () => InboxScreen, useBadge: useOpenCount } },
   slots: {
-    clubSections: [{ component: ContactSection, order: 30, ...member }],
-    classExtras: [{ component: AskAboutClassRow, order: 30, ...member }],
-    memberExtras: [{ component: WriteToMemberRow, order: 10, ...admin }],
-    manageClub: [{ component: ManageAnswersRows, order: 40 }],
+    clubSections: [{ getComponent: () => ContactSection, order: 30, ...member }],
+    classExtras: [{ getComponent: () => AskAboutClassRow, order: 30, ...member }],
+    memberExtras: [{ getComponent: () => WriteToMemberRow, order: 10, ...admin }],
+    manageClub: [{ getComponent: () => ManageAnswersRows, order: 40 }],
   },
   live: {
     [contactTopics.thread]: refreshThread,

@@ -1,4 +1,8 @@
 import type { Feature } from '../../shell';
 import { HomeScreen } from './home-screen';
+import { texts } from './locales';
 
-export const home: Feature = { tabs: { Home: { component: HomeScreen } } };
+export const home: Feature = {
+  texts,
+  tabs: { Home: { getComponent: () => HomeScreen } },
+};

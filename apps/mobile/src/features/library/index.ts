@@ -9,7 +9,7 @@ import { KeepLibrary, ManageRows, ScanButton } from './entries';
 import { ExerciseScreen } from './exercise-screen';
 import { ExercisesPane } from './exercises-pane';
 import { ExercisesScreen } from './exercises-screen';
-import { t } from './locales';
+import { t, texts } from './locales';
 import { MachineScreen } from './machine-screen';
 import { MachinesScreen } from './machines-screen';
 import { ScanScreen } from './scan-screen';
@@ -40,31 +40,45 @@ declare module '../../shell/slots' {
 }
 
 export const library: Feature = {
+  texts,
   screens: {
-    Exercise: { component: ExerciseScreen, link: 'exercises/:id' },
-    Exercises: { component: ExercisesScreen, link: 'exercises' },
-    Machine: { component: MachineScreen, link: 'machines/:id' },
-    Machines: { component: MachinesScreen, link: 'machines' },
-    ScanMachine: { component: ScanScreen, link: 'scan' },
+    Exercise: { getComponent: () => ExerciseScreen, link: 'exercises/:id' },
+    Exercises: { getComponent: () => ExercisesScreen, link: 'exercises' },
+    Machine: { getComponent: () => MachineScreen, link: 'machines/:id' },
+    Machines: { getComponent: () => MachinesScreen, link: 'machines' },
+    ScanMachine: { getComponent: () => ScanScreen, link: 'scan' },
     ManageExercises: {
-      component: ManageExercisesScreen,
+      getComponent: () => ManageExercisesScreen,
       link: 'manage/exercises',
       roles: ['admin'],
     },
     ExerciseForm: {
-      component: ExerciseFormScreen,
+      getComponent: () => ExerciseFormScreen,
       link: 'manage/exercises/edit',
       roles: ['admin'],
     },
-    ManageMachines: { component: ManageMachinesScreen, link: 'manage/machines', roles: ['admin'] },
-    MachineForm: { component: MachineFormScreen, link: 'manage/machines/edit', roles: ['admin'] },
+    ManageMachines: {
+      getComponent: () => ManageMachinesScreen,
+      link: 'manage/machines',
+      roles: ['admin'],
+    },
+    MachineForm: {
+      getComponent: () => MachineFormScreen,
+      link: 'manage/machines/edit',
+      roles: ['admin'],
+    },
   },
   slots: {
     trainTabs: [
-      { key: 'exercises', label: () => t('exercises'), component: ExercisesPane, order: 30 },
+      {
+        key: 'exercises',
+        label: () => t('exercises'),
+        getComponent: () => ExercisesPane,
+        order: 30,
+      },
     ],
-    trainButtons: [{ component: ScanButton, order: 10 }],
-    manageTraining: [{ component: ManageRows, order: 10 }],
+    trainButtons: [{ getComponent: () => ScanButton, order: 10 }],
+    manageTraining: [{ getComponent: () => ManageRows, order: 10 }],
   },
   live: { [libraryTopics.changed]: () => refresh(['library']) },
   mounted: [KeepLibrary],

@@ -5,6 +5,7 @@ import { MemberScreen } from './directory/member-screen';
 import { MembersScreen } from './directory/members-screen';
 import { EmptyListReminder } from './empty-list-reminder';
 import { ImportScreen } from './import/import-screen';
+import { texts } from './locales';
 import { ManageRows } from './manage-rows';
 import { refreshMemberships } from './membership-calls';
 import { refreshStaff } from './staff-calls';
@@ -27,19 +28,20 @@ declare module '../../shell/routes' {
 const roles = ['admin'] as const;
 
 export const members: Feature = {
-  tabs: { Members: { component: MembersScreen } },
+  texts,
+  tabs: { Members: { getComponent: () => MembersScreen } },
   screens: {
-    NewMember: { component: NewMemberScreen, link: 'members/new', roles },
-    MemberImport: { component: ImportScreen, link: 'members/import', roles },
-    Member: { component: MemberScreen, link: 'members/:id', roles },
-    EditMember: { component: EditMemberScreen, link: 'members/:id/edit', roles },
-    Staff: { component: StaffScreen, link: 'manage/staff', roles },
-    InviteStaff: { component: InviteForm, link: 'manage/staff/new', roles },
-    StaffMember: { component: StaffMemberScreen, link: 'manage/staff/:id', roles },
+    NewMember: { getComponent: () => NewMemberScreen, link: 'members/new', roles },
+    MemberImport: { getComponent: () => ImportScreen, link: 'members/import', roles },
+    Member: { getComponent: () => MemberScreen, link: 'members/:id', roles },
+    EditMember: { getComponent: () => EditMemberScreen, link: 'members/:id/edit', roles },
+    Staff: { getComponent: () => StaffScreen, link: 'manage/staff', roles },
+    InviteStaff: { getComponent: () => InviteForm, link: 'manage/staff/new', roles },
+    StaffMember: { getComponent: () => StaffMemberScreen, link: 'manage/staff/:id', roles },
   },
   slots: {
-    setupReminders: [{ component: EmptyListReminder, order: 20 }],
-    managePeople: [{ component: ManageRows, order: 10 }],
+    setupReminders: [{ getComponent: () => EmptyListReminder, order: 20 }],
+    managePeople: [{ getComponent: () => ManageRows, order: 10 }],
   },
   live: { [accountTopics.memberships]: refreshMemberships, [accountTopics.staff]: refreshStaff },
 };

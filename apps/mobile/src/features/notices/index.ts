@@ -17,7 +17,8 @@ import { AnnouncementScreen } from './inbox/announcement-screen';
 import { hearOfNews } from './inbox/inbox';
 import { InboxScreen } from './inbox/inbox-screen';
 import { KeepInbox, KeepPushToken, KeepReminders, ReadWhatIsOpen } from './keepers';
-import { afterLiveGap, forgetNotices, startNotices } from './lifecycle';
+import { afterLiveGap, forgetNotices, listenToSystem, startNotices } from './lifecycle';
+import { texts } from './locales';
 import { NoticeSettingsScreen } from './settings/settings-screen';
 
 declare module '../../shell/routes' {
@@ -36,22 +37,23 @@ declare module '../../shell/routes' {
 const roles = ['admin'] as const;
 
 export const notices: Feature = {
+  texts,
   screens: {
-    Inbox: { component: InboxScreen, link: 'inbox' },
-    Announcement: { component: AnnouncementScreen, link: 'inbox/:id' },
-    NoticeSettings: { component: NoticeSettingsScreen, link: 'profile/notifications' },
-    Broadcasts: { component: BroadcastsScreen, link: 'manage/broadcasts', roles },
-    NewBroadcast: { component: BroadcastForm, link: 'manage/broadcasts/new', roles },
-    Broadcast: { component: BroadcastScreen, link: 'manage/broadcasts/:id', roles },
-    Closures: { component: ClosuresScreen, link: 'manage/closures', roles },
-    NewClosure: { component: ClosureForm, link: 'manage/closures/new', roles },
+    Inbox: { getComponent: () => InboxScreen, link: 'inbox' },
+    Announcement: { getComponent: () => AnnouncementScreen, link: 'inbox/:id' },
+    NoticeSettings: { getComponent: () => NoticeSettingsScreen, link: 'profile/notifications' },
+    Broadcasts: { getComponent: () => BroadcastsScreen, link: 'manage/broadcasts', roles },
+    NewBroadcast: { getComponent: () => BroadcastForm, link: 'manage/broadcasts/new', roles },
+    Broadcast: { getComponent: () => BroadcastScreen, link: 'manage/broadcasts/:id', roles },
+    Closures: { getComponent: () => ClosuresScreen, link: 'manage/closures', roles },
+    NewClosure: { getComponent: () => ClosureForm, link: 'manage/closures/new', roles },
   },
   slots: {
-    headerButtons: [{ component: Bell, order: 10 }],
-    homeCards: [{ component: LatestAnnouncement, order: 50 }],
-    classExtras: [{ component: FollowRow, order: 20, roles: ['member'] }],
-    profileRows: [{ component: SettingsRow, order: 10 }],
-    manageClub: [{ component: ManageRows, order: 5 }],
+    headerButtons: [{ getComponent: () => Bell, order: 10 }],
+    homeCards: [{ getComponent: () => LatestAnnouncement, order: 50 }],
+    classExtras: [{ getComponent: () => FollowRow, order: 20, roles: ['member'] }],
+    profileRows: [{ getComponent: () => SettingsRow, order: 10 }],
+    manageClub: [{ getComponent: () => ManageRows, order: 5 }],
   },
   live: {
     [INBOX_TOPIC]: hearOfNews,
@@ -61,6 +63,7 @@ export const notices: Feature = {
     [LIVE_READY]: afterLiveGap,
   },
   mounted: [KeepInbox, KeepPushToken, KeepReminders, ReadWhatIsOpen, NoticeBanner],
+  loaded: listenToSystem,
   started: startNotices,
   signOut: { after: forgetNotices },
 };

@@ -1,7 +1,7 @@
 import type { PushMessage } from '@spotset/core/notices';
 import { currentUser, onOnlineChange, queryClient, report } from '../../data';
 import { systemAlerts, type AlertTap } from '../../device/alerts';
-import { defineBackgroundWork } from '../../device/background-work';
+import { runInBackground } from '../../device/background-work';
 import { appParts, openLink, whenStarted } from '../../shell';
 import { bookingCalls } from '../classes/calls';
 import { upcomingBookingsQuery } from '../classes/queries';
@@ -27,8 +27,6 @@ async function catchUpOnEverything(): Promise<void> {
   await syncReminders();
 }
 
-const startCatchingUp = defineBackgroundWork('catch-up', catchUpOnEverything);
-
 function hearPush({ userId, announcement }: PushMessage): void {
   if (userId === currentUser()?.id) quietly(inbox.take(announcement).then(catchUpOnEverything));
 }
@@ -39,10 +37,15 @@ function followTap({ id, link }: AlertTap): void {
   if (link) openLink(link);
 }
 
+/** The system may start the app only to report a tap, or to have it catch up. */
+export function listenToSystem(): void {
+  systemAlerts.listen?.();
+  runInBackground('catch-up', catchUpOnEverything).catch(report);
+}
+
 export function startNotices(): void {
   systemAlerts.onTap(followTap);
   appParts().pushChannel?.onMessage(hearPush);
-  startCatchingUp().catch(report);
   onOnlineChange((online) => online && quietly(syncPushToken()));
   if (!currentUser()) quietly(syncPushToken());
 }

@@ -5,7 +5,7 @@ import { ManageProgramsScreen } from './admin/manage-programs-screen';
 import { ProgramFormScreen } from './admin/program-form';
 import { ENROLMENT_KEY } from './enrolment-calls';
 import { KeepPrograms, ManageProgramsRow } from './entries';
-import { t } from './locales';
+import { t, texts } from './locales';
 import { MemberProgramSection } from './member-program';
 import { NextSessionCard } from './next-session-card';
 import { ProgramScreen } from './program-screen';
@@ -20,18 +20,27 @@ declare module '../../shell/routes' {
 }
 
 export const programs: Feature = {
+  texts,
   screens: {
-    Program: { component: ProgramScreen, link: 'programs/:id' },
-    ManagePrograms: { component: ManageProgramsScreen, link: 'manage/programs', roles: ['admin'] },
-    ProgramForm: { component: ProgramFormScreen, link: 'manage/programs/edit', roles: ['admin'] },
+    Program: { getComponent: () => ProgramScreen, link: 'programs/:id' },
+    ManagePrograms: {
+      getComponent: () => ManageProgramsScreen,
+      link: 'manage/programs',
+      roles: ['admin'],
+    },
+    ProgramForm: {
+      getComponent: () => ProgramFormScreen,
+      link: 'manage/programs/edit',
+      roles: ['admin'],
+    },
   },
   slots: {
-    homeCards: [{ component: NextSessionCard, order: 30 }],
+    homeCards: [{ getComponent: () => NextSessionCard, order: 30 }],
     trainTabs: [
-      { key: 'programs', label: () => t('programs'), component: ProgramsPane, order: 10 },
+      { key: 'programs', label: () => t('programs'), getComponent: () => ProgramsPane, order: 10 },
     ],
-    manageTraining: [{ component: ManageProgramsRow, order: 40 }],
-    memberExtras: [{ component: MemberProgramSection, order: 30 }],
+    manageTraining: [{ getComponent: () => ManageProgramsRow, order: 40 }],
+    memberExtras: [{ getComponent: () => MemberProgramSection, order: 30 }],
   },
   live: {
     [programTopics.changed]: () => refresh(['programs']),

@@ -5,6 +5,7 @@ import { ReferralForm } from './admin/referral-form';
 import { RuleFormScreen } from './admin/rule-form';
 import { RulesScreen } from './admin/rules-screen';
 import { ManageReferralRows, ReferralSummary } from './entries';
+import { texts } from './locales';
 import { refreshReferrals } from './referral-calls';
 import { ReferralScreen } from './referral-screen';
 import { refreshRules } from './rule-calls';
@@ -22,16 +23,21 @@ declare module '../../shell/routes' {
 const roles = ['admin'] as const;
 
 export const referrals: Feature = {
+  texts,
   screens: {
-    Referral: { component: ReferralScreen, link: 'referral', roles: ['member'] },
-    ManageReferrals: { component: ManageReferralsScreen, link: 'manage/referrals', roles },
-    NewReferral: { component: ReferralForm, link: 'manage/referrals/new', roles },
-    ReferralRules: { component: RulesScreen, link: 'manage/referral-rules', roles },
-    ReferralRuleForm: { component: RuleFormScreen, link: 'manage/referral-rules/edit', roles },
+    Referral: { getComponent: () => ReferralScreen, link: 'referral', roles: ['member'] },
+    ManageReferrals: { getComponent: () => ManageReferralsScreen, link: 'manage/referrals', roles },
+    NewReferral: { getComponent: () => ReferralForm, link: 'manage/referrals/new', roles },
+    ReferralRules: { getComponent: () => RulesScreen, link: 'manage/referral-rules', roles },
+    ReferralRuleForm: {
+      getComponent: () => RuleFormScreen,
+      link: 'manage/referral-rules/edit',
+      roles,
+    },
   },
   slots: {
-    clubSections: [{ component: ReferralSummary, order: 15, roles: ['member'] }],
-    managePeople: [{ component: ManageReferralRows, order: 40 }],
+    clubSections: [{ getComponent: () => ReferralSummary, order: 15, roles: ['member'] }],
+    managePeople: [{ getComponent: () => ManageReferralRows, order: 40 }],
   },
   live: { [referralTopics.changed]: refreshReferrals, [referralTopics.rules]: refreshRules },
 };

@@ -1,7 +1,7 @@
 import { database } from '../../data';
-import { countUnsent, forgetSynced, KeepSynced, ownStore } from '../../data/sync';
+import { countUnsent, forgetSynced, KeepSynced, ownStore, recordTables } from '../../data/sync';
 import type { Feature } from '../../shell';
-import { t } from './locales';
+import { t, texts } from './locales';
 
 async function unsentWarning(): Promise<string | null> {
   const count = await countUnsent(ownStore());
@@ -9,6 +9,8 @@ async function unsentWarning(): Promise<string | null> {
 }
 
 export const sync: Feature = {
+  texts,
+  tables: [recordTables],
   mounted: [KeepSynced],
   signOut: {
     warning: unsentWarning,

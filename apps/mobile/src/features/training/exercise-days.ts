@@ -9,12 +9,14 @@ import {
   type ExercisePast,
   type HistoryRecord,
 } from '@spotset/core/training';
-import { defineTables, type Sql } from '../../data';
+import type { Sql, Tables } from '../../data';
 import type { RecordStore, RecordUpdate } from '../../data/sync';
 
 // History by exercise, so that five years of it cost the player no more than ten workouts do.
-defineTables('exercise-days', [
-  `CREATE TABLE exercise_days (
+export const exerciseDayTables: Tables = {
+  owner: 'exercise-days',
+  migrations: [
+    `CREATE TABLE exercise_days (
      accountId TEXT NOT NULL, entryId TEXT NOT NULL, exerciseId TEXT NOT NULL, date TEXT NOT NULL,
      bests TEXT NOT NULL, sets TEXT NOT NULL, target TEXT NOT NULL,
      PRIMARY KEY (accountId, entryId, exerciseId));
@@ -22,7 +24,8 @@ defineTables('exercise-days', [
    CREATE TABLE exercise_bests (
      accountId TEXT NOT NULL, exerciseId TEXT NOT NULL, bests TEXT NOT NULL,
      PRIMARY KEY (accountId, exerciseId))`,
-]);
+  ],
+};
 
 /** One exercise's working sets in one history entry. `bests` are those of that day alone. */
 export interface ExerciseDay extends ExercisePast {

@@ -1,6 +1,7 @@
 import { trainingTopics } from '@spotset/core/training';
 import type { Feature } from '../../shell';
 import { refreshClubSessions } from './club-session-calls';
+import { exerciseDayTables } from './exercise-days';
 import { ExerciseActions, MachineExerciseAction } from './exercise/exercise-actions';
 import { ExerciseProgress } from './exercise/exercise-progress';
 import { EntryFormScreen } from './history/entry-form-screen';
@@ -11,10 +12,16 @@ import { RecordsScreen } from './history/records-screen';
 import { SummaryScreen } from './history/summary-screen';
 import { StartWorkoutCard } from './home-card';
 import { KeepTrainingReady } from './keep-training-ready';
-import { t } from './locales';
+import { t, texts } from './locales';
 import { WorkoutAlarm } from './player/workout-alarm';
 import { WorkoutScreen } from './player/workout-screen';
 import { WorkoutStrip } from './player/workout-strip';
+import {
+  exerciseNoteRecords,
+  historyRecords,
+  preferenceRecords,
+  workoutSessionRecords,
+} from './record-types';
 import { runningWorkout } from './running-workout';
 import {
   ClubSessionScreen,
@@ -44,37 +51,49 @@ declare module '../../shell/routes' {
 }
 
 export const training: Feature = {
+  texts,
+  tables: [exerciseDayTables],
+  recordTypes: [historyRecords, workoutSessionRecords, exerciseNoteRecords, preferenceRecords],
   screens: {
-    StartWorkout: { component: StartScreen, link: 'workout/start' },
-    Workout: { component: WorkoutScreen, link: 'workout' },
-    WorkoutSummary: { component: SummaryScreen, link: 'history/:id/summary' },
-    WorkoutSession: { component: SessionScreen, link: 'workout-sessions/:id' },
-    SessionBuilder: { component: OwnSessionScreen, link: 'session-builder' },
-    HistoryEntry: { component: EntryScreen, link: 'history/:id' },
-    HistoryForm: { component: EntryFormScreen, link: 'history-entry' },
-    PersonalRecords: { component: RecordsScreen, link: 'records' },
-    ClubSessions: { component: ClubSessionsScreen, link: 'manage/club-sessions', roles: ['admin'] },
+    StartWorkout: { getComponent: () => StartScreen, link: 'workout/start' },
+    Workout: { getComponent: () => WorkoutScreen, link: 'workout' },
+    WorkoutSummary: { getComponent: () => SummaryScreen, link: 'history/:id/summary' },
+    WorkoutSession: { getComponent: () => SessionScreen, link: 'workout-sessions/:id' },
+    SessionBuilder: { getComponent: () => OwnSessionScreen, link: 'session-builder' },
+    HistoryEntry: { getComponent: () => EntryScreen, link: 'history/:id' },
+    HistoryForm: { getComponent: () => EntryFormScreen, link: 'history-entry' },
+    PersonalRecords: { getComponent: () => RecordsScreen, link: 'records' },
+    ClubSessions: {
+      getComponent: () => ClubSessionsScreen,
+      link: 'manage/club-sessions',
+      roles: ['admin'],
+    },
     ClubSessionForm: {
-      component: ClubSessionScreen,
+      getComponent: () => ClubSessionScreen,
       link: 'manage/club-session',
       roles: ['admin'],
     },
   },
   slots: {
-    homeCards: [{ component: StartWorkoutCard, order: 40 }],
-    aboveTabBar: [{ component: WorkoutStrip, order: 10 }],
+    homeCards: [{ getComponent: () => StartWorkoutCard, order: 40 }],
+    aboveTabBar: [{ getComponent: () => WorkoutStrip, order: 10 }],
     trainTabs: [
-      { key: 'sessions', label: () => t('sessions.tab'), component: SessionsPane, order: 20 },
+      {
+        key: 'sessions',
+        label: () => t('sessions.tab'),
+        getComponent: () => SessionsPane,
+        order: 20,
+      },
     ],
     progressTabs: [
-      { key: 'history', label: () => t('history.tab'), component: HistoryPane, order: 10 },
+      { key: 'history', label: () => t('history.tab'), getComponent: () => HistoryPane, order: 10 },
     ],
-    manageTraining: [{ component: ClubSessionsRow, order: 30 }],
-    profileRows: [{ component: SettingsRow, order: 20, roles: ['member', 'coach'] }],
-    classExtras: [{ component: IWent, order: 10, roles: ['member'] }],
-    exerciseExtras: [{ component: ExerciseProgress, order: 10 }],
-    exerciseActions: [{ component: ExerciseActions, order: 10 }],
-    machineExerciseAction: [{ component: MachineExerciseAction, order: 10 }],
+    manageTraining: [{ getComponent: () => ClubSessionsRow, order: 30 }],
+    profileRows: [{ getComponent: () => SettingsRow, order: 20, roles: ['member', 'coach'] }],
+    classExtras: [{ getComponent: () => IWent, order: 10, roles: ['member'] }],
+    exerciseExtras: [{ getComponent: () => ExerciseProgress, order: 10 }],
+    exerciseActions: [{ getComponent: () => ExerciseActions, order: 10 }],
+    machineExerciseAction: [{ getComponent: () => MachineExerciseAction, order: 10 }],
   },
   live: { [trainingTopics.clubSessions]: refreshClubSessions },
   mounted: [KeepTrainingReady, WorkoutAlarm],

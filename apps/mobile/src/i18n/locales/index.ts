@@ -4,4 +4,5 @@ import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
 
-export const { t } = defineTexts('common', { en, fr, es, de });
+export const texts = defineTexts('common', { en, fr, es, de });
+export const { t } = texts;

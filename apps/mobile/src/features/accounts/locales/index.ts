@@ -4,4 +4,5 @@ import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
 
-export const { useT, t } = defineTexts('accounts', { en, fr, es, de });
+export const texts = defineTexts('accounts', { en, fr, es, de });
+export const { useT, t } = texts;

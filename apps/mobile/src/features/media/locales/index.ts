@@ -4,4 +4,5 @@ import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
 
-export const { useT } = defineTexts('media', { en, fr, es, de });
+export const texts = defineTexts('media', { en, fr, es, de });
+export const { useT } = texts;

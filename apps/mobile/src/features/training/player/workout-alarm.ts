@@ -3,7 +3,7 @@ import { endRest } from '@spotset/core/training';
 import { useEffect, useEffectEvent } from 'react';
 import { clock, report, takeTurns, useInFront } from '../../../data';
 import { systemAlerts, useAlertPermission } from '../../../device/alerts';
-import { playChime } from '../../../device/chime';
+import { playChime, prepareChime } from '../../../device/chime';
 import { haptics } from '../../../device/haptics';
 import { toast } from '../../../ui';
 import { t } from '../locales';
@@ -34,6 +34,8 @@ export function WorkoutAlarm(): null {
   const mayAlert = useAlertPermission() === 'granted';
   const endsAt = (workout?.hold ?? workout?.rest)?.endsAt;
   const title = workout?.hold ? t('hold.over') : t('rest.over');
+
+  useEffect(prepareChime, []);
 
   const ring = useEffectEvent(() => {
     haptics.warning();
