@@ -9,25 +9,35 @@ import { describePage, restartApp } from '../device/page';
 import { soleInstance } from '../device/sole-instance';
 import { useLanguage } from '../i18n';
 import { whenStarted } from '../shell';
+import { followDeviceRegion } from '../shell/device-region';
 import { ErrorBoundary } from '../shell/error-boundary';
 import { colors, Overlays } from '../ui';
-import { Failure, OpenElsewhere } from './interruptions';
+import { Failure, OpenElsewhere, Starting } from './interruptions';
 import { RootNavigator } from './root-navigator';
 
+/** A browser needs a free moment to set SQLite going, which it then does beside whatever is drawn. */
+const HEAD_START_MS = 60;
+
 function Started({ children }: { children: ReactNode }): ReactNode {
-  const [stage, setStage] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [stage, setStage] = useState<'blank' | 'starting' | 'ready' | 'failed'>('blank');
   const openElsewhere = soleInstance.useOpenElsewhere();
 
   useEffect(() => {
+    const timer = setTimeout(() => {
+      followDeviceRegion();
+      setStage((reached) => (reached === 'blank' ? 'starting' : reached));
+    }, HEAD_START_MS);
     whenStarted()
       .then(() => setStage('ready'))
       .catch(() => setStage('failed'))
       .finally(SplashScreen.hide);
+    return () => clearTimeout(timer);
   }, []);
 
+  if (stage === 'blank') return null;
   if (stage === 'failed') return <Failure cause="storage" onRetry={restartApp} />;
   if (openElsewhere) return <OpenElsewhere onUseHere={soleInstance.takeOver} />;
-  return stage === 'ready' && children;
+  return stage === 'ready' ? children : <Starting />;
 }
 
 export function App(): ReactElement {

@@ -14,6 +14,8 @@ import { watchDevice } from './watch-device';
 
 /** The one set-up that every entry calls. */
 export function createApp(parts: AppParts): ComponentType {
+  // First, since it waits on the device while the rest is set up.
+  const starting = whenStarted();
   void SplashScreen.preventAutoHideAsync();
   setApiUrl(parts.apiUrl);
   setTimeSource(parts.clock);
@@ -28,7 +30,7 @@ export function createApp(parts: AppParts): ComponentType {
   }
 
   watchDevice();
-  whenStarted()
+  starting
     .then(() => features.forEach(({ started }) => started?.()))
     .catch(report);
   return App;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button, Empty, Stack, Wordmark } from '../ui';
 import { useT } from './locales';
 
-function Interruption({ children }: { children: ReactNode }): ReactElement {
+function Interruption({ children }: { children?: ReactNode }): ReactElement {
   return (
     <Stack role="main" grow justify="center" padding="gutter">
       <Stack align="center">
@@ -11,6 +11,11 @@ function Interruption({ children }: { children: ReactNode }): ReactElement {
       {children}
     </Stack>
   );
+}
+
+/** A browser's splash screen. A phone's own covers it. */
+export function Starting(): ReactElement {
+  return <Interruption />;
 }
 
 export function OpenElsewhere({ onUseHere }: { onUseHere: () => void }): ReactElement {

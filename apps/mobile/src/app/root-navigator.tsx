@@ -2,37 +2,25 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   memo,
-  startTransition,
   useEffect,
   useMemo,
   useState,
   type ReactElement,
-  type ReactNode,
 } from 'react';
 import { useOptionalUser } from '../data';
 import { startLive } from '../data/live';
 import { goBack, navigationRef } from '../shell';
 import { ErrorBoundary } from '../shell/error-boundary';
-import { firstScreen, linkingFor, openWaitingLink } from '../shell/links';
-import { admits, allScreens, audienceOf, installedFeatures } from '../shell/registry';
+import { firstScreen, linkingFor } from '../shell/links';
+import { admits, allScreens, audienceOf } from '../shell/registry';
 import type { ScreenParams } from '../shell/routes';
 import { navigationTheme } from '../ui';
 import { Failure } from './interruptions';
+import { MountedParts } from './mounted-parts';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 const fromBelow = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
-
-function MountedParts(): ReactNode {
-  useEffect(openWaitingLink, []);
-  return installedFeatures()
-    .flatMap(({ mounted = [] }) => mounted)
-    .map((Part, index) => (
-      <ErrorBoundary key={index} fallback={() => null}>
-        <Part />
-      </ErrorBoundary>
-    ));
-}
 
 interface ScreensProps {
   audience: ReturnType<typeof audienceOf>;
@@ -95,8 +83,7 @@ export function RootNavigator(): ReactElement {
       theme={navigationTheme}
       linking={linking}
       documentTitle={{ enabled: false }}
-      // The first screen is painted before the background parts start their work.
-      onReady={() => startTransition(() => setReady(true))}
+      onReady={() => setReady(true)}
     >
       <Screens audience={audience} accountId={accountId} />
       {ready && first === 'Tabs' && <MountedParts key={accountId} />}

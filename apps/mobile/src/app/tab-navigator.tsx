@@ -5,7 +5,7 @@ import { useUser } from '../data';
 import { Slot, type TabName } from '../shell';
 import { ErrorBoundary } from '../shell/error-boundary';
 import { tabEntry } from '../shell/registry';
-import { TabBar, tabIcon, type TabIconName } from '../ui';
+import { TabBar, type TabIconName, type TabLook } from '../ui';
 import { Failure } from './interruptions';
 import { useT } from './locales';
 import { useDrawnAhead } from './use-drawn-ahead';
@@ -32,6 +32,8 @@ const icons: Record<TabName, TabIconName> = {
   Manage: 'options',
 };
 
+const aboveTabBar = <Slot name="aboveTabBar" />;
+
 interface BadgeReaderProps {
   name: TabName;
   useBadge: () => number | undefined;
@@ -56,7 +58,11 @@ export function TabNavigator(): ReactElement {
     const entry = tabEntry(name);
     return entry ? [{ name, ...entry }] : [];
   });
-  const drawnAhead = useDrawnAhead(tabs.length);
+  const isDrawnAhead = useDrawnAhead(tabs.length);
+  const lookOf = (routeName: string): TabLook => {
+    const name = routeName as TabName;
+    return { title: t(`tabs.${name}`), icon: icons[name], count: badges[name] };
+  };
 
   return (
     <>
@@ -68,19 +74,14 @@ export function TabNavigator(): ReactElement {
             {children}
           </ErrorBoundary>
         )}
-        tabBar={(props) => <TabBar {...props} above={<Slot name="aboveTabBar" />} />}
+        tabBar={(props) => <TabBar {...props} lookOf={lookOf} above={aboveTabBar} />}
       >
         {tabs.map(({ name, getComponent }, index) => (
           <Tab.Screen
             key={name}
             name={name}
             getComponent={getComponent}
-            options={{
-              lazy: index >= drawnAhead,
-              title: t(`tabs.${name}`),
-              tabBarIcon: tabIcon(icons[name]),
-              tabBarBadge: badges[name],
-            }}
+            options={{ lazy: !isDrawnAhead(index) }}
           />
         ))}
       </Tab.Navigator>

@@ -31,6 +31,8 @@ export interface ApiClientParts {
   onRefused: () => void | Promise<void>;
   onReachable?: (reachable: boolean) => void;
   language?: () => string;
+  /** What a signed-in read waits for, if anything. */
+  heldReads?: () => Promise<void> | undefined;
   /** How requests travel. By default, over the network. */
   adapter?: AxiosAdapter;
 }
@@ -102,6 +104,8 @@ export function createApiClient(parts: ApiClientParts): ApiClient {
       if (current?.user.id !== accountId) throw new ApiError(401, commonErrors.unauthorized);
       return current.accessToken;
     };
+    const held = request.method === 'get' && parts.heldReads?.();
+    if (held) await held;
     const token = ownToken();
     const body = await send(request, token).catch(async (error: unknown) => {
       if (!isApiError(error) || error.status !== 401) throw error;

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { currentLanguage } from '../i18n/language';
 import { createApiClient } from './api-client';
+import { heldReads } from './held-reads';
 import { currentSignIn, endSignIn, renewSignIn } from './sign-in';
 
 let baseUrl = '';
@@ -22,4 +23,5 @@ export const api = createApiClient({
   onRefused: () => endSignIn('expired'),
   onReachable: (reachable) => onlineManager.setOnline(reachable),
   language: currentLanguage,
+  heldReads,
 });

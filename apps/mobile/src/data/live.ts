@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { api, apiUrl } from './api';
 import { isApiError } from './api-error';
 import { onFrontChange, onOnlineChange, probeServer } from './connection';
+import { heldReads } from './held-reads';
 import { connectLive } from './live-connection';
 import { queryClient } from './query-cache';
 import { report } from './report';
@@ -34,8 +35,17 @@ async function tell(handler: LiveHandler, data: unknown): Promise<void> {
   }
 }
 
+/** Whatever changed before the connection was ready is not announced on it. */
+function makeUpForGap(): void {
+  void queryClient.invalidateQueries(
+    { predicate: ({ meta }) => !meta?.local },
+    // A read that has not left yet will see those changes.
+    { cancelRefetch: !heldReads() },
+  );
+}
+
 function dispatch({ topic, data }: LiveEvent): void {
-  if (topic === LIVE_READY) void queryClient.invalidateQueries();
+  if (topic === LIVE_READY) makeUpForGap();
   for (const listener of [...listeners]) {
     if (listener.topic === topic) void tell(listener.handler, data);
   }

@@ -40,7 +40,7 @@ export const soleInstance: SoleInstance = {
   async run(open) {
     await Promise.race([held, holdIfFree().then(() => held)]);
     try {
-      await clearUnusedStorage();
+      if (sessionStorage.getItem(FAILED_OPENS)) await clearUnusedStorage();
       const opened = await open();
       sessionStorage.removeItem(FAILED_OPENS);
       return opened;

@@ -60,7 +60,7 @@ const waiting = new Map<string, Partial<Record<Language, TextTree>>>();
 function load(lng: Language, ns: string): void {
   const texts = waiting.get(ns)?.[lng];
   if (!texts) return;
-  i18n.addResourceBundle(lng, ns, withMillions(texts));
+  i18n.addResourceBundle(lng, ns, withMillions(texts), false, false, { skipCopy: true });
   delete waiting.get(ns)?.[lng];
 }
 
@@ -82,6 +82,16 @@ function find(ns: string, key: string, values?: TextValues): string | undefined 
     : undefined;
 }
 
+const plainTexts = new Map<string, string>();
+
+/** Most texts have nothing to fill in, and i18next is slow enough to be felt in a long list. */
+function translatePlain(lng: Language, ns: string, key: string): string {
+  const id = `${lng} ${ns} ${key}`;
+  const text = plainTexts.get(id) ?? translate(lng, ns, key);
+  plainTexts.set(id, text);
+  return text;
+}
+
 /** Makes one namespace known, in every language. English gives the keys that the others need. */
 export function defineTexts<Tree extends TextTree>(
   namespace: string,
@@ -89,13 +99,16 @@ export function defineTexts<Tree extends TextTree>(
 ): Texts<Tree> {
   waiting.set(namespace, { ...locales });
 
+  const textIn = (lng: Language, key: string, values?: TextValues): string =>
+    values ? translate(lng, namespace, key, values) : translatePlain(lng, namespace, key);
+
   return {
     find: (key, values) => find(namespace, key, values),
-    t: (key, values) => translate(currentLanguage(), namespace, key, values),
+    t: (key, values) => textIn(currentLanguage(), key, values),
     useT: function useT() {
       const language = useLanguage();
       return useMemo<Translate<Tree>>(
-        () => (key, values) => translate(language, namespace, key, values),
+        () => (key, values) => textIn(language, key, values),
         [language],
       );
     },

@@ -50,10 +50,18 @@ function keepForLater(path: string): void {
   remember({ waitingLink: { path, until: clock.now().getTime() + HOUR } }).catch(report);
 }
 
+/** Nearly every launch opens a tab, and compiling all the other links would be felt. */
+const tabsConfig: Linking['config'] = {
+  path: BASE.slice(1) || undefined,
+  screens: { Tabs: { screens: tabLinks } },
+};
+
 /** Where a path leads for this user. One that needs a sign-in is kept until there is one. */
 function resolve(path: string): LinkState {
   const audience = audienceOf(currentUser());
-  const state = getStateFromPath(path, configFor(audience));
+  const state =
+    (hasTabs(audience) && getStateFromPath(path, tabsConfig)) ||
+    getStateFromPath(path, configFor(audience));
   if (!state) return undefined;
   const target = state.routes.at(-1)?.name;
   const entry = allScreens().find(([name]) => name === target)?.[1] ?? {};

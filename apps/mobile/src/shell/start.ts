@@ -1,5 +1,5 @@
 import { openDatabase, setDatabase } from '../data/database';
-import { openDeviceMemory, recall } from '../data/device-memory';
+import { openDeviceMemory } from '../data/device-memory';
 import { queryTables } from '../data/query-cache';
 import { resumeSignIn } from '../data/sign-in';
 import { setWriteAhead, storedTables } from '../data/stored';
@@ -7,7 +7,7 @@ import { secureStorage } from '../device/secure-storage';
 import { soleInstance } from '../device/sole-instance';
 import { openSqlite } from '../device/sqlite';
 import { writeAhead } from '../device/write-ahead';
-import { deviceLanguage, setLanguage } from '../i18n';
+import { followDeviceRegion } from './device-region';
 import { installedFeatures } from './registry';
 
 let started: Promise<void> | undefined;
@@ -25,7 +25,7 @@ async function start(): Promise<void> {
   ]);
   setDatabase(opened);
   setWriteAhead(writeAhead);
-  setLanguage(recall().language ?? deviceLanguage());
+  followDeviceRegion();
   await resumeSignIn();
 }
 

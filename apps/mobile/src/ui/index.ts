@@ -37,7 +37,7 @@ export { PickerSheet } from './fields/picker-sheet';
 export { SwitchField } from './fields/switch-field';
 export { SearchField, TextField } from './fields/text-field';
 
-export * from './form/bound-fields';
+export { FormChoice, FormDate, FormMultiChoice, FormMultiPicker, FormNumber, FormPicker, FormSubmit, FormSwitch, FormText, FormTime } from './form/bound-fields';
 export { FormSheet } from './form/form-sheet';
 export { useAppForm, type AppForm, type Draft } from './form/use-app-form';
 export { useFormField, type FieldBinding } from './form/use-form-field';
@@ -68,7 +68,7 @@ export { QueryScreen } from './screen/query-screen';
 export { RecordScreen } from './screen/record-screen';
 export { Screen, Scroll } from './screen/screen';
 export { Split, useSplit } from './screen/split';
-export { navigationTheme, TabBar, tabIcon, type TabIconName } from './screen/tab-bar';
+export { navigationTheme, TabBar, type TabIconName, type TabLook } from './screen/tab-bar';
 export { useClose } from './screen/use-close';
 
 export { Empty, type EmptyProps } from './states/empty';

@@ -1,11 +1,120 @@
-export * from './auth.ts';
-export * from './errors.ts';
-export * from './fields.ts';
-export * from './mailed-link.ts';
-export * from './member-import.ts';
-export * from './memberships.ts';
-export * from './profile.ts';
-export * from './renewal.ts';
-export * from './staff.ts';
-export * from './topics.ts';
-export * from './user.ts';
+export {
+  forgotSchema,
+  logInSchema,
+  magicSchema,
+  openLinkSchema,
+  refreshSchema,
+  resetPasswordSchema,
+  signUpSchema,
+  signUpStartedSchema,
+  type Forgot,
+  type LogIn,
+  type Magic,
+  type OpenLink,
+  type Refresh,
+  type ResetPassword,
+  type SignUp,
+  type SignUpStarted,
+} from './auth.ts';
+export { accountErrors, accountFieldErrors, membershipErrors } from './errors.ts';
+export {
+  CODE_LENGTH,
+  codeSchema,
+  givenPasswordSchema,
+  lastNameSchema,
+  memberNoKey,
+  memberNoSchema,
+  nameSchema,
+  newPasswordSchema,
+  optionalText,
+  PASSWORD_MIN_LENGTH,
+} from './fields.ts';
+export {
+  linkPassword,
+  mailedLinkPath,
+  readMailedLink,
+  type LinkPurpose,
+  type MailedLink,
+} from './mailed-link.ts';
+export {
+  dateOrders,
+  IMPORT_MAX_BYTES,
+  IMPORT_MAX_LISTED,
+  IMPORT_MAX_ROWS,
+  importFields,
+  importLayoutSchema,
+  importOptionsSchema,
+  importReportSchema,
+  type ChangedLine,
+  type ColumnMatch,
+  type DateOrder,
+  type ImportField,
+  type ImportLayout,
+  type ImportLine,
+  type ImportOptions,
+  type ImportProgress,
+  type ImportReport,
+  type RefusalReason,
+  type RefusedLine,
+} from './member-import.ts';
+export {
+  deskCodeSchema,
+  memberQuerySchema,
+  membershipChangeSchema,
+  membershipSchema,
+  memberSummarySchema,
+  newMembershipSchema,
+  releasedPlaceSchema,
+  releaseQuerySchema,
+  type DeskCode,
+  type MemberFilter,
+  type MemberQuery,
+  type Membership,
+  type MembershipChange,
+  type MemberSummary,
+  type NewMembership,
+  type ReleasedPlace,
+  type ReleaseQuery,
+} from './memberships.ts';
+export {
+  accountDeletionSchema,
+  birthYearSchema,
+  passwordChangeSchema,
+  profileChangeSchema,
+  profileSchema,
+  staffProfileSchema,
+  type AccountDeletion,
+  type PasswordChange,
+  type Profile,
+  type ProfileChange,
+  type StaffProfile,
+} from './profile.ts';
+export { renewedUntil } from './renewal.ts';
+export {
+  coachSchema,
+  staffChangeSchema,
+  staffInvitationSchema,
+  staffMemberSchema,
+  staffRoles,
+  type Coach,
+  type StaffChange,
+  type StaffInvitation,
+  type StaffMember,
+  type StaffRole,
+} from './staff.ts';
+export { accountTopics } from './topics.ts';
+export {
+  fullName,
+  goals,
+  goalSchema,
+  membershipCovers,
+  roles,
+  sexes,
+  signedInSchema,
+  userSchema,
+  type Goal,
+  type Role,
+  type Sex,
+  type SignedIn,
+  type User,
+} from './user.ts';

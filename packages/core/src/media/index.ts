@@ -1,1 +1,15 @@
-export * from './media.ts';
+export {
+  MAX_MEDIA_MB,
+  MAX_PICTURE_MB,
+  MAX_PRIVATE_PICTURE_MB,
+  mediaAddressSchema,
+  mediaErrors,
+  mediaKindOf,
+  mediaSchema,
+  MEGABYTE,
+  pictureTypes,
+  UPLOAD_RUNNING,
+  videoTypes,
+  type Media,
+  type MediaKind,
+} from './media.ts';

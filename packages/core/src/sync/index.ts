@@ -1,2 +1,15 @@
-export * from './last-write.ts';
-export * from './protocol.ts';
+export { judgeChange, stampAfter, type Version } from './last-write.ts';
+export {
+  changeSchema,
+  SYNC_PAGE_SIZE,
+  syncAnswerSchema,
+  syncRequestSchema,
+  syncTopics,
+  type Change,
+  type ChangeResult,
+  type ChangeStatus,
+  type SentChange,
+  type SyncAnswer,
+  type SyncNews,
+  type SyncRequest,
+} from './protocol.ts';

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type QueryMeta, type UseQueryResult } from '@tanstack/react-query';
 import { clock } from '../clock';
 import { database } from '../database';
 import { notKept, queryClient, refresh } from '../query-cache';
@@ -25,8 +25,9 @@ export function ownStore(): RecordStore {
 export function readsRecords(
   type: RecordType,
   ...key: unknown[]
-): typeof notKept & { queryKey: unknown[]; staleTime: number } {
-  return { ...notKept, queryKey: ['records', type.name, ...key], staleTime: Infinity };
+): { queryKey: unknown[]; staleTime: number; gcTime: number; meta: QueryMeta } {
+  const meta = { ...notKept.meta, local: true };
+  return { ...notKept, meta, queryKey: ['records', type.name, ...key], staleTime: Infinity };
 }
 
 export function showChanges(types: Iterable<string>): Promise<void> {

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../base/icon';
 import { useIsWide } from '../base/layout';
@@ -25,60 +25,67 @@ type Filled<Name> = Name extends `${infer Base extends IconName}-outline` ? Base
 /** An icon that comes both filled and as an outline. */
 export type TabIconName = Filled<IconName>;
 
-/** A screen's `tabBarIcon`: filled while its tab is active. */
-export function tabIcon(name: TabIconName): (state: { focused: boolean }) => ReactElement {
-  return ({ focused }) =>
-    focused ? <Icon name={name} /> : <Icon name={`${name}-outline`} color="muted" />;
+export interface TabLook {
+  title: string;
+  icon: TabIconName;
+  count: number | undefined;
 }
 
-/** `above` is a strip that stays over the bar on every tab. */
-export function TabBar({
-  state,
-  descriptors,
-  navigation,
-  insets,
-  above,
-}: BottomTabBarProps & { above?: ReactNode }): ReactElement {
+interface TabButtonProps extends TabLook {
+  route: BottomTabBarProps['state']['routes'][number];
+  navigation: BottomTabBarProps['navigation'];
+  focused: boolean;
+}
+
+const TabButton = memo(function TabButton(props: TabButtonProps) {
+  const { route, navigation, focused, title, icon, count } = props;
+  const ink = focused ? 'text' : 'muted';
+  const open = (): void => {
+    const { defaultPrevented } = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    if (!focused && !defaultPrevented) navigation.navigate(route.name, route.params);
+  };
+  return (
+    <Pressable role="tab" aria-selected={focused} onPress={open} style={styles.tab}>
+      {focused && <View style={styles.indicator} />}
+      <Icon name={focused ? icon : `${icon}-outline`} color={ink} />
+      <Text variant="tab" color={ink} numberOfLines={1} adjustsFontSizeToFit>
+        {title}
+      </Text>
+      {!!count && (
+        <View style={styles.count}>
+          <CountBadge count={count} />
+        </View>
+      )}
+    </Pressable>
+  );
+});
+
+interface TabBarProps extends BottomTabBarProps {
+  lookOf: (routeName: string) => TabLook;
+  /** A strip that stays over the bar on every tab. */
+  above?: ReactNode;
+}
+
+export function TabBar({ state, navigation, insets, lookOf, above }: TabBarProps): ReactElement {
   const column = useIsWide() && styles.column;
   return (
     <View role="navigation" style={{ paddingBottom: insets.bottom }}>
       <View style={column}>{above}</View>
       <View style={styles.bar}>
         <View role="tablist" style={[styles.tabs, column]}>
-          {state.routes.map((route, index) => {
-            const options = descriptors[route.key]?.options ?? {};
-            const focused = index === state.index;
-            const ink = focused ? 'text' : 'muted';
-            const open = (): void => {
-              const { defaultPrevented } = navigation.emit({
-                type: 'tabPress',
-                target: route.key,
-                canPreventDefault: true,
-              });
-              if (!focused && !defaultPrevented) navigation.navigate(route.name, route.params);
-            };
-            return (
-              <Pressable
-                key={route.key}
-                role="tab"
-                aria-selected={focused}
-                aria-label={options.tabBarAccessibilityLabel}
-                onPress={open}
-                style={styles.tab}
-              >
-                {focused && <View style={styles.indicator} />}
-                {options.tabBarIcon?.({ focused, color: colors[ink], size: sizes.icon.md })}
-                <Text variant="tab" color={ink} numberOfLines={1} adjustsFontSizeToFit>
-                  {options.title ?? route.name}
-                </Text>
-                {!!options.tabBarBadge && (
-                  <View style={styles.count}>
-                    <CountBadge count={options.tabBarBadge} />
-                  </View>
-                )}
-              </Pressable>
-            );
-          })}
+          {state.routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              route={route}
+              navigation={navigation}
+              focused={index === state.index}
+              {...lookOf(route.name)}
+            />
+          ))}
         </View>
       </View>
     </View>

@@ -10,7 +10,9 @@ import { useT } from '../locales';
 type Read = Pick<UseQueryResult, 'data' | 'error' | 'dataUpdatedAt'>;
 
 /** A banner with the age of what is shown, while that cannot be brought up to date. Else null. */
-export function useStaleNotice({ data, error, dataUpdatedAt }: Read): ReactNode {
+export function useStaleNotice(read: Read): ReactNode {
+  // A screen is drawn again whenever a field that it has read changes, so the age is read last.
+  const { data, error } = read;
   const t = useT();
   const format = useFormat();
   const now = useNow();
@@ -20,7 +22,7 @@ export function useStaleNotice({ data, error, dataUpdatedAt }: Read): ReactNode 
     <Banner
       icon="cloud-offline-outline"
       title={offline ? errorCodeText('offline') : t('stale.failed')}
-      message={t('stale.age', { when: format.relative(new Date(dataUpdatedAt), now) })}
+      message={t('stale.age', { when: format.relative(new Date(read.dataUpdatedAt), now) })}
     />
   );
 }
