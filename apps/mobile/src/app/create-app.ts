@@ -30,8 +30,6 @@ export function createApp(parts: AppParts): ComponentType {
   }
 
   watchDevice();
-  starting
-    .then(() => features.forEach(({ started }) => started?.()))
-    .catch(report);
+  starting.then(() => features.forEach(({ started }) => started?.())).catch(report);
   return App;
 }

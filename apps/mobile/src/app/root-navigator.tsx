@@ -1,12 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import {
-  memo,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useOptionalUser } from '../data';
 import { startLive } from '../data/live';
 import { goBack, navigationRef } from '../shell';

@@ -13,7 +13,10 @@ const LONGEST_PRECEDENCE = 1.5 * SECOND;
 export const useMayWork = create<boolean>(() => false);
 
 function hasKeptAnswers(): boolean {
-  return queryClient.getQueryCache().getAll().some(({ state }) => state.data !== undefined);
+  return queryClient
+    .getQueryCache()
+    .getAll()
+    .some(({ state }) => state.data !== undefined);
 }
 
 /** The tabs go first, while she is on them and the phone has something to draw them from. */

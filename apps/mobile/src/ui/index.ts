@@ -37,7 +37,18 @@ export { PickerSheet } from './fields/picker-sheet';
 export { SwitchField } from './fields/switch-field';
 export { SearchField, TextField } from './fields/text-field';
 
-export { FormChoice, FormDate, FormMultiChoice, FormMultiPicker, FormNumber, FormPicker, FormSubmit, FormSwitch, FormText, FormTime } from './form/bound-fields';
+export {
+  FormChoice,
+  FormDate,
+  FormMultiChoice,
+  FormMultiPicker,
+  FormNumber,
+  FormPicker,
+  FormSubmit,
+  FormSwitch,
+  FormText,
+  FormTime,
+} from './form/bound-fields';
 export { FormSheet } from './form/form-sheet';
 export { useAppForm, type AppForm, type Draft } from './form/use-app-form';
 export { useFormField, type FieldBinding } from './form/use-form-field';

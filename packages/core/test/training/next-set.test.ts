@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { latestByWeek } from '../../src/index.ts';
+import { weightKgSchema } from '../../src/training/fields.ts';
+import { oneRepMax } from '../../src/training/personal-records.ts';
 import * as rules from '../../src/training/index.ts';
 import { after, begin, BENCH, item, lift, pastOf, perform, set, warmUp } from './fixtures.ts';
 
@@ -87,7 +89,7 @@ describe('typed sets', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 110_200 }), (hundredths) => {
         const { weightKg } = read({ weight: String(hundredths / 100) }, 'lb').effort!;
-        expect(rules.fromKg(rules.weightKgSchema.parse(weightKg), 'lb')).toBe(hundredths / 100);
+        expect(rules.fromKg(weightKgSchema.parse(weightKg), 'lb')).toBe(hundredths / 100);
       }),
     );
   });
@@ -125,7 +127,7 @@ describe('records', () => {
   ) => rules.recordsBroken(sets, rules.bestsOf([before]), kind).map(({ measure }) => measure);
 
   it('are the heaviest weight and the best 1RM, each once', () => {
-    expect(rules.oneRepMax(60, 10)).toBe(80);
+    expect(oneRepMax(60, 10)).toBe(80);
     expect(broken([lift(105, 1)], lift(100, 8))).toEqual(['heaviest']);
     expect(broken([lift(100, 9), lift(100, 9)], lift(100, 8))).toEqual(['oneRepMax']);
     expect(broken([lift(100, 8)], lift(100, 8))).toEqual([]);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { groupsOf } from '../../src/training/supersets.ts';
 import * as rules from '../../src/training/index.ts';
 import { after, begin, BENCH, item, perform, ROW, set, SQUAT, warmUp } from './fixtures.ts';
 
@@ -80,7 +81,7 @@ describe('supersets', () => {
   it('move as one, and take in no neighbour when a part is removed', () => {
     expect(order(rules.moveExercise(pair, 2, -1))).toEqual([SQUAT, BENCH, ROW]);
     expect(order(rules.moveExercise(pair, 1, -1))).toEqual([ROW, BENCH, SQUAT]);
-    expect(rules.groupsOf(rules.removeExercise(pair, 1).exercises)).toHaveLength(2);
+    expect(groupsOf(rules.removeExercise(pair, 1).exercises)).toHaveLength(2);
   });
 });
 

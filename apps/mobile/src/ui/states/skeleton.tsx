@@ -1,14 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 import { Inline, Stack } from '../base/layout';
 import { useT } from '../locales';
-import { colors, motion, radius, sizes, space } from '../tokens';
+import { colors, radius, sizes, space } from '../tokens';
+import { Pulsing } from './pulsing';
 
 export interface SkeletonProps {
   shape?: 'rows' | 'cards' | 'detail';
@@ -29,15 +24,10 @@ function Lines(): ReactElement {
 /** Stands in for content that is on its way, when nothing is cached. */
 export function Skeleton({ shape = 'rows', count = 4, still }: SkeletonProps): ReactElement {
   const t = useT();
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    const fade = withTiming(motion.disabledOpacity, { duration: motion.pulseMs });
-    opacity.set(still ? 1 : withRepeat(fade, -1, true));
-  }, [opacity, still]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const Shapes = still ? View : Pulsing;
   return (
     <View accessible role="progressbar" aria-label={t('loading')}>
-      <Animated.View style={[styles.shapes, pulse]}>
+      <Shapes style={styles.shapes}>
         {shape === 'detail' && <View style={[styles.block, styles.picture]} />}
         {Array.from({ length: count }, (_, index) => (
           <Inline key={index} gap="md" style={shape === 'cards' ? styles.card : styles.row}>
@@ -47,7 +37,7 @@ export function Skeleton({ shape = 'rows', count = 4, still }: SkeletonProps): R
             <Lines />
           </Inline>
         ))}
-      </Animated.View>
+      </Shapes>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { workingSets, type HistoryKind } from '@spotset/core/training';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useOnceSynced } from '../../../data/sync';
 import { joined, useFormat } from '../../../i18n';
 import { navigate } from '../../../shell';
@@ -15,7 +15,8 @@ const icons: Record<HistoryKind, IconName> = {
   manual: 'create',
 };
 
-function EntryRow({ entry: { id, record, state } }: { entry: LocalEntry }): ReactElement {
+const EntryRow = memo(function EntryRow({ entry }: { entry: LocalEntry }) {
+  const { id, record, state } = entry;
   const t = useT();
   const format = useFormat();
   const count = workingSets(record.sets).length;
@@ -33,7 +34,7 @@ function EntryRow({ entry: { id, record, state } }: { entry: LocalEntry }): Reac
       onPress={() => navigate('HistoryEntry', { id })}
     />
   );
-}
+});
 
 export function HistoryPane(): ReactElement {
   const t = useT();
