@@ -1,4 +1,4 @@
-import { openDatabase, setDatabase } from '../data/database';
+import { openDatabase, setDatabase, type Database } from '../data/database';
 import { openDeviceMemory } from '../data/device-memory';
 import { queryTables } from '../data/query-cache';
 import { resumeSignIn } from '../data/sign-in';
@@ -12,18 +12,15 @@ import { installedFeatures } from './registry';
 
 let started: Promise<void> | undefined;
 
+async function openTables(): Promise<Database> {
+  const driver = await openSqlite();
+  const ofFeatures = installedFeatures().flatMap(({ tables = [] }) => tables);
+  return openDatabase(driver, [queryTables, storedTables, ...ofFeatures]);
+}
+
 async function start(): Promise<void> {
-  const driver = await soleInstance.run(openSqlite);
-  const tables = [
-    queryTables,
-    storedTables,
-    ...installedFeatures().flatMap(({ tables = [] }) => tables),
-  ];
-  const [opened] = await Promise.all([
-    openDatabase(driver, tables),
-    openDeviceMemory(secureStorage),
-  ]);
-  setDatabase(opened);
+  setDatabase(await soleInstance.run(openTables));
+  await openDeviceMemory(secureStorage);
   setWriteAhead(writeAhead);
   followDeviceRegion();
   await resumeSignIn();
