@@ -71,6 +71,7 @@ test('a closure shows what it will cancel, then cancels it and tells her', async
   const session = await makeSession(club, admin, {
     name: 'Yoga',
     startAt: `${dateIn(4)}T10:00:00Z`,
+    bookingOpensHours: 7 * 24,
   });
   await book(ana, session);
 
