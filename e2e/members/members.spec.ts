@@ -1,6 +1,6 @@
 import { book, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
-import { confirm, shown } from '../support/steps.js';
+import { confirm, field, sees, shown } from '../support/steps.js';
 
 const club = clubForFile();
 const staff = true;
@@ -82,11 +82,8 @@ test('the desk adds a member, gives her a code and a coach, then ends, renews an
   await button(page, 'Issue a desk code').click();
   const code = await page.getByText(/^\d{3}\s\d{3}$/).innerText();
   await look(page, 'members/desk-code');
-  const zoe = (
-    await club.anonymous
-      .post('/auth/signup', { memberNo: '0042', email: 'zoe@test.example', code })
-      .expect(200)
-  ).body;
+  const login = { memberNo: '0042', email: 'zoe@test.example', password: 'her own password' };
+  const zoe = (await club.anonymous.post('/auth/signup', { ...login, code }).expect(200)).body;
   await expect(page.getByText('Signs in as zoe@test.example')).toBeVisible();
 
   const session = await makeSession(club, admin, { name: 'Boxing' });
@@ -118,9 +115,13 @@ test('the desk adds a member, gives her a code and a coach, then ends, renews an
   await expect(page.getByRole('heading', { name: 'Zoé Roy' })).toBeVisible();
   await expect(page.getByText('Signs in as zoe.roy@test.example')).toBeVisible();
 
+  const hers = await open(club, { ...login, email: 'zoe.roy@test.example' });
+  await expect(hers.getByRole('heading').first()).toBeVisible();
   await button(page, 'Delete app account').click();
   await button(page, 'Delete for good').click();
   await expect(page.getByText('Not signed up yet')).toBeVisible();
+  await sees(hers, 'Your account has been deleted.');
+  await expect(field(hers, 'Membership number')).toHaveValue('');
   await button(page, 'Remove from the list').click();
   await confirm(page, 'Remove');
   await expect(page.getByRole('searchbox')).toBeVisible();

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { accountTopics } from '@spotset/core/accounts';
 import type { EntityManager } from 'typeorm';
 import { LiveEvents } from '../platform/live/live-events.service.js';
+import { SignIns } from './auth/sign-ins.service.js';
 import { lockUsers } from './lock-users.js';
 import { PersonalData } from './personal-data.service.js';
 import { keepAnAdminBesides } from './staff/last-admin.js';
@@ -13,6 +14,7 @@ export type Erased = Pick<UserEntity, 'id' | 'role'>;
 export class AccountErasure {
   constructor(
     private readonly personalData: PersonalData,
+    private readonly signIns: SignIns,
     private readonly live: LiveEvents,
   ) {}
 
@@ -25,8 +27,8 @@ export class AccountErasure {
   /** Her line on the member list is the club's record: it stays, and can be claimed again. */
   async erase(tx: EntityManager, { id, role }: Erased): Promise<void> {
     await this.personalData.erase(tx, id);
+    await this.signIns.eraseAllOf(tx, id);
     await tx.delete(UserEntity, id);
-    await this.live.disconnect(tx, [id]);
     const topic = role === 'member' ? accountTopics.memberships : accountTopics.staff;
     await this.live.publish(tx, { roles: ['coach', 'admin'] }, { topic });
   }

@@ -1,4 +1,6 @@
+import { DAY } from '@spotset/core';
 import { expect, test } from 'vitest';
+import { SignIns } from '../../src/accounts/auth/sign-ins.service.js';
 import { book, makeSession, toldOf } from '../classes/fixtures.js';
 import { openClub } from '../support/club.js';
 import { connectLive } from '../support/live.js';
@@ -6,6 +8,13 @@ import { connectLive } from '../support/live.js';
 const club = await openClub({ now: '2027-03-01T10:00:00Z' });
 const admin = await club.admin();
 const { post } = club.anonymous;
+
+const logIn = async ({ email, memberNo, password }) =>
+  (await post('/auth/login', { email, memberNo, password }).expect(200)).body;
+const refresh = async (phone) => (await post('/auth/refresh', phone).expect(200)).body;
+const refusalOf = async (phone) => (await post('/auth/refresh', phone).expect(401)).body;
+const ended = { code: 'refresh_refused', message: expect.any(String) };
+const deleted = { ...ended, details: { accountDeleted: true } };
 
 test('the profile is complete once it has sex, birth year and goal, and holds nothing else', async () => {
   const nora = await club.member({
@@ -106,7 +115,12 @@ test.each(Object.keys(deletions))(
     await book(ana, session);
     const { id } = await book(bea, session);
 
+    const phone = await logIn(ana);
+    const live = await connectLive(club.url, phone.accessToken);
+
     await deletions[who](ana);
+    expect(await live.closed).toBe(4401);
+    expect(await refusalOf(phone)).toEqual(deleted);
     await ana.get('/me').expect(401);
     expect((await bea.get('/bookings')).body.items).toMatchObject([{ id, status: 'booked' }]);
     expect(await toldOf(bea, session)).toHaveLength(1);
@@ -128,3 +142,27 @@ test.each(Object.keys(deletions))(
     });
   },
 );
+
+test('only a token that still worked is told of a deletion, for as long as it would have', async () => {
+  const [ana, bea] = await club.members(2);
+  const [spent, signedOut, beas] = await Promise.all([ana, ana, bea].map(logIn));
+  const answerLost = await refresh(spent);
+  const latest = await refresh(answerLost);
+  await post('/auth/logout', signedOut).expect(204);
+  // As after restoring a backup from before she signed up.
+  await club.sql('DELETE FROM users WHERE id = $1', bea.id);
+  await club.clock.advance(100 * DAY);
+  await deletions['an admin'](ana);
+
+  for (const phone of [spent, signedOut, beas, { refreshToken: 'of.another-server' }]) {
+    expect(await refusalOf(phone)).toEqual(ended);
+  }
+  await club.clock.advance(79 * DAY);
+  await club.app.get(SignIns).endIdle();
+  for (const phone of [answerLost, latest, latest]) expect(await refusalOf(phone)).toEqual(deleted);
+
+  await club.clock.advance(2 * DAY);
+  expect(await refusalOf(latest)).toEqual(ended);
+  await club.app.get(SignIns).endIdle();
+  expect(await club.sql('SELECT * FROM erased_sign_ins')).toEqual([]);
+});

@@ -29,6 +29,8 @@ export interface ApiClientParts {
   signedIn: () => SignedIn | null;
   onRenewed: (signedIn: SignedIn) => void | Promise<void>;
   onRefused: () => void | Promise<void>;
+  /** In place of `onRefused`, when the server knows that the account was deleted. */
+  onDeleted?: (accountId: string) => void | Promise<void>;
   onReachable?: (reachable: boolean) => void;
   language?: () => string;
   /** What a signed-in read waits for, if anything. */
@@ -75,14 +77,15 @@ export function createApiClient(parts: ApiClientParts): ApiClient {
     return answer.body;
   }
 
-  async function refresh(refreshToken: string): Promise<void> {
+  async function refresh({ refreshToken, user }: SignedIn): Promise<void> {
     const isCurrent = (): boolean => parts.signedIn()?.refreshToken === refreshToken;
     try {
       const answer = await send({ method: 'post', url: '/auth/refresh', data: { refreshToken } });
       if (isCurrent()) await parts.onRenewed(signedInSchema.parse(answer));
     } catch (error) {
       if (!isApiError(error) || error.status !== 401) throw error;
-      if (isCurrent()) await parts.onRefused();
+      if (error.details?.accountDeleted === true) await parts.onDeleted?.(user.id);
+      else if (isCurrent()) await parts.onRefused();
       throw new ApiError(401, commonErrors.unauthorized);
     }
   }
@@ -91,8 +94,7 @@ export function createApiClient(parts: ApiClientParts): ApiClient {
     const current = parts.signedIn();
     if (current?.accessToken !== refusedToken) return;
     const renewal =
-      renewals.get(refusedToken) ??
-      refresh(current.refreshToken).finally(() => renewals.delete(refusedToken));
+      renewals.get(refusedToken) ?? refresh(current).finally(() => renewals.delete(refusedToken));
     renewals.set(refusedToken, renewal);
     await renewal;
   }

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { currentLanguage } from '../i18n/language';
 import { createApiClient } from './api-client';
 import { heldReads } from './held-reads';
-import { currentSignIn, endSignIn, renewSignIn } from './sign-in';
+import { currentSignIn, endSignIn, forgetAccount, renewSignIn } from './sign-in';
 
 let baseUrl = '';
 
@@ -21,6 +21,7 @@ export const api = createApiClient({
   signedIn: currentSignIn,
   onRenewed: renewSignIn,
   onRefused: () => endSignIn('expired'),
+  onDeleted: forgetAccount,
   onReachable: (reachable) => onlineManager.setOnline(reachable),
   language: currentLanguage,
   heldReads,

@@ -48,8 +48,9 @@ function show(signedIn: SignedIn): void {
 
 async function close(cause: SignOutCause, accountId = currentUser()?.id): Promise<void> {
   if (accountId === undefined) return;
+  const deleted = cause === 'deleted';
   const forgotten = Promise.all([
-    remember({ signedIn: null, ...(cause === 'deleted' && { memberNo: '' }) }),
+    remember(deleted ? { memberNo: '' } : { signedIn: null }),
     closeCache?.(),
   ]);
   useSignIn.setState({ signedIn: null, endedBy: cause });
@@ -58,7 +59,9 @@ async function close(cause: SignOutCause, accountId = currentUser()?.id): Promis
     () => forgotten,
     ...[...signOutHooks].map((hooks) => () => hooks.after?.(accountId, cause)),
     closeStoredValues,
-    () => cause === 'deleted' && eraseAccountRows(accountId),
+    () => deleted && eraseAccountRows(accountId),
+    // Last, so that an app that is closed halfway is told of the deletion again.
+    () => deleted && remember({ signedIn: null }),
   ];
   for (const step of steps) await Promise.resolve().then(step).catch(report);
 }
@@ -101,7 +104,10 @@ export function endSignIn(cause: 'asked' | 'expired'): Promise<void> {
   return inTurn(() => close(cause));
 }
 
-/** Erases all of a deleted account, also when the server has ended its sign-in a moment before. */
+/** Erases all of a deleted account, also when its sign-in has ended a moment before. */
 export function forgetAccount(accountId: string): Promise<void> {
-  return inTurn(() => close('deleted', accountId));
+  return inTurn(() => {
+    const someoneElseIsIn = (currentUser()?.id ?? accountId) !== accountId;
+    return someoneElseIsIn ? eraseAccountRows(accountId) : close('deleted', accountId);
+  });
 }

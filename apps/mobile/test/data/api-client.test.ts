@@ -16,6 +16,11 @@ const json =
   (_, response) =>
     response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
 const refuse = (status: number, code: string) => json(status, { code, message: code });
+const accountDeleted = json(401, {
+  code: 'refresh_refused',
+  message: 'Ended.',
+  details: { accountDeleted: true },
+});
 const page =
   (status: number): Handler =>
   (_, response) =>
@@ -28,6 +33,7 @@ const guarded: Handler = (request, response) =>
 
 let signedIn: SignedIn | null;
 let reachable: boolean | undefined;
+let deleted: string[];
 let refreshes: number;
 let onRefresh: Handler;
 let onCall: Handler;
@@ -43,13 +49,14 @@ const api = createApiClient({
   signedIn: () => signedIn,
   onRenewed: (next) => void (signedIn = next),
   onRefused: () => void (signedIn = null),
+  onDeleted: (accountId) => void deleted.push(accountId),
   onReachable: (next) => (reachable = next),
 });
 
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening').then(() => undefined));
 afterAll(() => server.close().closeAllConnections());
 beforeEach(() => {
-  [signedIn, reachable, refreshes] = [ana, undefined, 0];
+  [signedIn, reachable, deleted, refreshes] = [ana, undefined, [], 0];
   onRefresh = json(200, renewed);
   onCall = guarded;
 });
@@ -78,6 +85,13 @@ describe('an expired access token', () => {
     onRefresh = refuse(401, 'refresh_refused');
     await expect(api.get('/a')).rejects.toMatchObject({ status: 401 });
     expect(signedIn).toBeNull();
+    expect(deleted).toEqual([]);
+  });
+
+  it('erases her account when the refusal says that it was deleted', async () => {
+    onRefresh = accountDeleted;
+    await expect(api.get('/a')).rejects.toMatchObject({ status: 401 });
+    expect(deleted).toEqual([ana.user.id]);
   });
 
   it.each([
@@ -123,6 +137,12 @@ describe('when someone else signs in meanwhile', () => {
   it('her answer is dropped', async () => {
     onCall = afterSwitch(json(200, { secret: 'of Ana' }));
     await expect(api.get('/a')).rejects.toMatchObject({ status: 401 });
+  });
+
+  it('her deletion is not taken for his', async () => {
+    onRefresh = afterSwitch(accountDeleted);
+    await expect(api.get('/a')).rejects.toMatchObject({ status: 401 });
+    expect([deleted, signedIn]).toEqual([[ana.user.id], ben]);
   });
 
   it('a bare confirmation still arrives', async () => {

@@ -151,7 +151,27 @@ describe('when she leaves', () => {
     const { app } = await anasPhone();
     await app.forgetAccount(ana.user.id);
     expect(await app.database.all('SELECT * FROM stored')).toEqual([]);
-    expect(app.recall().memberNo).toBe('');
+    expect(app.recall()).toMatchObject({ signedIn: null, memberNo: '' });
+  });
+
+  it('an erasure that is cut short keeps the token with which to hear of it again', async () => {
+    const { launch, app } = await anasPhone();
+    await new Promise((closed) => {
+      app.signOutHooks.add({ after: () => new Promise(closed) });
+      void app.forgetAccount(ana.user.id);
+    });
+    expect((await launch()).currentSignIn()).toEqual(ana);
+  });
+
+  it('news of her deletion leaves the next person signed in, with his drafts', async () => {
+    const { app } = await anasPhone();
+    await app.beginSignIn(ben);
+    app.draft.set('Hello');
+    await app.forgetAccount(ana.user.id);
+    expect(await app.database.all('SELECT accountId FROM stored')).toEqual([
+      { accountId: ben.user.id },
+    ]);
+    expect([app.currentSignIn(), app.recall().signedIn]).toEqual([ben, ben]);
   });
 
   it('a feature that fails to clean up stops no other', async () => {

@@ -2,6 +2,7 @@ import { defineErrors } from '../index.ts';
 
 export const accountErrors = defineErrors({
   wrong_credentials: [401, 'The e-mail address, membership number or password is wrong.'],
+  /** Carries `details.accountDeleted` if the deletion of its account is what ended the sign-in. */
   refresh_refused: [401, 'This sign-in has ended. Sign in again.'],
   account_deactivated: [403, 'The club has deactivated this account.'],
   link_expired: [410, 'This link has expired or has been used. Ask for a new one.'],

@@ -11,10 +11,12 @@ import {
   type FindOptionsWhere,
 } from 'typeorm';
 import { Clock } from '../../platform/clock.js';
+import { statement } from '../../platform/database/statement.js';
 import { Refusal } from '../../platform/errors/refusal.js';
 import { Jobs } from '../../platform/jobs/jobs.service.js';
 import { LiveEvents } from '../../platform/live/live-events.service.js';
 import { AccessTokens } from '../access-tokens.js';
+import { ErasedSignInEntity } from '../erased-sign-in.entity.js';
 import { SignInEntity } from '../sign-in.entity.js';
 import { viewUser } from '../user-view.js';
 import { UserEntity } from '../user.entity.js';
@@ -24,6 +26,11 @@ import { digest, randomToken, Secrets } from './secrets.service.js';
 const IDLE_LIFETIME = 180 * DAY;
 
 const stemOf = (refreshToken: string): string => refreshToken.replace(/\..*/s, '');
+
+const eraseSignIns = statement(`
+  WITH ended AS (DELETE FROM sign_ins WHERE "userId" = $1 RETURNING *)
+  INSERT INTO erased_sign_ins ("tokenHash", "refreshedAt")
+  SELECT unnest("tokenHashes"), "refreshedAt" FROM ended`);
 
 /** Starts, refreshes and ends the sign-ins of devices. */
 @Injectable()
@@ -37,9 +44,7 @@ export class SignIns {
     private readonly live: LiveEvents,
     jobs: Jobs,
   ) {
-    jobs.repeat('end-idle-sign-ins', '23 3 * * *', () =>
-      this.end(database.manager, { refreshedAt: LessThan(this.idleSince()) }),
-    );
+    jobs.repeat('end-idle-sign-ins', '23 3 * * *', () => this.endIdle());
   }
 
   async start(tx: EntityManager, user: UserEntity): Promise<SignedIn> {
@@ -82,8 +87,13 @@ export class SignIns {
       });
       return this.answer(tx, signIn, next);
     });
-    if (!signedIn) throw new Refusal(accountErrors.refresh_refused);
-    return signedIn;
+    if (signedIn) return signedIn;
+    const accountDeleted = await this.database.manager.existsBy(ErasedSignInEntity, {
+      tokenHash: digest(token),
+      refreshedAt: MoreThan(this.idleSince()),
+    });
+    const more = accountDeleted ? { details: { accountDeleted } } : {};
+    throw new Refusal(accountErrors.refresh_refused, more);
   }
 
   async signOut(refreshToken: string): Promise<void> {
@@ -101,6 +111,18 @@ export class SignIns {
     await this.end(tx, exceptId ? { userId, id: Not(exceptId) } : { userId });
     await tx.update(UserEntity, userId, { pushTokens: [] });
     await this.live.publish(tx, { userIds: [userId] }, { topic: accountTopics.account });
+  }
+
+  /** For a deletion: each device learns of it from its next refresh, and erases its own copy. */
+  async eraseAllOf(tx: EntityManager, userId: string): Promise<void> {
+    await eraseSignIns(tx, userId);
+    await this.live.disconnect(tx, [userId]);
+  }
+
+  async endIdle(): Promise<void> {
+    const idle = { refreshedAt: LessThan(this.idleSince()) };
+    await this.end(this.database.manager, idle);
+    await this.database.manager.delete(ErasedSignInEntity, idle);
   }
 
   private async end(tx: EntityManager, where: FindOptionsWhere<SignInEntity>): Promise<void> {
