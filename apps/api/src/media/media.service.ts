@@ -51,7 +51,7 @@ export class MediaService {
       const media = { id, url: `/media/${name}`, contentType: mime };
       await this.database.manager.insert(MediaFileEntity, { id, name, usedAt: this.clock.now() });
       if (videoTypes.includes(mime)) {
-        if (ext !== 'webm') await eraseVideoLocation(path, size);
+        await eraseVideoLocation(path, mime, size);
         await rename(path, target);
         return { ...media, kind: 'video', size };
       }

@@ -1,4 +1,5 @@
-import type { Box, MovieFile, Span } from './movie-file.js';
+import type { Box, MovieFile } from './movie-file.js';
+import type { Span } from './video-file.js';
 
 /** A table's 32-bit numbers, from the one after its version. Reading past its end throws. */
 function numberIn(table: Buffer, index: number): number {
@@ -35,16 +36,10 @@ function spansOf(starts: number[], stsc: Buffer, stsz: Buffer): Span[] {
   });
 }
 
-/** Where in the file a track's samples lie, by its index. Null if that is incomplete. */
-export async function trackChunks(movie: MovieFile, track: Box): Promise<Span[] | null> {
-  const index = await movie.find(track, 'mdia', 'minf', 'stbl');
-  if (!index) return null;
-  const table = async (type: string): Promise<Buffer> => movie.read(await movie.find(index, type));
-  try {
-    const starts = startsOf(await table('stco'), await table('co64'));
-    return spansOf(starts, await table('stsc'), await table('stsz'));
-  } catch (error) {
-    if (error instanceof RangeError) return null;
-    throw error;
-  }
+/** Where in the file a track's samples lie. An incomplete index throws a RangeError. */
+export async function trackChunks(movie: MovieFile, track: Box): Promise<Span[]> {
+  const table = async (type: string): Promise<Buffer> =>
+    movie.read(await movie.find(track, 'mdia', 'minf', 'stbl', type));
+  const starts = startsOf(await table('stco'), await table('co64'));
+  return spansOf(starts, await table('stsc'), await table('stsz'));
 }

@@ -33,6 +33,10 @@ const photo = await sharp({
 const upload = (content: Buffer, name = 'file.mp4') =>
   admin.post('/media').attach('file', content, name);
 
+const stored = async (content: Buffer) =>
+  (await club.anonymous.get((await upload(content).expect(201)).body.url)).body;
+const located = (name: string) => readFile(join(import.meta.dirname, `located-${name}`));
+
 /** Sends only the beginning of a file that is said to have this many megabytes. */
 function beginUpload(head: Buffer, megabytes: number) {
   const sending = request(`${club.url}/media`, {
@@ -63,14 +67,14 @@ describe('a video', () => {
     }
   });
 
-  test.each(['apple.mov', 'xyz.mov', 'loci.mp4'])(
+  test.each(['apple.mov', 'xyz.mov', 'loci.mp4', 'keys.mp4'])(
     'loses the place in located-%s, and nothing before its tags changes',
     async (name) => {
-      const filmed = await readFile(join(import.meta.dirname, `located-${name}`));
+      const filmed = await located(name);
       const place = /\+48\.8584|loci/;
       expect(filmed.toString('latin1')).toMatch(place);
 
-      const { body } = await club.anonymous.get((await upload(filmed).expect(201)).body.url);
+      const body = await stored(filmed);
       expect(body.toString('latin1')).not.toMatch(place);
       const tags = filmed.lastIndexOf('udta');
       expect(body).toEqual(
@@ -82,32 +86,73 @@ describe('a video', () => {
   );
 
   describe('with a place in each sample of its second track', async () => {
-    const subtitled = await readFile(join(import.meta.dirname, 'located-track.mp4'));
+    const subtitled = await located('track.mp4');
     const kind = subtitled.indexOf('sbtl');
     const withTrack = (type: string) => Buffer.from(subtitled).fill(type, kind, kind + 4);
-    const stored = async (content: Buffer) =>
-      (await club.anonymous.get((await upload(content).expect(201)).body.url)).body;
 
-    test.each(['meta', 'camm'])('loses a sensor track of kind %s, and no more', async (type) => {
-      const expected = withTrack(type);
-      const samples = [...subtitled.toString('latin1').matchAll(/\0.\+48\.8584.+?\//gs)];
+    function withoutSamples(filmed: Buffer) {
+      const erased = Buffer.from(filmed);
+      const samples = [...filmed.toString('latin1').matchAll(/\0.\+48\.8584.+?\//gs)];
       expect(samples).toHaveLength(4);
-      for (const { index, 0: text } of samples) expected.fill(0, index, index + text.length);
-      const track = subtitled.lastIndexOf('trak');
-      const trackEnd = track - 4 + subtitled.readUInt32BE(track - 4);
-      expected.fill(0, track, trackEnd).write('free', track);
+      for (const { index, 0: text } of samples) erased.fill(0, index, index + text.length);
+      return erased;
+    }
 
-      expect(await stored(withTrack(type))).toEqual(expected);
+    test.each(['meta', 'camm', 'sbtl', 'text', 'subt'])(
+      'loses a track of kind %s, and no more',
+      async (type) => {
+        const expected = withoutSamples(withTrack(type));
+        const track = subtitled.lastIndexOf('trak');
+        const trackEnd = track - 4 + subtitled.readUInt32BE(track - 4);
+        expected.fill(0, track, trackEnd).write('free', track);
+
+        expect(await stored(withTrack(type))).toEqual(expected);
+      },
+    );
+
+    test.each(['placed', 'relative', 'following'])(
+      'loses those samples from %s fragments, and no more, even if it is cut short',
+      async (layout) => {
+        const filmed = await located(`fragments-${layout}.mp4`);
+        const expected = withoutSamples(filmed);
+        expect(await stored(filmed)).toEqual(expected);
+        const cut = filmed.lastIndexOf('+48.8584') + 8;
+        expect(await stored(filmed.subarray(0, cut))).toEqual(expected.subarray(0, cut));
+      },
+    );
+
+    test('loses them after thousands of other boxes', async () => {
+      const filmed = await located('fragments-relative.mp4');
+      const at = filmed.indexOf('moof') - 4;
+      const boxes = Buffer.alloc(8 * 10_001, '\0\0\0\x08wide');
+      const long = Buffer.concat([filmed.subarray(0, at), boxes, filmed.subarray(at)]);
+      expect((await stored(long)).equals(withoutSamples(long))).toBe(true);
     });
 
-    test('keeps subtitles, and is not written to by a damaged index', async () => {
+    test('as a WebM, has padding in place of those samples and its tags', async () => {
+      const filmed = await located('track.webm');
+      const expected = Buffer.from(filmed);
+      const pad = (start: number, end: number) =>
+        expected.fill(0, start, end).set([0xec, 1, 0, 0, 0, 0, 0, 0, end - start - 9], start);
+      pad(filmed.lastIndexOf('1254c367', 'hex'), filmed.indexOf('1f43b675', 'hex'));
+      for (const { index } of filmed.toString('latin1').matchAll(/\xa0.\xa1.\x82/gs)) {
+        pad(index, index + 2 + filmed[index + 1] - 0x80);
+      }
+      expect(expected.includes('48.8584')).toBe(false);
+      expect(await stored(filmed)).toEqual(expected);
+    });
+
+    test('is refused if damage hides where they lie', async () => {
       const firstChunk = subtitled.lastIndexOf('stco') + 12;
       const [pointingAway, cutShort] = [withTrack('meta'), withTrack('meta')];
       pointingAway.writeUInt32BE(0, firstChunk);
       cutShort.writeUInt32BE(2 ** 32 - 1, firstChunk - 4);
-      for (const content of [subtitled, pointingAway, cutShort]) {
-        expect(await stored(content)).toEqual(content);
+      const webm = await located('track.webm');
+      webm[webm.lastIndexOf('1f43b675', 'hex')] = 0;
+      for (const content of [pointingAway, cutShort, webm]) {
+        expect((await upload(content).expect(422)).body.code).toBe('video_unreadable');
       }
+      expect(await readdir(incoming)).toEqual([]);
     });
   });
 

@@ -42,6 +42,10 @@ export const mediaErrors = defineErrors({
   media_missing: [400, 'Send one file, as the multipart field "file".'],
   media_too_large: [413, 'The file is too large.'],
   media_unsupported: [415, 'Send an MP4, MOV or WebM video, or a JPEG, PNG or WebP picture.'],
+  video_unreadable: [
+    422,
+    'The video is damaged, so its location cannot be erased. Export it again.',
+  ],
   picture_too_large: [413, 'The picture is too large.'],
   picture_unsupported: [415, 'Send a JPEG, PNG or WebP picture.'],
   picture_unreadable: [422, 'The picture is damaged, or has too many pixels.'],

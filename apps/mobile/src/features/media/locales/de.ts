@@ -20,6 +20,8 @@ export const de: typeof en = {
     media_too_large:
       'Diese Datei ist größer als {{maxMb}} MB. Kürze das Video und versuche es erneut.',
     media_unsupported: 'Wähle ein MP4- oder MOV-Video oder ein JPEG-, PNG- oder WebP-Bild.',
+    video_unreadable:
+      'Dieses Video ist beschädigt, daher lässt sich der Aufnahmeort nicht entfernen. Exportiere es erneut als MP4 und lade die Kopie hoch.',
     picture_too_large: 'Dieses Bild ist größer als {{maxMb}} MB. Wähle ein kleineres.',
     picture_unsupported: 'Wähle ein JPEG-, PNG- oder WebP-Bild.',
     picture_unreadable: 'Dieses Bild lässt sich nicht öffnen. Wähle ein anderes.',

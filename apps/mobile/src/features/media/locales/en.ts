@@ -17,6 +17,8 @@ export const en = {
     media_missing: 'The file did not arrive. Please choose it again.',
     media_too_large: 'This file is larger than {{maxMb}} MB. Shorten the video, then try again.',
     media_unsupported: 'Choose an MP4 or MOV video, or a JPEG, PNG or WebP picture.',
+    video_unreadable:
+      'This video is damaged, so the place where it was filmed cannot be removed from it. Export it again as an MP4, then upload the copy.',
     picture_too_large: 'This picture is larger than {{maxMb}} MB. Choose a smaller one.',
     picture_unsupported: 'Choose a JPEG, PNG or WebP picture.',
     picture_unreadable: 'This picture could not be opened. Choose another one.',

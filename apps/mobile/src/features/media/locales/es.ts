@@ -19,6 +19,8 @@ export const es: typeof en = {
     media_missing: 'El archivo no ha llegado. Vuelve a elegirlo.',
     media_too_large: 'Este archivo supera los {{maxMb}} MB. Acorta el vídeo y vuelve a intentarlo.',
     media_unsupported: 'Elige un vídeo MP4 o MOV, o una imagen JPEG, PNG o WebP.',
+    video_unreadable:
+      'Este vídeo está dañado y no se le puede quitar el lugar de grabación. Vuelve a exportarlo como MP4 y sube la copia.',
     picture_too_large: 'Esta imagen supera los {{maxMb}} MB. Elige una más pequeña.',
     picture_unsupported: 'Elige una imagen JPEG, PNG o WebP.',
     picture_unreadable: 'No se ha podido abrir esta imagen. Elige otra.',

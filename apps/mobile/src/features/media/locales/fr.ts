@@ -19,6 +19,8 @@ export const fr: typeof en = {
     media_missing: 'Le fichier n’est pas arrivé. Choisissez-le à nouveau.',
     media_too_large: 'Ce fichier dépasse {{maxMb}} Mo. Raccourcissez la vidéo, puis réessayez.',
     media_unsupported: 'Choisissez une vidéo MP4 ou MOV, ou une image JPEG, PNG ou WebP.',
+    video_unreadable:
+      'Cette vidéo est endommagée : impossible d’en retirer le lieu de tournage. Exportez-la à nouveau en MP4, puis envoyez la copie.',
     picture_too_large: 'Cette image dépasse {{maxMb}} Mo. Choisissez-en une plus petite.',
     picture_unsupported: 'Choisissez une image JPEG, PNG ou WebP.',
     picture_unreadable: 'Impossible d’ouvrir cette image. Choisissez-en une autre.',
