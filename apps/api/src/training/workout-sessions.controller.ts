@@ -1,10 +1,12 @@
-import { Body, Controller, Delete, Get, HttpCode, Post, Put, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Put, Query } from '@nestjs/common';
 import { pageSchema, type Page } from '@spotset/core';
 import { roles } from '@spotset/core/accounts';
 import {
+  clubSessionChangeSchema,
   sessionPlanSchema,
   workoutSessionQuerySchema,
   workoutSessionSchema,
+  type ClubSessionChange,
   type SessionPlan,
   type WorkoutSession,
   type WorkoutSessionQuery,
@@ -44,10 +46,20 @@ export class WorkoutSessionsController {
     return this.sessions.replace(id, plan);
   }
 
+  @Patch(':id')
+  @Roles('admin')
+  @Answers(workoutSessionSchema)
+  change(
+    @IdParam() id: string,
+    @Body({ schema: clubSessionChangeSchema }) { archived }: ClubSessionChange,
+  ): Promise<WorkoutSession> {
+    return this.sessions.setArchived(id, archived);
+  }
+
   @Delete(':id')
   @HttpCode(204)
   @Roles('admin')
-  archive(@IdParam() id: string): Promise<void> {
-    return this.sessions.archive(id);
+  async archive(@IdParam() id: string): Promise<void> {
+    await this.sessions.setArchived(id, true);
   }
 }

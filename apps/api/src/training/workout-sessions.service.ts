@@ -52,22 +52,22 @@ export class WorkoutSessionsService {
   replace(id: string, plan: SessionPlan): Promise<WorkoutSession> {
     return this.announced(async (tx) => {
       await requireKnownExercises(tx, plan.items);
-      await this.change(tx, id, plan);
-      return tx.findOneByOrFail(WorkoutSessionEntity, { id });
+      return this.change(tx, id, plan);
     });
   }
 
-  archive(id: string): Promise<void> {
-    return this.announced((tx) => this.change(tx, id, { archived: true }));
+  setArchived(id: string, archived: boolean): Promise<WorkoutSession> {
+    return this.announced((tx) => this.change(tx, id, { archived }));
   }
 
   private async change(
     tx: EntityManager,
     id: string,
     changes: Partial<WorkoutSession>,
-  ): Promise<void> {
+  ): Promise<WorkoutSession> {
     const { affected } = await tx.update(WorkoutSessionEntity, { id, ownerId: IsNull() }, changes);
     if (!affected) throw new Refusal(commonErrors.not_found);
+    return tx.findOneByOrFail(WorkoutSessionEntity, { id });
   }
 
   private announced<Result>(work: (tx: EntityManager) => Promise<Result>): Promise<Result> {

@@ -75,9 +75,10 @@ describe('sessions', () => {
     expect((await sessionsOf(admin)).map(({ id }) => id)).not.toContain(hers.id);
     await admin.put(`/workout-sessions/${hers.id}`, plan).expect(404);
     await admin.delete(`/workout-sessions/${hers.id}`).expect(404);
+    await admin.patch(`/workout-sessions/${hers.id}`, { archived: true }).expect(404);
   });
 
-  it('of the club are read-only for a member, and only archived by an admin', async () => {
+  it('of the club are read-only for a member, and only archived and restored by an admin', async () => {
     const ana = await club.member();
     const { id } = (await admin.post('/workout-sessions', plan).expect(201)).body;
     const taken = change('workout_session', plan, { id });
@@ -90,6 +91,9 @@ describe('sessions', () => {
     await admin.delete(`/workout-sessions/${id}`).expect(204);
     const kept = (await sessionsOf(ana, '&owner=club')).find((session) => session.id === id);
     expect(kept).toMatchObject({ name: 'Renamed', ownerId: null, archived: true });
+
+    await admin.patch(`/workout-sessions/${id}`, { archived: false }).expect(200);
+    expect(await sessionsOf(ana, '&owner=club')).toContainEqual({ ...kept, archived: false });
   });
 
   it.each([[[]], [[{ exerciseId: admin.id }]], [[{ exerciseId: BENCH, restSec: 601 }]]])(

@@ -76,11 +76,13 @@ export {
   swapExercise,
 } from './workout-order.ts';
 export {
+  clubSessionChangeSchema,
   itemFor,
   sessionItemSchema,
   sessionPlanSchema,
   workoutSessionQuerySchema,
   workoutSessionSchema,
+  type ClubSessionChange,
   type SessionItem,
   type SessionPlan,
   type WorkoutSession,

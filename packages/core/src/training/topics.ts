@@ -1,4 +1,4 @@
 export const trainingTopics = {
-  /** To everyone: a club session was added, changed or archived. */
+  /** To everyone: a club session was added, changed, archived or restored. */
   clubSessions: 'training.club-sessions',
 } as const;

@@ -46,6 +46,10 @@ export const workoutSessionSchema = sessionPlanSchema.extend({
 });
 export type WorkoutSession = z.infer<typeof workoutSessionSchema>;
 
+/** `PATCH /workout-sessions/:id`. */
+export const clubSessionChangeSchema = workoutSessionSchema.pick({ archived: true });
+export type ClubSessionChange = z.infer<typeof clubSessionChangeSchema>;
+
 /** Without `owner`, both the club's sessions and the caller's own. */
 export const workoutSessionQuerySchema = pageQuerySchema.extend({
   owner: z.enum(['club', 'me']).optional(),

@@ -27,6 +27,11 @@ export async function saveClubSession(id: string | undefined, plan: SessionPlan)
   await refreshClubSessions();
 }
 
+export async function changeClubSession(id: string, fields: object): Promise<void> {
+  await api.patch(`/workout-sessions/${id}`, fields);
+  await refreshClubSessions();
+}
+
 export async function archiveClubSession(id: string): Promise<void> {
   await api.delete(`/workout-sessions/${id}`);
   await refreshClubSessions();

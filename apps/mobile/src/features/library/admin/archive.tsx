@@ -6,7 +6,7 @@ import { t, useT } from '../locales';
 /** An admin's list of what is current or what is archived. The switch appears with the archive. */
 export function useShelf<Item extends CatalogueItem>({
   query,
-}: CatalogueView<Item>): { items: Item[] | undefined; filters: ReactNode } {
+}: Pick<CatalogueView<Item>, 'query'>): { items: Item[] | undefined; filters: ReactNode } {
   const t = useT();
   const [chosen, setChosen] = useState<'current' | 'archived'>('current');
   const hasArchive = query.data?.some(({ archived }) => archived);
@@ -31,7 +31,7 @@ export function ArchivedBanner<Item>({
   catalogue,
   id,
 }: {
-  catalogue: Catalogue<Item>;
+  catalogue: Pick<Catalogue<Item>, 'change'>;
   id: string;
 }): ReactElement {
   const t = useT();

@@ -2,7 +2,8 @@ import type { WorkoutSession } from '@spotset/core/training';
 import type { ReactElement } from 'react';
 import { navigate, type ScreenProps } from '../../../shell';
 import { ListFrame, Row } from '../../../ui';
-import { archiveClubSession, saveClubSession } from '../club-session-calls';
+import { ArchivedBanner, useShelf } from '../../library/admin/archive';
+import { archiveClubSession, changeClubSession, saveClubSession } from '../club-session-calls';
 import { useT } from '../locales';
 import { useWorkoutSessions } from '../use-workout-sessions';
 import { SessionBuilder } from './session-builder';
@@ -15,16 +16,23 @@ function ClubSessionForm({ session }: { session?: WorkoutSession }): ReactElemen
     <SessionBuilder
       isNew={!session}
       plan={session}
+      notice={
+        session?.archived && (
+          <ArchivedBanner catalogue={{ change: changeClubSession }} id={session.id} />
+        )
+      }
       onSubmit={(plan) => saveClubSession(session?.id, plan)}
       remove={
-        session && {
-          label: t('sessions.archive'),
-          question: {
-            title: t('sessions.archiveTitle', { name: session.name }),
-            message: t('sessions.archiveMessage'),
-          },
-          run: () => archiveClubSession(session.id),
-        }
+        session && !session.archived
+          ? {
+              label: t('sessions.archive'),
+              question: {
+                title: t('sessions.archiveTitle', { name: session.name }),
+                message: t('sessions.archiveMessage'),
+              },
+              run: () => archiveClubSession(session.id),
+            }
+          : undefined
       }
     />
   );
@@ -38,17 +46,18 @@ export function ClubSessionScreen({ route }: ScreenProps<'ClubSessionForm'>): Re
 
 export function ClubSessionsScreen(): ReactElement {
   const t = useT();
-  const { club, query } = useWorkoutSessions();
+  const { query, byId } = useWorkoutSessions();
+  const shelf = useShelf({ query });
   return (
     <ListFrame
       search
       title={t('sessions.club')}
       query={query}
-      items={club}
+      {...shelf}
       row={sessionRow}
       empty={{ icon: 'clipboard-outline', title: t('sessions.noneOfClub') }}
       onOpen={({ id }) => navigate('ClubSessionForm', { id })}
-      detail={(session) => <ClubSessionForm session={session} />}
+      detail={({ id }) => <ClubSessionForm session={byId.get(id)} />}
       add={{
         label: t('sessions.new'),
         onPress: () => navigate('ClubSessionForm'),

@@ -1,5 +1,5 @@
 import { sessionPlanSchema, type SessionPlan } from '@spotset/core/training';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { FormFrame } from '../../../ui';
 import { useT } from '../locales';
 import { ItemListField } from './item-list-field';
@@ -10,10 +10,17 @@ interface SessionBuilderProps extends Pick<
 > {
   isNew: boolean;
   plan: SessionPlan | undefined;
+  /** Over the fields. */
+  notice?: ReactNode;
 }
 
 /** The one form for a member's sessions and the club's. */
-export function SessionBuilder({ isNew, plan, ...frame }: SessionBuilderProps): ReactElement {
+export function SessionBuilder({
+  isNew,
+  plan,
+  notice,
+  ...frame
+}: SessionBuilderProps): ReactElement {
   const t = useT();
   return (
     <FormFrame
@@ -22,6 +29,7 @@ export function SessionBuilder({ isNew, plan, ...frame }: SessionBuilderProps): 
       schema={sessionPlanSchema}
       defaults={{ name: plan?.name ?? '', items: plan?.items ?? [] }}
       fields={(_values, form) => [
+        !!notice && { type: 'content', content: notice },
         { type: 'text', name: 'name', label: t('builder.name') },
         { type: 'content', content: <ItemListField form={form} /> },
       ]}
