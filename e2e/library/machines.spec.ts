@@ -145,6 +145,7 @@ test('with the camera denied she finds the machine by name, and adds it to her w
   await backToScan(page);
   await button(page, 'Allow camera').click();
   await expect(page.getByText('Camera access is off')).toBeVisible();
+  await expect(page.getByText('Point the camera')).toBeHidden();
   await look(page, 'library/scan-denied');
   await button(page, 'Search by name').click();
   await page.getByRole('searchbox').fill('deck PEC');

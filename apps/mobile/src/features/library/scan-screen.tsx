@@ -27,7 +27,6 @@ export function ScanScreen(): ReactElement {
     <Screen
       compact
       title={t('scan.title')}
-      subtitle={t('scan.hint')}
       footer={
         <>
           {lookUp.isPending && <Banner icon="search" message={t('scan.checking')} />}
@@ -47,7 +46,7 @@ export function ScanScreen(): ReactElement {
         </>
       }
     >
-      <QrScanner onScan={open} />
+      <QrScanner hint={t('scan.hint')} onScan={open} />
     </Screen>
   );
 }

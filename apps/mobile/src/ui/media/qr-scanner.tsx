@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QrCamera, useCameraAccess } from '../../device/camera';
+import { Text } from '../base/text';
 import { useT } from '../locales';
 import { Empty, type EmptyProps } from '../states/empty';
 import { colors, radius, sizes } from '../tokens';
@@ -10,21 +11,28 @@ interface QrScannerProps {
   /** Called once for a code, however long it stays in view. */
   onScan: (text: string) => void;
   paused?: boolean;
-  /** The other way to do the job, shown whenever the camera cannot be used. */
-  fallback?: ReactNode;
+  /** What to do with the camera, shown only while it can be used. */
+  hint: string;
+  /** The other way to do the job, shown whenever it cannot. */
+  fallback?: string;
 }
 
 /** A square camera view that reads QR codes, or says why it cannot. */
-export function QrScanner({ onScan, paused, fallback }: QrScannerProps): ReactElement {
+export function QrScanner({ onScan, paused, hint, fallback }: QrScannerProps): ReactElement {
   const t = useT();
   const access = useCameraAccess();
   const focused = useIsFocused();
   const [failed, setFailed] = useState(false);
 
+  const note = (text: string): ReactElement => (
+    <Text color="muted" align="center">
+      {text}
+    </Text>
+  );
   const instead = (words: Omit<EmptyProps, 'icon'>): ReactElement => (
     <>
       <Empty icon="camera-outline" {...words} />
-      {fallback}
+      {!!fallback && note(fallback)}
     </>
   );
   if (access.state === 'unasked') {
@@ -50,12 +58,15 @@ export function QrScanner({ onScan, paused, fallback }: QrScannerProps): ReactEl
     });
   }
   return (
-    <View accessible role="img" aria-label={t('camera.view')} style={styles.frame}>
-      {access.state === 'granted' && focused && (
-        <QrCamera onScan={onScan} paused={paused} onFail={() => setFailed(true)} />
-      )}
-      <View style={styles.target} />
-    </View>
+    <>
+      <View accessible role="img" aria-label={t('camera.view')} style={styles.frame}>
+        {access.state === 'granted' && focused && (
+          <QrCamera onScan={onScan} paused={paused} onFail={() => setFailed(true)} />
+        )}
+        <View style={styles.target} />
+      </View>
+      {note(hint)}
+    </>
   );
 }
 

@@ -11,7 +11,6 @@ import {
   Screen,
   SearchField,
   Stack,
-  Text,
   useDebounced,
   useIsWide,
 } from '../../../ui';
@@ -49,7 +48,13 @@ export function DeskScreen(): ReactElement {
       }}
     />
   );
-  const camera = <QrScanner onScan={(scanned) => show({ scanned })} />;
+  const camera = (
+    <QrScanner
+      hint={t('desk.readyHint')}
+      fallback={t('desk.noCameraHint')}
+      onScan={(scanned) => show({ scanned })}
+    />
+  );
   const visitor = shown.visitor && <VisitorPanel visitor={shown.visitor} visit={shown.visit} />;
 
   return (
@@ -84,22 +89,10 @@ export function DeskScreen(): ReactElement {
       {wide ? (
         <Inline gap="section" align="start">
           <Stack grow>{matches || camera}</Stack>
-          <Stack grow>
-            {visitor ?? (
-              <Empty icon="scan-outline" title={t('desk.ready')} message={t('desk.readyHint')} />
-            )}
-          </Stack>
+          <Stack grow>{visitor ?? <Empty icon="scan-outline" title={t('desk.ready')} />}</Stack>
         </Inline>
       ) : (
-        matches ||
-        visitor || (
-          <>
-            {camera}
-            <Text color="muted" align="center">
-              {t('desk.readyHint')}
-            </Text>
-          </>
-        )
+        matches || visitor || camera
       )}
     </Screen>
   );

@@ -97,6 +97,7 @@ export const de: typeof en = {
     title: 'Karte scannen',
     search: 'Name, Nummer oder Scanner',
     ready: 'Bereit für die nächste Karte',
+    noCameraHint: 'Du kannst auch einen Scanner nutzen oder einen Namen tippen.',
     readyHint: 'Nutze die Kamera oder einen Scanner, oder tippe einen Namen.',
     next: 'Nächstes Mitglied',
     notRecognised: 'Nicht erkannt',

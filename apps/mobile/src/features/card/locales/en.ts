@@ -95,6 +95,7 @@ export const en = {
     title: 'Scan a card',
     search: 'Name, number or scanner',
     ready: 'Ready for the next card',
+    noCameraHint: 'You can also use a desk scanner, or type a name.',
     readyHint: 'Use the camera or a desk scanner, or type a name.',
     next: 'Next member',
     notRecognised: 'Not recognised',

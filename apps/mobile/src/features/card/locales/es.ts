@@ -97,6 +97,7 @@ export const es: typeof en = {
     title: 'Escanear tarjeta',
     search: 'Nombre, número o lector',
     ready: 'Listo para la siguiente tarjeta',
+    noCameraHint: 'También puedes usar un lector o escribir un nombre.',
     readyHint: 'Usa la cámara o un lector, o escribe un nombre.',
     next: 'Siguiente socio',
     notRecognised: 'No reconocida',

@@ -98,6 +98,7 @@ export const fr: typeof en = {
     title: 'Scanner une carte',
     search: 'Nom, numéro ou douchette',
     ready: 'Prêt pour la prochaine carte',
+    noCameraHint: 'Vous pouvez aussi utiliser une douchette, ou saisir un nom.',
     readyHint: 'Utilisez la caméra ou une douchette, ou saisissez un nom.',
     next: 'Membre suivant',
     notRecognised: 'Non reconnue',
