@@ -100,7 +100,13 @@ test('a new member finds empty states, then builds, edits and deletes a session'
   await tap(desk, 'Add exercises');
   await pickExercises(desk, 'Deadlift');
   await look(desk, 'training/club-sessions');
-  await tap(desk, 'Save');
+  await tap(desk, 'Save', /^A quick one/, 'Archive session');
+  await expect(desk.getByRole('dialog')).toBeVisible();
+  await expect(desk.locator('[aria-busy=true]')).toHaveCount(0);
+  await confirm(desk, 'Archive session');
+  await desk.getByRole('tab', { name: 'Archived' }).click();
+  await tap(desk, /^A quick one/, 'Restore');
+  await expect(button(desk, 'Archive session')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Club sessions' }).click();
   await tap(page, /^A quick one/);

@@ -1,7 +1,7 @@
 export * from './tokens';
 
 export { Icon, IconDisc, type IconName } from './base/icon';
-export { Divider, hasLargeText, Inline, Stack, useIsWide } from './base/layout';
+export { Divider, hasLargeText, Inline, scaledLines, Stack, useIsWide } from './base/layout';
 export { matchesSearch } from './base/matches-search';
 export { Pressable } from './base/pressable';
 export { Text } from './base/text';

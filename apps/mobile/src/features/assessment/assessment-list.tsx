@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { errorText, useFormat } from '../../i18n';
 import { navigate } from '../../shell';
-import { Badge, Banner, Button, Inline, List, Row, space, Text } from '../../ui';
+import { Badge, Banner, Button, Inline, List, Row, space, scaledLines, Text } from '../../ui';
 import { syncBadge } from '../sync/sync-state';
 import { useT } from './locales';
 import { useEntries, type Entry } from './metric-entries';
@@ -31,7 +31,7 @@ function EntryRow({ entry: { id, record, state } }: { entry: Entry }): ReactElem
     >
       <View style={styles.values}>{values}</View>
       {!!record.note && (
-        <Text color="secondary" numberOfLines={3}>
+        <Text color="secondary" numberOfLines={scaledLines(3)}>
           {record.note}
         </Text>
       )}

@@ -3,7 +3,7 @@ import { sideOf, type ThreadSummary } from '@spotset/core/contact';
 import type { ReactElement } from 'react';
 import { useToday, useUser } from '../../data';
 import { useFormat } from '../../i18n';
-import { Badge, Dot, Inline, Row, Text, type RowProps } from '../../ui';
+import { Badge, Dot, Inline, Row, scaledLines, Text, type RowProps } from '../../ui';
 import { draftOf, isBlank } from './conversation/drafts';
 import { useHasUnsent } from './conversation/outbox';
 import { useT } from './locales';
@@ -28,11 +28,15 @@ export function ThreadRow({ thread, children, ...row }: ThreadRowProps): ReactEl
   return (
     <Row {...row} trailing={thread.unread && <Dot label={t('unread')} />}>
       {row.title !== thread.subject && (
-        <Text variant="bodyStrong" color={thread.unread ? 'text' : 'secondary'} numberOfLines={1}>
+        <Text
+          variant="bodyStrong"
+          color={thread.unread ? 'text' : 'secondary'}
+          numberOfLines={scaledLines(1)}
+        >
           {thread.subject}
         </Text>
       )}
-      <Text color={thread.unread ? 'secondary' : 'muted'} numberOfLines={1}>
+      <Text color={thread.unread ? 'secondary' : 'muted'} numberOfLines={scaledLines(1)}>
         {side === sideOf(user) ? t(`preview.${side}`, { text }) : text}
       </Text>
       <Inline wrap>

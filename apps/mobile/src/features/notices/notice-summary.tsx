@@ -1,6 +1,6 @@
 import type { Announcement } from '@spotset/core/notices';
 import type { ReactElement } from 'react';
-import { IconDisc, Inline, Stack, Text } from '../../ui';
+import { IconDisc, Inline, scaledLines, Stack, Text } from '../../ui';
 import { kindLooks } from './kind-looks';
 
 interface NoticeSummaryProps extends Pick<Announcement, 'kind' | 'title' | 'body'> {
@@ -13,10 +13,10 @@ export function NoticeSummary({ kind, title, body, lines }: NoticeSummaryProps):
     <Inline gap="md" align="start">
       <IconDisc {...kindLooks[kind]} />
       <Stack gap="xxs" grow>
-        <Text variant="row" numberOfLines={lines}>
+        <Text variant="row" numberOfLines={lines && scaledLines(lines)}>
           {title}
         </Text>
-        <Text color="secondary" numberOfLines={lines}>
+        <Text color="secondary" numberOfLines={lines && scaledLines(lines)}>
           {body}
         </Text>
       </Stack>

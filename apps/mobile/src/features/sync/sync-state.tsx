@@ -47,7 +47,7 @@ export function SyncNotice<Fields>({ type, local }: SyncNoticeProps<Fields>): Re
   return (
     <>
       <Banner tone="bad" title={t('refusedTitle')} message={reason.join(' ').trim()} />
-      <Inline align="stretch">
+      <Inline wrap align="stretch">
         <Button small grow kind="secondary" label={t('retry')} onPress={retry.run} />
         <Button small grow kind="danger" label={t('discard')} onPress={discard.run} />
       </Inline>

@@ -71,3 +71,8 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   divider: { height: sizes.line, backgroundColor: colors.hairline },
 });
+
+/** The lines that hold, at her text size, what this many hold at the usual one. */
+export function scaledLines(lines: number): number {
+  return Math.max(lines, Math.round(lines * PixelRatio.getFontScale()));
+}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, IconDisc, type IconName } from '../base/icon';
-import { hasLargeText, Stack } from '../base/layout';
+import { hasLargeText, scaledLines, Stack } from '../base/layout';
 import { Pressable } from '../base/pressable';
 import { Text } from '../base/text';
 import { colors, radius, sizes, space } from '../tokens';
@@ -43,7 +43,7 @@ export function Row(props: RowProps): ReactElement {
           {title}
         </Text>
         {!!subtitle && (
-          <Text color="muted" numberOfLines={Math.round(2 * PixelRatio.getFontScale())}>
+          <Text color="muted" numberOfLines={scaledLines(2)}>
             {subtitle}
           </Text>
         )}

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../base/icon';
+import { hasLargeText } from '../base/layout';
 import { Pressable } from '../base/pressable';
 import { Text } from '../base/text';
+import { useOverlayStore } from '../overlays/overlay-store';
 import { colors, radius, sizes, space } from '../tokens';
 import { buttonKinds, type ButtonKind } from './button-kinds';
+import { noteTap } from './last-tap';
 
 /** Something to do, as empty states, banners and frames are told it. */
 export interface Action {
@@ -17,7 +20,7 @@ export interface ButtonProps extends Omit<Action, 'onPress'> {
   onPress?: () => unknown;
   kind?: Exclude<ButtonKind, 'good'>;
   small?: boolean;
-  /** Shares a row equally with its neighbours. */
+  /** Shares a wrapping row equally with its neighbours, or in large text takes a line of it. */
   grow?: boolean;
   busy?: boolean;
   disabled?: boolean;
@@ -37,25 +40,31 @@ export function Button({
   spokenLabel,
 }: ButtonProps): ReactElement {
   const { fill } = buttonKinds[kind];
+  const roomy = !hasLargeText();
   const ink = disabled ? 'muted' : buttonKinds[kind].ink;
+  // While a question is open, it is the app that waits for her.
+  const working = useOverlayStore(({ question }) => busy && !question);
   return (
     <Pressable
       aria-label={spokenLabel}
-      aria-busy={busy}
+      aria-busy={working}
       disabled={disabled || busy}
-      onPress={() => onPress?.()}
+      onPress={() => {
+        noteTap();
+        onPress?.();
+      }}
       style={[
         styles.button,
         small && styles.small,
         kind === 'link' && styles.link,
-        grow && styles.grow,
+        grow && (roomy ? styles.grow : styles.wholeLine),
         { backgroundColor: disabled && fill !== colors.clear ? colors.surface3 : fill },
       ]}
     >
-      {busy ? (
+      {working ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon name={icon} size={small ? 'sm' : 'md'} color={ink} />
+        icon && roomy && <Icon name={icon} size={small ? 'sm' : 'md'} color={ink} />
       )}
       <Text variant={small ? 'bodyStrong' : 'row'} color={ink} align="center">
         {label}
@@ -80,4 +89,5 @@ const styles = StyleSheet.create({
   small: { minHeight: sizes.touch },
   link: { paddingHorizontal: space.none },
   grow: { flex: 1 },
+  wholeLine: { width: '100%' },
 });

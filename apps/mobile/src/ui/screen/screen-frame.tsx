@@ -4,6 +4,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/icon-button';
+import { useBroughtByTap } from '../controls/last-tap';
 import { useT } from '../locales';
 import { colors, sizes, space } from '../tokens';
 import { useColumn, WideContext } from './column';
@@ -54,8 +55,11 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const back = props.back ?? goBack;
   const overTabBar = use(BottomTabBarHeightContext) !== undefined;
   const isDetailPane = use(PaneContext)?.side === 'detail';
+  // Signing in or out puts a first screen under the finger, with no transition.
+  const untouchable = useBroughtByTap() && !goBack && !isDetailPane;
   const words = { title, eyebrow, subtitle };
   const titleInBar = compact || !!sticky || !props.scrolls || (!back && !!actions);
+  const smallTitle = compact || !!back;
   const safeArea = {
     paddingTop: insets.top + space.sm,
     paddingBottom: overTabBar ? 0 : insets.bottom,
@@ -67,7 +71,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
       <View
         role={isDetailPane ? 'region' : 'main'}
         aria-label={isDetailPane ? title : undefined}
-        style={[styles.screen, safeArea]}
+        style={[styles.screen, safeArea, untouchable && styles.untouchable]}
       >
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           {(back || titleInBar) && (
@@ -75,7 +79,12 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
               {back && <IconButton icon="chevron-back" label={t('back')} onPress={back} />}
               <View style={[styles.fill, titleInBar && styles.barTitle, back && styles.afterBack]}>
                 {titleInBar && (
-                  <ScreenTitle {...words} compact={compact || !!back} crowded={!!actions} />
+                  <ScreenTitle
+                    {...words}
+                    compact={smallTitle}
+                    crowded={!!actions}
+                    lines={smallTitle ? 2 : undefined}
+                  />
                 )}
               </View>
               {actions}
@@ -104,6 +113,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  untouchable: { pointerEvents: 'none' },
   fill: { flex: 1 },
   bar: {
     minHeight: sizes.touch + space.md,

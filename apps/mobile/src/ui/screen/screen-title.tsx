@@ -25,7 +25,8 @@ export function ScreenTitle({
   subtitle,
   compact,
   crowded = false,
-}: TitleProps & { compact?: boolean; crowded?: boolean }): ReactElement {
+  lines,
+}: TitleProps & { compact?: boolean; crowded?: boolean; lines?: number }): ReactElement {
   return (
     <Stack gap={compact ? 'none' : 'xs'}>
       {!!eyebrow && (
@@ -35,7 +36,7 @@ export function ScreenTitle({
       )}
       <Text
         variant={compact ? 'heading' : variantFor(title, crowded)}
-        numberOfLines={compact ? 2 : undefined}
+        numberOfLines={lines}
         heading={1}
       >
         {title}

@@ -7,6 +7,7 @@ import { useIsWide } from '../base/layout';
 import { Pressable } from '../base/pressable';
 import { Text } from '../base/text';
 import { CountBadge } from '../content/badge';
+import { useJustTapped } from '../controls/last-tap';
 import { colors, radius, sizes, space } from '../tokens';
 
 export const navigationTheme: Theme = {
@@ -72,8 +73,13 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, navigation, insets, lookOf, above }: TabBarProps): ReactElement {
   const column = useIsWide() && styles.column;
+  // The bar lies where the main button of a screen or a dialog was a moment ago.
+  const justTapped = useJustTapped();
   return (
-    <View role="navigation" style={{ paddingBottom: insets.bottom }}>
+    <View
+      role="navigation"
+      style={[{ paddingBottom: insets.bottom }, justTapped && styles.untouchable]}
+    >
       <View style={column}>{above}</View>
       <View style={styles.bar}>
         <View role="tablist" style={[styles.tabs, column]}>
@@ -93,6 +99,7 @@ export function TabBar({ state, navigation, insets, lookOf, above }: TabBarProps
 }
 
 const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
   bar: { borderTopWidth: sizes.line, borderColor: colors.hairline },
   column: { width: sizes.column, alignSelf: 'center' },
   tabs: { height: sizes.tabBar, flexDirection: 'row' },

@@ -7,6 +7,7 @@ import {
   Avatar,
   Button,
   Card,
+  hasLargeText,
   IconButton,
   Inline,
   Row,
@@ -40,7 +41,7 @@ function Identity(): ReactElement {
   return (
     <Card>
       <Inline gap="lg">
-        <Avatar name={name} large />
+        {!hasLargeText() && <Avatar name={name} large />}
         <Stack gap="xxs" grow>
           <Text variant="heading">{name}</Text>
           <Text color="secondary">{t(`profile.roles.${role}`, { memberNo })}</Text>

@@ -240,7 +240,7 @@ export const de: typeof en = {
     addToWorkout: 'Zum Training hinzufügen',
   },
   settings: {
-    title: 'Trainingsoptionen',
+    title: 'Optionen fürs Training',
     unit: 'Gewichte in',
     units: {
       kg: 'Kilogramm',

@@ -20,7 +20,7 @@ export function NextBar({ workout, onAdd, onFinish }: NextBarProps): ReactElemen
   if (isFull(workout)) return finish;
   return (
     <>
-      <Inline align="stretch">
+      <Inline wrap align="stretch">
         <Button
           small
           grow

@@ -18,6 +18,7 @@ import {
   Card,
   colors,
   confirm,
+  hasLargeText,
   Inline,
   sizes,
   space,
@@ -96,7 +97,7 @@ export function RestCard({ rest }: { rest: Countdown }): ReactElement {
     changeWorkout((workout, now) => adjustRest(workout, seconds, now));
   return (
     <Card padding="md">
-      <Inline gap="md">
+      <Inline gap="md" align={hasLargeText() ? 'start' : 'center'}>
         <RestRing rest={rest} />
         <Stack gap="sm" grow>
           <Inline wrap>

@@ -10,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useInFront, useNow } from '../../../data';
 import { useStayAwake } from '../../../device/use-stay-awake';
 import { replace } from '../../../shell';
-import { Button, Empty, IconButton, QueryScreen, Screen } from '../../../ui';
+import { Button, Empty, hasLargeText, IconButton, QueryScreen, Screen } from '../../../ui';
 import { ExercisePicker } from '../../library/exercise-picker';
 import { useT } from '../locales';
 import { runningWorkout } from '../running-workout';
@@ -47,7 +47,11 @@ function Player({ workout, pasts, justLogged }: PlayerProps): ReactElement {
     <>
       <ElapsedTime workout={workout} />
       <IconButton icon="list" label={t('overview.title')} onPress={() => setSheet('overview')} />
-      <Button small kind="secondary" label={t('finish.short')} onPress={finish} />
+      {hasLargeText() ? (
+        <IconButton icon="flag-outline" label={t('finish.short')} onPress={finish} />
+      ) : (
+        <Button small kind="secondary" label={t('finish.short')} onPress={finish} />
+      )}
     </>
   );
 
