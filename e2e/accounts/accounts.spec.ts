@@ -3,7 +3,7 @@ import { book, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, cutOff, expect, look, loseAnswer, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
 import { confirm, field, fill, press, sees, tab } from '../support/steps.js';
-import { signOut, typeSignIn } from './steps.js';
+import { doubleTapAcross, signOut, typeSignIn } from './steps.js';
 
 const club = clubForFile();
 const HOUR = 3_600_000;
@@ -39,11 +39,16 @@ test('a member signs up with a mailed code, and later recovers her number and pa
   await fill(page, { 'Six-digit code': code === '000000' ? '111111' : '000000' });
   await press(page, 'Create account');
   await sees(page, 'That is not the code.');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('first password');
+  await page.goto(`${club.url}/app/`);
+  await fill(page, { 'Your password, once more': 'first password' });
   await look(page, 'accounts/code');
   await fill(page, { 'Six-digit code': `${code.slice(0, 3)} ${code.slice(3)}` });
   await press(page, 'Create account');
 
   await expect(field(page, 'First name')).toHaveValue('Nora');
+  const first = { email: 'nora@list.example', memberNo: '0042', password: 'first password' };
+  await club.anonymous.post('/auth/login', first).expect(200);
   await page.reload();
   await page.getByRole('radio', { name: 'Female' }).click();
   await page.getByRole('radio', { name: 'Build muscle' }).click();
@@ -70,6 +75,7 @@ test('a member signs up with a mailed code, and later recovers her number and pa
   await sees(page, 'Get back in');
   await expect(field(page, 'E-mail')).toHaveValue('nora@list.example');
   await press(page, 'I have a code or an invitation');
+  await page.reload();
   const mail = await club.nextMail('nora@list.example');
   expect(mail.text).toContain('0042');
   await fill(page, { 'Six-digit code': mail.code, 'New password': 'second password' });
@@ -120,8 +126,8 @@ test('a mailed link outlives a scanner, takes over from the first tab and works 
   await fill(scanner, { 'E-mail': ana.email, 'Membership number': ana.memberNo });
   await press(scanner, 'Send me a link');
   await fill(scanner, { 'Six-digit code': (await club.nextMail(ana.email)).code });
-  await press(scanner, 'Sign in');
-  await sees(scanner, 'Hi, Ana');
+  await doubleTapAcross(scanner, 'Sign in', 'Hi, Ana');
+  await expect(tab(scanner, 'Home')).toHaveAttribute('aria-selected', 'true');
 });
 
 test('a member with no address joins with a desk code, and a coach with her invitation', async ({

@@ -11,6 +11,7 @@ import {
 import { api } from '../../data';
 import { beginSignIn } from '../../data/sign-in';
 import { currentLanguage } from '../../i18n';
+import { setAwaitedCode } from './awaited-code';
 import { revokingSignIn } from './revocation';
 
 function post<Answer = void>(action: string, body: object): Promise<Answer> {
@@ -20,6 +21,7 @@ function post<Answer = void>(action: string, body: object): Promise<Answer> {
 async function enter(action: string, body: object): Promise<void> {
   const signedIn = signedInSchema.parse(await post(action, body));
   await revokingSignIn(() => beginSignIn(signedIn));
+  setAwaitedCode(null);
 }
 
 const inLanguage = (body: object): object => ({ ...body, language: currentLanguage() });

@@ -19,8 +19,8 @@ interface CodeStepProps {
   title: string;
   message: string;
   submitLabel: string;
-  /** Also asks for a new password. */
-  withPassword?: boolean;
+  /** Also asks for a password, under this label. */
+  passwordLabel?: string;
   onSubmit: (values: { code: string; password: string }) => Promise<void>;
   onResend?: () => Promise<unknown>;
   onBack: () => void;
@@ -28,10 +28,13 @@ interface CodeStepProps {
 
 /** The second half of every way in that proves itself with six digits. */
 export function CodeStep(props: CodeStepProps): ReactElement {
-  const { title, message, submitLabel, withPassword, onSubmit, onResend, onBack } = props;
+  const { title, message, submitLabel, passwordLabel, onSubmit, onResend, onBack } = props;
   const t = useT();
   const form = useAppForm({
-    schema: z.object({ code: codeSchema, password: withPassword ? newPasswordSchema : z.string() }),
+    schema: z.object({
+      code: codeSchema,
+      password: passwordLabel ? newPasswordSchema : z.string(),
+    }),
     defaults: { code: '', password: '' },
     guard: false,
     onSubmit,
@@ -58,9 +61,9 @@ export function CodeStep(props: CodeStepProps): ReactElement {
         kind="code"
         label={t('code.label')}
         autoFocus
-        onSubmitEditing={withPassword ? () => form.setFocus('password') : form.submit}
+        onSubmitEditing={passwordLabel ? () => form.setFocus('password') : form.submit}
       />
-      {withPassword && <NewPasswordField form={form} name="password" label={t('password.new')} />}
+      {!!passwordLabel && <NewPasswordField form={form} name="password" label={passwordLabel} />}
       {onResend && (
         <Stack align="start">
           <Button kind="link" label={t('code.resend')} busy={resend.busy} onPress={resend.run} />

@@ -1,35 +1,39 @@
 import { forgotSchema } from '@spotset/core/accounts';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button, FormSubmit, Inline, Screen, useAppForm } from '../../../ui';
 import { askForReset, resetPassword } from '../auth-calls';
+import { setAwaitedCode, useAwaitedCode } from '../awaited-code';
 import { useT } from '../locales';
 import { CodeStep } from './code-step';
 import { EmailField } from './fields';
 
 export function ForgotScreen(): ReactElement {
   const t = useT();
-  const [next, setNext] = useState<{ email: string; mailed: boolean } | null>(null);
+  const awaited = useAwaitedCode();
   const form = useAppForm({
     schema: forgotSchema,
     defaults: { email: '' },
     guard: false,
     onSubmit: async ({ email }) => {
       await askForReset({ email });
-      setNext({ email, mailed: true });
+      setAwaitedCode({ screen: 'Forgot', email, mailed: true });
     },
   });
 
-  if (next) {
-    const { email, mailed } = next;
+  if (awaited?.screen === 'Forgot') {
+    const { email, mailed } = awaited;
     return (
       <CodeStep
-        withPassword
+        passwordLabel={t('password.new')}
         title={t(mailed ? 'code.checkMail' : 'forgot.enterCode')}
         message={t(mailed ? 'forgot.mailed' : 'forgot.earlierCode', { email })}
         submitLabel={t('password.saveAndSignIn')}
         onSubmit={(values) => resetPassword({ email, ...values })}
         onResend={() => askForReset({ email })}
-        onBack={() => setNext(null)}
+        onBack={() => {
+          form.reset({ email });
+          setAwaitedCode(null);
+        }}
       />
     );
   }
@@ -46,7 +50,9 @@ export function ForgotScreen(): ReactElement {
         <Button
           kind="link"
           label={t('forgot.haveCode')}
-          onPress={form.handleSubmit(({ email }) => setNext({ email, mailed: false }))}
+          onPress={form.handleSubmit(({ email }) =>
+            setAwaitedCode({ screen: 'Forgot', email, mailed: false }),
+          )}
         />
       </Inline>
     </Screen>

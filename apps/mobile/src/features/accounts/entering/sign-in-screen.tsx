@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { logInSchema, magicSchema, type LogIn, type Magic } from '@spotset/core/accounts';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useOnline, useSignIn } from '../../../data';
 import { recall } from '../../../data/device-memory';
 import { errorCodeText } from '../../../i18n';
@@ -9,6 +10,7 @@ import {
   Button,
   FormSubmit,
   FormText,
+  hasLargeText,
   Inline,
   Screen,
   Stack,
@@ -19,6 +21,7 @@ import {
 } from '../../../ui';
 import { useClub } from '../../club/club-calls';
 import { askForSignInLink, logIn, logInWithCode } from '../auth-calls';
+import { setAwaitedCode, useAwaitedCode } from '../awaited-code';
 import { LanguageChoice } from '../language-choice';
 import { useT } from '../locales';
 import { CodeStep } from './code-step';
@@ -69,7 +72,8 @@ export function SignInScreen(): ReactElement {
   const { SignInExtras } = appParts();
   const club = useClub();
   const [way, setWay] = useState<(typeof ways)[number]>('password');
-  const [mailed, setMailed] = useState<Magic | null>(null);
+  const awaited = useAwaitedCode();
+  const focused = useIsFocused();
   const byPassword = way === 'password';
   const form = useAppForm<Magic & Partial<LogIn>>({
     schema: byPassword ? logInSchema : magicSchema,
@@ -78,11 +82,17 @@ export function SignInScreen(): ReactElement {
     onSubmit: async ({ password, ...who }) => {
       if (password) return logIn({ ...who, password });
       await askForSignInLink(who);
-      setMailed(who);
+      setAwaitedCode({ screen: 'SignIn', email: who.email, memberNo: who.memberNo });
     },
   });
 
-  if (mailed) {
+  // A phone that ended the app starts it again here, whichever screen was waiting for the code.
+  useEffect(() => {
+    if (focused && awaited && awaited.screen !== 'SignIn') navigate(awaited.screen);
+  }, [focused, awaited]);
+
+  if (awaited?.screen === 'SignIn') {
+    const mailed = { email: awaited.email, memberNo: awaited.memberNo };
     return (
       <CodeStep
         title={t('code.checkMail')}
@@ -92,10 +102,23 @@ export function SignInScreen(): ReactElement {
         submitLabel={t('signIn.action')}
         onSubmit={({ code }) => logInWithCode({ ...mailed, code })}
         onResend={() => askForSignInLink(mailed)}
-        onBack={() => setMailed(null)}
+        onBack={() => {
+          form.reset({ ...form.getValues(), ...mailed });
+          setWay('link');
+          setAwaitedCode(null);
+        }}
       />
     );
   }
+
+  // In large text, this and the keyboard would leave no room for a field.
+  const pinned = !hasLargeText();
+  const newHere = (
+    <Inline justify="center" wrap>
+      <Text color="secondary">{t('signIn.newHere')}</Text>
+      <Button kind="link" label={t('signUp.title')} onPress={() => navigate('SignUp')} />
+    </Inline>
+  );
 
   return (
     <Screen
@@ -106,10 +129,7 @@ export function SignInScreen(): ReactElement {
       footer={
         <>
           <FormSubmit form={form} label={t(byPassword ? 'signIn.action' : 'signIn.sendLink')} />
-          <Inline justify="center" wrap>
-            <Text color="secondary">{t('signIn.newHere')}</Text>
-            <Button kind="link" label={t('signUp.title')} onPress={() => navigate('SignUp')} />
-          </Inline>
+          {pinned && newHere}
         </>
       }
     >
@@ -143,6 +163,7 @@ export function SignInScreen(): ReactElement {
           <Button kind="link" label={t('forgot.link')} onPress={() => navigate('Forgot')} />
         </Inline>
       </Stack>
+      {!pinned && newHere}
     </Screen>
   );
 }

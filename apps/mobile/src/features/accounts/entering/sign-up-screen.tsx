@@ -1,32 +1,47 @@
-import { signUpSchema, type SignUp, type SignUpStarted } from '@spotset/core/accounts';
+import { signUpSchema } from '@spotset/core/accounts';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../shell';
 import { FormSubmit, FormText, Screen, useAppForm } from '../../../ui';
 import { finishSignUp, startSignUp } from '../auth-calls';
+import { setAwaitedCode, useAwaitedCode } from '../awaited-code';
 import { useT } from '../locales';
 import { CodeStep } from './code-step';
 import { EmailField, MemberNoField, NewPasswordField } from './fields';
 
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
   const t = useT();
-  const [started, setStarted] = useState<(SignUpStarted & { values: SignUp }) | null>(null);
+  const awaited = useAwaitedCode();
+  const [password, setPassword] = useState<string>();
   const form = useAppForm({
     schema: signUpSchema,
     defaults: { memberNo: '', email: '', password: '', referralCode: route.params?.referralCode },
     guard: false,
-    onSubmit: async (values) => setStarted({ ...(await startSignUp(values)), values }),
+    onSubmit: async (values) => {
+      const { email, memberNo, referralCode } = values;
+      const { sentTo } = await startSignUp(values);
+      const wantsPassword = !!values.password;
+      setPassword(values.password);
+      setAwaitedCode({ screen: 'SignUp', email, memberNo, referralCode, sentTo, wantsPassword });
+    },
   });
 
-  if (started) {
-    const { sentTo, values } = started;
+  if (awaited?.screen === 'SignUp') {
+    const { email, memberNo, referralCode, sentTo, wantsPassword } = awaited;
+    const values = { email, memberNo, referralCode };
     return (
       <CodeStep
         title={t(sentTo ? 'code.checkMail' : 'signUp.deskTitle')}
         message={sentTo ? t('signUp.mailed', { email: sentTo }) : t('signUp.desk')}
         submitLabel={t('signUp.title')}
-        onSubmit={({ code }) => finishSignUp({ ...values, code })}
+        passwordLabel={wantsPassword && !password ? t('signUp.passwordAgain') : undefined}
+        onSubmit={(typed) =>
+          finishSignUp({ ...values, code: typed.code, password: typed.password || password })
+        }
         onResend={sentTo ? () => startSignUp(values) : undefined}
-        onBack={() => setStarted(null)}
+        onBack={() => {
+          form.reset({ ...values, password });
+          setAwaitedCode(null);
+        }}
       />
     );
   }

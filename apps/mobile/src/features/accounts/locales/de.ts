@@ -46,6 +46,7 @@ export const de: typeof en = {
     referralHint: 'Vom Mitglied, das dir den Club empfohlen hat.',
     mailed:
       'Wir haben einen Code an {{email}} gesendet, die beim Club hinterlegte Adresse. Nicht mehr deine? Frag am Empfang.',
+    passwordAgain: 'Noch einmal dein Passwort',
     deskTitle: 'Frag am Empfang',
     desk: 'Für diese Mitgliedschaft ist keine E-Mail-Adresse hinterlegt. Du bekommst deinen Code am Empfang.',
   },

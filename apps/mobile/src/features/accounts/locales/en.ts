@@ -44,6 +44,7 @@ export const en = {
     referralHint: 'From the member who brought you to the club.',
     mailed:
       "We sent a code to {{email}}, the address on the club's list. No longer yours? The desk can help.",
+    passwordAgain: 'Your password, once more',
     deskTitle: 'Ask at the desk',
     desk: 'The club has no e-mail address for this membership, so the front desk will give you your code.',
   },

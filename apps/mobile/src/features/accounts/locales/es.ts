@@ -46,6 +46,7 @@ export const es: typeof en = {
     referralHint: 'El del socio que te recomendó el club.',
     mailed:
       'Hemos enviado un código a {{email}}, la dirección que tiene el club. ¿Ya no la usas? Pregunta en recepción.',
+    passwordAgain: 'Tu contraseña, otra vez',
     deskTitle: 'Pregunta en recepción',
     desk: 'El club no tiene tu correo, así que te darán el código en recepción.',
   },

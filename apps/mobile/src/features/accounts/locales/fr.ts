@@ -46,6 +46,7 @@ export const fr: typeof en = {
     referralHint: 'Celui du membre qui vous a fait découvrir le club.',
     mailed:
       'Nous avons envoyé un code à {{email}}, l’adresse connue du club. Ce n’est plus la vôtre ? Voyez avec l’accueil.',
+    passwordAgain: 'Votre mot de passe, à nouveau',
     deskTitle: 'Passez à l’accueil',
     desk: 'Le club n’a pas d’adresse e-mail pour cet abonnement : l’accueil vous donnera votre code.',
   },
