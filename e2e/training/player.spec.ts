@@ -174,7 +174,7 @@ test('62,5 is 62.5, and 135 lb is still 135 lb on her next phone', async ({ open
   await expect(button(page, 'Satz eintragen')).toBeEnabled();
   await look(page, 'training/player-de');
   await field(page, 'Gewicht').fill('62.5');
-  await tap(page, 'Satz eintragen', 'Mehr', 'Trainingsoptionen');
+  await tap(page, 'Satz eintragen', 'Mehr', 'Optionen fürs Training');
   await page.getByRole('radio', { name: 'Pfund' }).click();
   await expect(page.getByRole('radio', { name: '45 lb' })).toBeChecked();
   await look(page, 'training/settings-de');
