@@ -53,7 +53,7 @@ test('a question reaches the desk, and the answer comes back', async ({ open }) 
   const member = await open(club, ana, `/sessions/${session.id}`);
   await test.step('she asks about a class, with a photo', async () => {
     await button(member, /Ask the club/).click();
-    await expect(member.getByText('Opens Monday 06:30')).toBeVisible();
+    await expect(member.getByRole('status').getByText('Opens Monday 06:30')).toBeVisible();
     await member.getByRole('radio', { name: 'Equipment problem' }).click();
     await member.getByLabel('Subject').fill('Torn mat');
     await button(member, 'Do you lend mats?').click();
