@@ -1,7 +1,7 @@
 import { book, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { sync, workout } from '../../apps/api/test/training/fixtures.js';
 import { clubForFile, expect, test } from '../support/journey.js';
-import { sees, shown, tab } from '../support/steps.js';
+import { sees, tab } from '../support/steps.js';
 import { storageIsIdle } from '../support/storage.js';
 
 const club = clubForFile();
@@ -31,6 +31,12 @@ test('a launch draws the tabs ahead and shows what changed, and a link waits for
     await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
   });
 
+  await test.step('the keyboard passes over the tabs that lie under Home', async () => {
+    await tab(page, 'Home').press('Shift+Tab');
+    await expect(page.locator(':focus')).toBeVisible();
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  });
+
   await test.step('on a pushed screen', async () => {
     await closeApp();
     await admin.patch(`/sessions/${spin.id}`, { room: 'Garden' }).expect(200);
@@ -41,6 +47,6 @@ test('a launch draws the tabs ahead and shows what changed, and a link waits for
       window.setTimeout = (work, delay, ...rest) => (delay > 500 ? 0 : later(work, delay, ...rest));
     });
     await page.goto(`${club.url}/app/sessions/${spin.id}`);
-    await expect(shown(page, 'Garden').first()).toBeVisible();
+    await sees(page, 'Garden');
   });
 });

@@ -3,11 +3,10 @@ import type { Role } from '@spotset/core/accounts';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useUser } from '../data';
 import { Slot, type TabName } from '../shell';
-import { ErrorBoundary } from '../shell/error-boundary';
 import { tabEntry } from '../shell/registry';
 import { TabBar, type TabIconName, type TabLook } from '../ui';
-import { Failure } from './interruptions';
 import { useT } from './locales';
+import { TabScene } from './tab-scene';
 import { useDrawnAhead } from './use-drawn-ahead';
 
 const Tab = createBottomTabNavigator();
@@ -69,11 +68,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => (
-          <ErrorBoundary fallback={(retry) => <Failure cause="screen" onRetry={retry} />}>
-            {children}
-          </ErrorBoundary>
-        )}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         tabBar={(props) => <TabBar {...props} lookOf={lookOf} above={aboveTabBar} />}
       >
         {tabs.map(({ name, getComponent }, index) => (
