@@ -26,11 +26,13 @@ test('a member books the last place, and finds it in My bookings and on Home', a
   const confirmation = page.getByRole('dialog', { name: "You're booked" });
   await expect(confirmation).toContainText('You can cancel until Tue 23 Mar, 10:15.');
   await look(page, 'classes/booked');
+  await page.route('**/_expo/**', (route) => route.abort());
   const download = page.waitForEvent('download');
   await button(confirmation, 'Add to calendar').click();
   const entry = await readFile(await (await download).path(), 'utf8');
   expect(entry).toContain('DTSTART:20270323T111500Z');
   expect(entry).toContain('SUMMARY:Spinning');
+  await page.unroute('**/_expo/**');
   await button(confirmation, 'Done').click();
 
   await expect(button(page, 'Cancel booking')).toBeEnabled();

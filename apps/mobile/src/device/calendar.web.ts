@@ -1,9 +1,9 @@
+import { createEvent } from 'ics';
 import type { CalendarEntry } from './calendar-entry';
 import { shareFile } from './share';
 
 /** Downloads an iCalendar file, which every calendar opens. */
 export async function addToCalendar(entry: CalendarEntry): Promise<void> {
-  const { createEvent } = await import('ics');
   const { value, error } = createEvent({
     productId: 'Spotset',
     uid: `${entry.id}@spotset`,
