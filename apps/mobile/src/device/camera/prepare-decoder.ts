@@ -1,2 +1,2 @@
 /** A phone reads QR codes with the system's own decoder, which needs no preparing. */
-export function prepareDecoder(): void {}
+export async function prepareDecoder(): Promise<void> {}

@@ -1,6 +1,6 @@
 import { SECOND } from '@spotset/core';
 import { CameraView, type BarcodeSettings } from 'expo-camera';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clock } from '../../data/clock';
 import { haptics } from '../haptics';
@@ -10,8 +10,6 @@ const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 /** A code counts anew once it has been out of view for this long. */
 const FORGET_AFTER = 3 * SECOND;
 
-prepareDecoder();
-
 interface QrCameraProps {
   onScan: (text: string) => void;
   onFail: () => void;
@@ -19,7 +17,16 @@ interface QrCameraProps {
 }
 
 /** Fills its parent. */
-export function QrCamera({ onScan, onFail, paused }: QrCameraProps): ReactElement {
+export function QrCamera({ onScan, onFail, paused }: QrCameraProps): ReactNode {
+  const [ready, setReady] = useState(false);
+  const fail = useEffectEvent(onFail);
+  useEffect(() => {
+    prepareDecoder().then(
+      () => setReady(true),
+      () => fail(),
+    );
+  }, []);
+
   const last = useRef({ text: '', seenAt: 0 });
   const see = (text: string): void => {
     const seenAt = clock.now().getTime();
@@ -29,6 +36,7 @@ export function QrCamera({ onScan, onFail, paused }: QrCameraProps): ReactElemen
     haptics.tick();
     onScan(text);
   };
+  if (!ready) return null;
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <CameraView
