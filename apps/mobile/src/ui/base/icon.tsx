@@ -1,8 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { isLoaded } from 'expo-font';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { create } from 'zustand';
 import { colors, radius, sizes, tones, type ColorName, type Tone } from '../tokens';
+import { stylesFor } from './styles-for';
 
 /** Ionicons draws no sports, so these come from Material's set. */
 const sports = {
@@ -18,8 +21,16 @@ type Sport = keyof typeof sports;
 
 export type IconName = keyof typeof Ionicons.glyphMap | Sport;
 
+const iconSets = [Ionicons, MaterialIcons];
+
 // Left alone, a browser fetches a font when its first icon is drawn, which may be offline.
-void Promise.allSettled([Ionicons.loadFont(), MaterialIcons.loadFont()]);
+const loading = Promise.allSettled(iconSets.map((set) => set.loadFont()));
+
+/** A browser knows the fonts at once and fills them in later. A phone must have them first. */
+const useFontsLoaded = create<boolean>((setLoaded) => {
+  void loading.then(() => setLoaded(true));
+  return iconSets.every((set) => isLoaded(set.getFontFamily()));
+});
 
 function isSport(name: IconName): name is Sport {
   return name in sports;
@@ -31,20 +42,25 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Always decoration: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 'md', color = 'text' }: IconProps): ReactElement {
-  const side = sizes.icon[size];
-  const look = { size: side, color: colors[color] };
+/**
+ * Always decoration: the control or text beside it carries the meaning. It is one glyph in one text,
+ * since the sets' own components are several layers deep, which a long list feels.
+ */
+export const Icon = memo(function Icon({ name, size = 'md', color = 'text' }: IconProps) {
+  const loaded = useFontsLoaded();
+  const glyph = isSport(name) ? MaterialIcons.glyphMap[sports[name]] : Ionicons.glyphMap[name];
+  const font = isSport(name) ? styles.sport : styles.plain;
   return (
-    <View aria-hidden style={[styles.centred, { width: side, height: side }]}>
-      {isSport(name) ? (
-        <MaterialIcons name={sports[name]} {...look} />
-      ) : (
-        <Ionicons name={name} {...look} />
-      )}
-    </View>
+    <Text
+      aria-hidden
+      accessible={false}
+      allowFontScaling={false}
+      style={[styles.glyph, boxes[size], inks[color], loaded && font]}
+    >
+      {loaded && String.fromCodePoint(Number(glyph))}
+    </Text>
   );
-}
+});
 
 interface IconDiscProps {
   name: IconName;
@@ -53,21 +69,31 @@ interface IconDiscProps {
 }
 
 export function IconDisc({ name, tone = 'neutral', large }: IconDiscProps): ReactElement {
-  const side = large ? sizes.row : sizes.touch;
   return (
-    <View
-      style={[
-        styles.centred,
-        styles.disc,
-        { width: side, height: side, backgroundColor: tones[tone].tint },
-      ]}
-    >
+    <View style={[styles.disc, large && styles.large, tints[tone]]}>
       <Icon name={name} size={large ? 'lg' : 'md'} color={tones[tone].color} />
     </View>
   );
 }
 
+const boxes = stylesFor(sizes.icon, (side) => ({
+  width: side,
+  height: side,
+  fontSize: side,
+  lineHeight: side,
+}));
+const inks = stylesFor(colors, (color) => ({ color }));
+const tints = stylesFor(tones, ({ tint }) => ({ backgroundColor: tint }));
 const styles = StyleSheet.create({
-  centred: { alignItems: 'center', justifyContent: 'center' },
-  disc: { borderRadius: radius.pill },
+  glyph: { flexShrink: 0, textAlign: 'center', includeFontPadding: false, userSelect: 'none' },
+  plain: { fontFamily: Ionicons.getFontFamily() },
+  sport: { fontFamily: MaterialIcons.getFontFamily() },
+  disc: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  large: { width: sizes.row, height: sizes.row },
 });

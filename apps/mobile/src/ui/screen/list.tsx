@@ -12,6 +12,8 @@ import { ScreenFrame, type FrameProps } from './screen-frame';
 import { useOnChange } from './use-on-change';
 import { useRefreshControl } from './use-refresh-control';
 
+const ROWS_ON_A_PHONE = 8;
+
 export interface ListProps<Item> {
   /** Undefined while nothing is known yet. */
   items: readonly Item[] | undefined;
@@ -85,6 +87,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       ListEmptyComponent={items ? empty && <Empty {...empty} /> : waiting}
       ListFooterComponent={<NextPage query={query} />}
       onEndReached={loadMore}
+      initialNumToRender={ROWS_ON_A_PHONE}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(query && (() => query.refetch()))}
