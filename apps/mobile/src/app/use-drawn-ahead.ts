@@ -52,7 +52,8 @@ function useIsPainted(): boolean {
 /** Whether the tab in that place is to be drawn before she opens it. They follow one by one. */
 export function useDrawnAhead(tabCount: number): (index: number) => boolean {
   // The second tab is the one that people rush to, and is drawn before a finger can get there.
-  const reached = useCountUp(useIsPainted() ? tabCount - 1 : 0, 1);
+  const firm = useNavigation().isFocused() ? 1 : 0;
+  const reached = useCountUp(useIsPainted() ? tabCount - 1 : 0, firm);
   usePrecedence(reached < tabCount - 1);
   // The first step takes two tabs, since she is nearly always on the first already.
   return (index) => reached > 0 && index <= reached;
