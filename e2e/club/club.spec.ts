@@ -1,4 +1,5 @@
 import { clubForFile, cutOff, expect, look, test } from '../support/journey.js';
+import { field } from '../support/steps.js';
 
 const SATURDAY_NIGHT = '2027-01-09T00:30:00+01:00';
 const club = clubForFile({ now: SATURDAY_NIGHT });
@@ -18,10 +19,10 @@ test('an admin describes the club, and a member sees it at once and offline', as
   const admin = await open(club, await club.admin(), '/manage');
   const save = admin.getByRole('button', { name: 'Save' });
   await admin.getByRole('button', { name: 'Club information' }).click();
-  await admin.getByLabel('Club name').fill('Iron Works');
-  await admin.getByLabel('Address').fill('4 Forge Lane\n69001 Lyon');
-  await admin.getByLabel('Phone').fill('04 65 71 12 34');
-  await admin.getByLabel('E-mail').fill('desk@iron.example');
+  await field(admin, 'Club name').fill('Iron Works');
+  await field(admin, 'Address').fill('4 Forge Lane\n69001 Lyon');
+  await field(admin, 'Phone').fill('04 65 71 12 34');
+  await field(admin, 'E-mail').fill('desk@iron.example');
   await look(admin, 'club/details', { staff: true });
   await save.click();
 
