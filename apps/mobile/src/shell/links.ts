@@ -30,12 +30,18 @@ export function firstScreen(audience: Audience): ScreenName | undefined {
   return allScreens().find(([, entry]) => entry.first && admits(entry, audience))?.[0];
 }
 
+/** Nearly every launch opens a tab, and compiling all the other links would be felt. */
+const tabsConfig = {
+  path: BASE.slice(1) || undefined,
+  screens: { Tabs: { screens: tabLinks } },
+} satisfies Linking['config'];
+
 function makeConfig(audience: Audience): Linking['config'] {
   const screens = Object.fromEntries(allScreens().map(([name, { link }]) => [name, link]));
   return {
-    path: BASE.slice(1) || undefined,
+    ...tabsConfig,
     initialRouteName: firstScreen(audience),
-    screens: { ...screens, Tabs: { screens: tabLinks } },
+    screens: { ...screens, ...tabsConfig.screens },
   };
 }
 
@@ -50,17 +56,11 @@ function keepForLater(path: string): void {
   remember({ waitingLink: { path, until: clock.now().getTime() + HOUR } }).catch(report);
 }
 
-/** Nearly every launch opens a tab, and compiling all the other links would be felt. */
-const tabsConfig: Linking['config'] = {
-  path: BASE.slice(1) || undefined,
-  screens: { Tabs: { screens: tabLinks } },
-};
-
 /** Where a path leads for this user. One that needs a sign-in is kept until there is one. */
 function resolve(path: string): LinkState {
   const audience = audienceOf(currentUser());
   const state =
-    (hasTabs(audience) && getStateFromPath(path, tabsConfig)) ||
+    (hasTabs(audience) && getStateFromPath<ScreenParams>(path, tabsConfig)) ||
     getStateFromPath(path, configFor(audience));
   if (!state) return undefined;
   const target = state.routes.at(-1)?.name;

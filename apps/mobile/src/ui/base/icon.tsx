@@ -4,8 +4,9 @@ import { isLoaded } from 'expo-font';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { create } from 'zustand';
-import { colors, radius, sizes, tones, type ColorName, type Tone } from '../tokens';
+import { radius, sizes, tones, type ColorName, type Tone } from '../tokens';
 import { stylesFor } from './styles-for';
+import { inks } from './text';
 
 /** Ionicons draws no sports, so these come from Material's set. */
 const sports = {
@@ -82,7 +83,6 @@ const boxes = stylesFor(sizes.icon, (side) => ({
   fontSize: side,
   lineHeight: side,
 }));
-const inks = stylesFor(colors, (color) => ({ color }));
 const tints = stylesFor(tones, ({ tint }) => ({ backgroundColor: tint }));
 const styles = StyleSheet.create({
   glyph: { flexShrink: 0, textAlign: 'center', includeFontPadding: false, userSelect: 'none' },

@@ -55,7 +55,7 @@ export function Text({
 }
 
 const variants = StyleSheet.create(typography);
-const inks = stylesFor(colors, (color) => ({ color }));
+export const inks = stylesFor(colors, (color) => ({ color }));
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1, maxWidth: '100%' },
