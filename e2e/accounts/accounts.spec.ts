@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { book, makeSession } from '../../apps/api/test/classes/fixtures.js';
 import { clubForFile, cutOff, expect, look, loseAnswer, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
-import { confirm, field, fill, press, sees, tab } from '../support/steps.js';
+import { confirm, field, fill, heading, press, sees, tab } from '../support/steps.js';
 import { doubleTapAcross, signOut, typeSignIn } from './steps.js';
 
 const club = clubForFile();
@@ -85,6 +85,60 @@ test('a member signs up with a mailed code, and later recovers her number and pa
   const { body } = await club.anonymous.post('/auth/login', login).expect(200);
   expect(body.user).toMatchObject({ sex: 'female', birthYear: 1994, goal: 'build_muscle' });
 });
+
+const waysIn = [
+  { link: '/sign-up', title: 'Create account', send: 'Continue' },
+  { link: '/forgot', title: 'Get back in', send: 'Send the mail' },
+  { link: '/sign-in', title: 'Hold your spot. Count your set.', send: 'Send me a link' },
+];
+
+for (const [index, { link, title, send }] of waysIn.entries()) {
+  test(`Back leads from the code to the form at ${link}, also after a restart`, async ({
+    open,
+  }) => {
+    const [memberNo, email] = [`B-${index}`, `back${index}@list.example`];
+    await listMember(memberNo, email, 'Bea');
+    const page = await open(club, null, link);
+    await expect(heading(page, title)).toBeVisible();
+    if (link === '/sign-in') await tab(page, 'E-mail link').click();
+    if (link !== '/forgot') await fill(page, { 'Membership number': memberNo });
+    await fill(page, { 'E-mail': email });
+
+    async function comesBackToForm() {
+      await expect(heading(page, title)).toBeVisible();
+      await expect(field(page, 'E-mail')).toHaveValue(email);
+      await expect(page).toHaveURL(`${club.url}/app${link}`);
+    }
+
+    await press(page, send);
+    await sees(page, 'Check your mail');
+    await page.goBack();
+    await comesBackToForm();
+
+    await press(page, send);
+    await sees(page, 'Check your mail');
+    await page.reload();
+    await sees(page, 'Check your mail');
+    await page.goBack();
+    await comesBackToForm();
+
+    await press(page, send);
+    await sees(page, 'Check your mail');
+    await page.reload();
+    await press(page, 'Back');
+    await comesBackToForm();
+
+    await press(page, send);
+    await sees(page, 'Check your mail');
+    await page.goto(`${club.url}/app/`);
+    await sees(page, 'Check your mail');
+    await page.goBack();
+    await comesBackToForm();
+
+    await page.goto(`${club.url}/app/code`);
+    await expect(page).toHaveURL(`${club.url}/app/sign-in`);
+  });
+}
 
 test('a mailed link outlives a scanner, takes over from the first tab and works once', async ({
   open,

@@ -21,29 +21,50 @@ const awaitedSchema = z.discriminatedUnion('screen', [
     wantsPassword: z.boolean(),
   }),
 ]);
-type AwaitedCode = z.infer<typeof awaitedSchema>;
+export type AwaitedCode = z.infer<typeof awaitedSchema>;
 const keptSchema = z.object({ awaited: awaitedSchema.nullable(), until: z.number() });
 
-/** Undefined until the device's storage has been read. */
-const useAwaited = create<{ awaited?: AwaitedCode | null }>(() => ({}));
+interface Waiting {
+  /** Undefined until the device's storage has been read. */
+  awaited?: AwaitedCode | null;
+  /** The password that she chose with a sign-up. It is lost with a reload. */
+  password?: string;
+  /** The code that she went back from. */
+  left?: AwaitedCode | null;
+}
+
+const useWaiting = create<Waiting>(() => ({}));
 const inTurn = takeTurns();
 
 async function recallAwaited(): Promise<void> {
   const text = await secureStorage.get(AWAITED_KEY);
-  if (!text || useAwaited.getState().awaited !== undefined) return;
+  if (useWaiting.getState().awaited !== undefined) return;
+  if (!text) return useWaiting.setState({ awaited: null });
   const kept = keptSchema.safeParse(JSON.parse(text)).data;
-  if (kept && clock.now().getTime() < kept.until) useAwaited.setState({ awaited: kept.awaited });
+  if (kept && clock.now().getTime() < kept.until) useWaiting.setState({ awaited: kept.awaited });
   else setAwaitedCode(null);
 }
 
-export function setAwaitedCode(awaited: AwaitedCode | null): void {
-  useAwaited.setState({ awaited });
+export function setAwaitedCode(awaited: AwaitedCode | null, password?: string): void {
+  useWaiting.setState({ awaited, password, left: null });
   const text = JSON.stringify({ awaited, until: clock.now().getTime() + KEPT_FOR });
   inTurn(() => secureStorage.set(AWAITED_KEY, text)).catch(report);
 }
 
+export function leaveAwaitedCode(): void {
+  const { awaited } = useWaiting.getState();
+  if (!awaited) return;
+  setAwaitedCode(null);
+  useWaiting.setState({ left: awaited });
+}
+
 /** The code that she is fetching. It outlives a reload, and a phone that ends the app meanwhile. */
-export function useAwaitedCode(): AwaitedCode | null {
-  useEffect(() => void recallAwaited().catch(report), []);
-  return useAwaited(({ awaited }) => awaited ?? null);
+export function useAwaitedCode(): Waiting {
+  useEffect(() => {
+    recallAwaited().catch((error: unknown) => {
+      report(error);
+      setAwaitedCode(null);
+    });
+  }, []);
+  return useWaiting();
 }

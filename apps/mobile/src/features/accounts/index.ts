@@ -2,6 +2,7 @@ import { accountTopics, roles } from '@spotset/core/accounts';
 import { refresh } from '../../data';
 import type { Feature } from '../../shell';
 import { AccountKeeper, meKey } from './account-keeper';
+import { CodeScreen } from './entering/code-screen';
 import { ForgotScreen } from './entering/forgot-screen';
 import { MailedLinkScreen } from './entering/mailed-link-screen';
 import { SignInScreen } from './entering/sign-in-screen';
@@ -19,6 +20,7 @@ declare module '../../shell/routes' {
     SignIn: undefined;
     SignUp: { referralCode?: string } | undefined;
     Forgot: undefined;
+    Code: undefined;
     MailedLink: { purpose: string };
     ProfileSetup: undefined;
     Profile: undefined;
@@ -39,6 +41,7 @@ export const accounts: Feature = {
     },
     SignUp: { getComponent: () => SignUpScreen, link: 'sign-up', roles: ['signedOut'] },
     Forgot: { getComponent: () => ForgotScreen, link: 'forgot', roles: ['signedOut'] },
+    Code: { getComponent: () => CodeScreen, link: 'code', roles: ['signedOut'] },
     MailedLink: {
       getComponent: () => MailedLinkScreen,
       link: 'link/:purpose',

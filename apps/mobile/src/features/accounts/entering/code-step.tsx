@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { codeSchema, newPasswordSchema } from '@spotset/core/accounts';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
@@ -15,7 +14,7 @@ import {
 import { useT } from '../locales';
 import { NewPasswordField } from './fields';
 
-interface CodeStepProps {
+export interface CodeStepProps {
   title: string;
   message: string;
   submitLabel: string;
@@ -44,8 +43,6 @@ export function CodeStep(props: CodeStepProps): ReactElement {
     form.resetField('code');
     toast(t('code.resent'));
   });
-  // The system's Back also leads to the first half, with what she typed there.
-  usePreventRemove(true, onBack);
 
   return (
     <Screen

@@ -1,15 +1,14 @@
 import { forgotSchema } from '@spotset/core/accounts';
 import type { ReactElement } from 'react';
 import { Button, FormSubmit, Inline, Screen, useAppForm } from '../../../ui';
-import { askForReset, resetPassword } from '../auth-calls';
-import { setAwaitedCode, useAwaitedCode } from '../awaited-code';
+import { askForReset } from '../auth-calls';
+import { setAwaitedCode } from '../awaited-code';
 import { useT } from '../locales';
-import { CodeStep } from './code-step';
 import { EmailField } from './fields';
+import { useCodeStep } from './use-code-step';
 
 export function ForgotScreen(): ReactElement {
   const t = useT();
-  const awaited = useAwaitedCode();
   const form = useAppForm({
     schema: forgotSchema,
     defaults: { email: '' },
@@ -19,24 +18,7 @@ export function ForgotScreen(): ReactElement {
       setAwaitedCode({ screen: 'Forgot', email, mailed: true });
     },
   });
-
-  if (awaited?.screen === 'Forgot') {
-    const { email, mailed } = awaited;
-    return (
-      <CodeStep
-        passwordLabel={t('password.new')}
-        title={t(mailed ? 'code.checkMail' : 'forgot.enterCode')}
-        message={t(mailed ? 'forgot.mailed' : 'forgot.earlierCode', { email })}
-        submitLabel={t('password.saveAndSignIn')}
-        onSubmit={(values) => resetPassword({ email, ...values })}
-        onResend={() => askForReset({ email })}
-        onBack={() => {
-          form.reset({ email });
-          setAwaitedCode(null);
-        }}
-      />
-    );
-  }
+  useCodeStep('Forgot', ({ email }) => form.reset({ email }));
 
   return (
     <Screen

@@ -20,12 +20,12 @@ import {
   Wordmark,
 } from '../../../ui';
 import { useClub } from '../../club/club-calls';
-import { askForSignInLink, logIn, logInWithCode } from '../auth-calls';
+import { askForSignInLink, logIn } from '../auth-calls';
 import { setAwaitedCode, useAwaitedCode } from '../awaited-code';
 import { LanguageChoice } from '../language-choice';
 import { useT } from '../locales';
-import { CodeStep } from './code-step';
 import { EmailField, MemberNoField } from './fields';
+import { useCodeStep } from './use-code-step';
 
 const ways = ['password', 'link'] as const;
 
@@ -72,7 +72,7 @@ export function SignInScreen(): ReactElement {
   const { SignInExtras } = appParts();
   const club = useClub();
   const [way, setWay] = useState<(typeof ways)[number]>('password');
-  const awaited = useAwaitedCode();
+  const { awaited } = useAwaitedCode();
   const focused = useIsFocused();
   const byPassword = way === 'password';
   const form = useAppForm<Magic & Partial<LogIn>>({
@@ -85,31 +85,15 @@ export function SignInScreen(): ReactElement {
       setAwaitedCode({ screen: 'SignIn', email: who.email, memberNo: who.memberNo });
     },
   });
+  useCodeStep('SignIn', ({ email, memberNo }) => {
+    form.reset({ ...form.getValues(), email, memberNo });
+    setWay('link');
+  });
 
   // A phone that ended the app starts it again here, whichever screen was waiting for the code.
   useEffect(() => {
     if (focused && awaited && awaited.screen !== 'SignIn') navigate(awaited.screen);
   }, [focused, awaited]);
-
-  if (awaited?.screen === 'SignIn') {
-    const mailed = { email: awaited.email, memberNo: awaited.memberNo };
-    return (
-      <CodeStep
-        title={t('code.checkMail')}
-        message={t(mailed.memberNo ? 'signIn.mailed' : 'signIn.mailedToStaff', {
-          email: mailed.email,
-        })}
-        submitLabel={t('signIn.action')}
-        onSubmit={({ code }) => logInWithCode({ ...mailed, code })}
-        onResend={() => askForSignInLink(mailed)}
-        onBack={() => {
-          form.reset({ ...form.getValues(), ...mailed });
-          setWay('link');
-          setAwaitedCode(null);
-        }}
-      />
-    );
-  }
 
   // In large text, this and the keyboard would leave no room for a field.
   const pinned = !hasLargeText();

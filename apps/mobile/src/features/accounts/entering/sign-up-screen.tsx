@@ -1,17 +1,15 @@
 import { signUpSchema } from '@spotset/core/accounts';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../shell';
 import { FormSubmit, FormText, Screen, useAppForm } from '../../../ui';
-import { finishSignUp, startSignUp } from '../auth-calls';
-import { setAwaitedCode, useAwaitedCode } from '../awaited-code';
+import { startSignUp } from '../auth-calls';
+import { setAwaitedCode } from '../awaited-code';
 import { useT } from '../locales';
-import { CodeStep } from './code-step';
 import { EmailField, MemberNoField, NewPasswordField } from './fields';
+import { useCodeStep } from './use-code-step';
 
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
   const t = useT();
-  const awaited = useAwaitedCode();
-  const [password, setPassword] = useState<string>();
   const form = useAppForm({
     schema: signUpSchema,
     defaults: { memberNo: '', email: '', password: '', referralCode: route.params?.referralCode },
@@ -20,31 +18,15 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
       const { email, memberNo, referralCode } = values;
       const { sentTo } = await startSignUp(values);
       const wantsPassword = !!values.password;
-      setPassword(values.password);
-      setAwaitedCode({ screen: 'SignUp', email, memberNo, referralCode, sentTo, wantsPassword });
+      setAwaitedCode(
+        { screen: 'SignUp', email, memberNo, referralCode, sentTo, wantsPassword },
+        values.password,
+      );
     },
   });
-
-  if (awaited?.screen === 'SignUp') {
-    const { email, memberNo, referralCode, sentTo, wantsPassword } = awaited;
-    const values = { email, memberNo, referralCode };
-    return (
-      <CodeStep
-        title={t(sentTo ? 'code.checkMail' : 'signUp.deskTitle')}
-        message={sentTo ? t('signUp.mailed', { email: sentTo }) : t('signUp.desk')}
-        submitLabel={t('signUp.title')}
-        passwordLabel={wantsPassword && !password ? t('signUp.passwordAgain') : undefined}
-        onSubmit={(typed) =>
-          finishSignUp({ ...values, code: typed.code, password: typed.password || password })
-        }
-        onResend={sentTo ? () => startSignUp(values) : undefined}
-        onBack={() => {
-          form.reset({ ...values, password });
-          setAwaitedCode(null);
-        }}
-      />
-    );
-  }
+  useCodeStep('SignUp', ({ email, memberNo, referralCode }) =>
+    form.reset({ ...form.getValues(), email, memberNo, ...(referralCode && { referralCode }) }),
+  );
 
   return (
     <Screen
