@@ -2,7 +2,7 @@ import { exerciseIdOf } from '../../apps/api/src/library/content/index.js';
 import { programIdOf } from '../../apps/api/src/programs/content/programs.js';
 import { clubForFile, cutOff, expect, look, tablet, test } from '../support/journey.js';
 import { signIn } from '../support/sign-in.js';
-import { button, confirm, field } from '../support/steps.js';
+import { button, confirm, field, sees, shown } from '../support/steps.js';
 
 const club = clubForFile();
 const programRows = (page) => page.getByRole('button').filter({ hasText: '× a week' });
@@ -37,6 +37,8 @@ test('she starts a program, and a session finished offline advances it once', as
   await button(page, /^Log set/).click();
   await button(page, /^Finish/).click();
   await button(page, 'Finish anyway').click();
+  await sees(page, 'Workout complete');
+  await expect(shown(page, 'Program complete')).toHaveCount(0);
   await button(page, 'Done').click();
   await expect(card(page)).toContainText('Bands and mat: upper and core');
   await page.reload();
@@ -117,6 +119,10 @@ test('an admin builds a program and assigns it, and the member completes it', as
   await button(page, 'Start workout').click();
   await button(page, /^Log set/).click();
   await button(page, 'Finish workout').last().click();
+  await expect(page.getByRole('status').filter({ hasText: 'Program complete' })).toContainText(
+    'That was the last session of “Taster”.',
+  );
+  await look(page, 'programs/complete');
   await button(page, 'Done').click();
   await page.goto(`${club.url}/app/home`);
   await expect(card(page)).toContainText('Program complete');

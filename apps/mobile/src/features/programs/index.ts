@@ -8,6 +8,7 @@ import { KeepPrograms, ManageProgramsRow } from './entries';
 import { t, texts } from './locales';
 import { MemberProgramSection } from './member-program';
 import { NextSessionCard } from './next-session-card';
+import { ProgramComplete } from './program-complete';
 import { ProgramScreen } from './program-screen';
 import { ProgramsPane } from './programs-pane';
 
@@ -39,6 +40,7 @@ export const programs: Feature = {
     trainTabs: [
       { key: 'programs', label: () => t('programs'), getComponent: () => ProgramsPane, order: 10 },
     ],
+    summaryNews: [{ getComponent: () => ProgramComplete, order: 10 }],
     manageTraining: [{ getComponent: () => ManageProgramsRow, order: 40 }],
     memberExtras: [{ getComponent: () => MemberProgramSection, order: 30 }],
   },

@@ -1,4 +1,4 @@
-import { trainingTopics } from '@spotset/core/training';
+import { trainingTopics, type HistoryRecord } from '@spotset/core/training';
 import type { Feature } from '../../shell';
 import { refreshClubSessions } from './club-session-calls';
 import { exerciseDayTables } from './exercise-days';
@@ -47,6 +47,13 @@ declare module '../../shell/routes' {
     PersonalRecords: undefined;
     ClubSessions: undefined;
     ClubSessionForm: { id?: string } | undefined;
+  }
+}
+
+declare module '../../shell/slots' {
+  interface Slots {
+    /** At the top of a finished workout's summary. */
+    summaryNews: { record: HistoryRecord };
   }
 }
 

@@ -49,6 +49,7 @@ export const de: typeof en = {
     assignedBy: 'Zugewiesen von {{name}}',
     startNext: 'Nächste Einheit starten',
     complete: 'Programm geschafft',
+    lastSession: 'Das war die letzte Einheit von „{{name}}“.',
     chooseNext: 'Nächstes Programm wählen',
   },
   assign: {

@@ -46,6 +46,7 @@ export const en = {
     assignedBy: 'Assigned by {{name}}',
     startNext: 'Start next session',
     complete: 'Program complete',
+    lastSession: 'That was the last session of “{{name}}”.',
     chooseNext: 'Choose your next program',
   },
   assign: {

@@ -48,6 +48,7 @@ export const es: typeof en = {
     assignedBy: 'Asignado por {{name}}',
     startNext: 'Empezar la sesión',
     complete: 'Programa completado',
+    lastSession: 'Era la última sesión de «{{name}}».',
     chooseNext: 'Elige tu próximo programa',
   },
   assign: {

@@ -50,6 +50,7 @@ export const fr: typeof en = {
     assignedBy: 'Attribué par {{name}}',
     startNext: 'Lancer la séance suivante',
     complete: 'Programme terminé',
+    lastSession: 'C’était la dernière séance de «\u00a0{{name}}\u00a0».',
     chooseNext: 'Choisir le prochain programme',
   },
   assign: {

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { haptics } from '../../../device/haptics';
 import { useFormat } from '../../../i18n';
-import { goBack, type ScreenProps } from '../../../shell';
+import { goBack, Slot, type ScreenProps } from '../../../shell';
 import { Button, IconDisc, PastDoubleTap, Screen } from '../../../ui';
 import { useT } from '../locales';
 import { historyRecords } from '../record-types';
@@ -30,6 +30,7 @@ export function SummaryScreen({ route }: ScreenProps<'WorkoutSummary'>): ReactEl
             </PastDoubleTap>
           }
         >
+          <Slot name="summaryNews" props={{ record: entry.record }} />
           <SyncNotice type={historyRecords} local={entry} />
           <EntryFigures record={entry.record} />
           <EntrySets entry={entry} />
