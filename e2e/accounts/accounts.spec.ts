@@ -256,6 +256,12 @@ test('a Japanese device gets English, and the language changes without a restart
   await confirm(page, 'Abmelden');
   await sees(page, 'Mitgliedsnummer');
   await look(page, 'accounts/sign-in-de');
+
+  const second = await page.context().newPage();
+  await second.goto(`${club.url}/app/`);
+  await press(second, 'Hier verwenden');
+  await sees(second, 'Mitgliedsnummer');
+  await sees(page, 'Hier verwenden');
 });
 
 test('only a refused refresh signs out, and the next person sees nothing of the last', async ({

@@ -1,4 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { report } from '../data';
+import { recallLanguage } from '../shell/device-region';
 import { Button, Empty, Stack, Wordmark } from '../ui';
 import { useT } from './locales';
 
@@ -13,6 +15,12 @@ function Interruption({ children }: { children?: ReactNode }): ReactElement {
   );
 }
 
+function useChosenLanguage(beforeStart: boolean): void {
+  useLayoutEffect(() => {
+    if (beforeStart) recallLanguage().catch(report);
+  }, [beforeStart]);
+}
+
 /** A browser's splash screen. A phone's own covers it. */
 export function Starting(): ReactElement {
   return <Interruption />;
@@ -20,6 +28,7 @@ export function Starting(): ReactElement {
 
 export function OpenElsewhere({ onUseHere }: { onUseHere: () => void }): ReactElement {
   const t = useT();
+  useChosenLanguage(true);
   return (
     <Interruption>
       <Empty
@@ -40,6 +49,7 @@ interface FailureProps {
 
 export function Failure({ cause, onRetry, onBack }: FailureProps): ReactElement {
   const t = useT();
+  useChosenLanguage(cause === 'storage');
   return (
     <Interruption>
       <Empty

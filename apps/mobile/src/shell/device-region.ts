@@ -1,5 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import { recall } from '../data/device-memory';
+import { openDeviceMemory, recall } from '../data/device-memory';
+import { secureStorage } from '../device/secure-storage';
 import { deviceLanguage, setLanguage, setRegion } from '../i18n';
 
 /** Takes over the device's time zone and clock, and its language unless she has chosen one. */
@@ -11,4 +12,10 @@ export function followDeviceRegion(): void {
     uses24HourClock: uses24hourClock,
   });
   setLanguage(recall().language ?? deviceLanguage());
+}
+
+/** For a start that is held up before it has read which language she chose. */
+export async function recallLanguage(): Promise<void> {
+  await openDeviceMemory(secureStorage);
+  followDeviceRegion();
 }
