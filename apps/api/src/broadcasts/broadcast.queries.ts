@@ -11,10 +11,9 @@ const selectBroadcasts = (which: string): string => `
   LEFT JOIN class_sessions s ON s.id = b."sessionId"
   LEFT JOIN class_types t ON t.id = coalesce(s."classTypeId", b."classTypeId"),
   LATERAL (
-    SELECT count(*)::int AS recipients,
-      count(coalesce("receivedAt", "pushedAt", "mailedAt"))::int AS received,
-      count("readAt")::int AS read
-    FROM notice_recipients WHERE "announcementId" = b."announcementId"
+    SELECT coalesce(sum(recipients), 0)::int AS recipients,
+      coalesce(sum(received), 0)::int AS received, coalesce(sum(read), 0)::int AS read
+    FROM broadcast_reach WHERE "announcementId" = b."announcementId"
   ) reach
   ${NEWEST_FIRST}`;
 

@@ -44,6 +44,7 @@ test.each([
   ['jg@test.example', ['B-7']],
   ['mary maçon', []],
   ['%', []],
+  ['-', []],
 ])('a search for "%s" finds each match once, page by page', async (q, numbers) => {
   expect(await found({ q, limit: 1 })).toEqual(numbers);
 });
@@ -83,6 +84,30 @@ test('the search follows a change of name and a removal', async () => {
   expect([await found({ q: 'before' }), await found({ q: 'kim' })]).toEqual([[], ['77']]);
   await admin.delete(`/memberships/${id}`).expect(204);
   expect(await club.sql('SELECT FROM directory_entries WHERE "membershipId" = $1', id)).toEqual([]);
+});
+
+test('the filters follow a renewal, a new name, a claim and a deleted account', async () => {
+  const kim = await club.member({ memberNo: '78' });
+  const path = `/memberships/${kim.membershipId}`;
+  async function filters() {
+    const fitting = [];
+    for (const filter of ['valid', 'expired', 'claimed', 'unclaimed']) {
+      const listed = (await found({ filter, limit: 2 })).filter((number) => number === '78');
+      expect(await found({ filter, q: '78' })).toEqual(listed);
+      if (listed.length > 0) fitting.push(filter);
+    }
+    return fitting;
+  }
+
+  expect(await filters()).toEqual(['valid', 'claimed']);
+  await admin.patch(path, { lastName: 'Aa', validUntil: '2027-01-01' }).expect(200);
+  expect(await filters()).toEqual(['expired', 'claimed']);
+  expect((await found({}))[0]).toBe('78');
+  await admin.delete(`${path}/account`).expect(204);
+  await admin.patch(path, { validUntil: '2027-03-01' }).expect(200);
+  expect(await filters()).toEqual(['valid', 'unclaimed']);
+  await admin.delete(path).expect(204);
+  expect(await club.sql('SELECT FROM directory_lines WHERE entry LIKE $1', '% 78 %')).toEqual([]);
 });
 
 test('names of the greatest length fit the index', async () => {
