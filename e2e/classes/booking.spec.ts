@@ -198,6 +198,21 @@ test('the timetable remembers her filter, and opens offline with its age', async
     await expect(page.getByText('Booking cancelled')).toBeVisible();
   });
 
+  await test.step('neither confirmation waits for the lists to be read again', async () => {
+    const lists = /\/(timetable|bookings)\?/;
+    const waiting = [];
+    await page.route(lists, (route) => void waiting.push(route));
+    await expect(page.getByText('Booking cancelled')).toBeHidden({ timeout: 10_000 });
+    await button(page, 'Book').click();
+    await button(page.getByRole('dialog', { name: "You're booked" }), 'Done').click();
+    await button(page, 'Cancel booking').click();
+    await confirm(page, 'Cancel booking');
+    await expect(page.getByText('Booking cancelled')).toBeVisible();
+    await expect(button(page, 'Book')).toBeEnabled();
+    expect(waiting).not.toEqual([]);
+    await page.unroute(lists);
+  });
+
   await test.step('the confirmation goes when the booking does', async () => {
     await button(page, 'Book').click();
     await expect(page.getByRole('dialog', { name: "You're booked" })).toBeVisible();

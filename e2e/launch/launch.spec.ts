@@ -50,3 +50,23 @@ test('a launch draws the tabs ahead and shows what changed, and a link waits for
     await sees(page, 'Garden');
   });
 });
+
+test("Home's first frame holds her program and her last workout", async ({ open }) => {
+  const ana = await club.member();
+  const [program] = (await ana.get('/programs')).body.items;
+  await ana.post('/enrolments', { programId: program.id }).expect(201);
+  await sync(ana, [workout({ title: 'Leg day' })]);
+  const page = await open(club, ana, '/home');
+  await sees(page, 'Last: Leg day');
+  await sees(page, 'Start next session');
+  await storageIsIdle(page);
+
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      window.firstHome ??= document.querySelector('main:has(h1)')?.textContent;
+    }).observe(document, { subtree: true, childList: true }),
+  );
+  await page.reload();
+  await sees(page, 'Last: Leg day');
+  expect(await page.evaluate(() => window.firstHome)).toMatch(/Start next session.*Last: Leg day/);
+});

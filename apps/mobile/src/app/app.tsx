@@ -13,6 +13,7 @@ import { followDeviceRegion } from '../shell/device-region';
 import { ErrorBoundary } from '../shell/error-boundary';
 import { colors, Overlays } from '../ui';
 import { Failure, OpenElsewhere, Starting } from './interruptions';
+import { readForHome } from './read-for-home';
 import { RootNavigator } from './root-navigator';
 
 /** A browser needs a free moment to set SQLite going, which it then does beside whatever is drawn. */
@@ -28,6 +29,7 @@ function Started({ children }: { children: ReactNode }): ReactNode {
       setStage((reached) => (reached === 'blank' ? 'starting' : reached));
     }, HEAD_START_MS);
     whenStarted()
+      .then(readForHome)
       .then(() => setStage('ready'))
       .catch(() => setStage('failed'))
       .finally(SplashScreen.hide);

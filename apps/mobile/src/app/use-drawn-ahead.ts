@@ -40,20 +40,11 @@ function usePrecedence(drawing: boolean): void {
   }, [precedes]);
 }
 
-function useIsPainted(): boolean {
-  const [painted, setPainted] = useState(false);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setTimeout(() => setPainted(true)));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return painted;
-}
-
 /** Whether the tab in that place is to be drawn before she opens it. They follow one by one. */
 export function useDrawnAhead(tabCount: number): (index: number) => boolean {
   // The second tab is the one that people rush to, and is drawn before a finger can get there.
   const firm = useNavigation().isFocused() ? 1 : 0;
-  const reached = useCountUp(useIsPainted() ? tabCount - 1 : 0, firm);
+  const reached = useCountUp(tabCount - 1, { firm, oncePainted: true });
   usePrecedence(reached < tabCount - 1);
   // The first step takes two tabs, since she is nearly always on the first already.
   return (index) => reached > 0 && index <= reached;

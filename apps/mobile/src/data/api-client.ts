@@ -106,8 +106,6 @@ export function createApiClient(parts: ApiClientParts): ApiClient {
       if (current?.user.id !== accountId) throw new ApiError(401, commonErrors.unauthorized);
       return current.accessToken;
     };
-    const held = request.method === 'get' && parts.heldReads?.();
-    if (held) await held;
     const token = ownToken();
     const body = await send(request, token).catch(async (error: unknown) => {
       if (!isApiError(error) || error.status !== 401) throw error;
@@ -119,10 +117,16 @@ export function createApiClient(parts: ApiClientParts): ApiClient {
     return body;
   }
 
-  function call<Answer>(method: string, url: string, options: CallOptions = {}): Promise<Answer> {
+  async function call<Answer>(
+    method: string,
+    url: string,
+    options: CallOptions = {},
+  ): Promise<Answer> {
     const { anonymous, ...rest } = options;
     const accountId = anonymous ? undefined : parts.signedIn()?.user.id;
     const request = { ...rest, method, url };
+    const held = method === 'get' && parts.heldReads?.();
+    if (held) await held;
     return (accountId ? sendSignedIn(request, accountId) : send(request)) as Promise<Answer>;
   }
 

@@ -48,5 +48,7 @@ export interface Feature {
   loaded?: () => void;
   /** Called once the local data is open, signed in or not, even when no screen is drawn. */
   started?: () => void;
+  /** Reads from the phone what its parts of a member's Home need, so that Home is drawn whole. */
+  readForHome?: (userId: string) => Promise<unknown>;
   signOut?: SignOutHooks;
 }

@@ -37,6 +37,7 @@ let deleted: string[];
 let refreshes: number;
 let onRefresh: Handler;
 let onCall: Handler;
+let held: Promise<void> | undefined;
 
 const server = createServer((request, response) => {
   if (request.url !== '/auth/refresh') return onCall(request, response);
@@ -51,6 +52,7 @@ const api = createApiClient({
   onRefused: () => void (signedIn = null),
   onDeleted: (accountId) => void deleted.push(accountId),
   onReachable: (next) => (reachable = next),
+  heldReads: () => held,
 });
 
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening').then(() => undefined));
@@ -59,6 +61,23 @@ beforeEach(() => {
   [signedIn, reachable, deleted, refreshes] = [ana, undefined, [], 0];
   onRefresh = json(200, renewed);
   onCall = guarded;
+  held = undefined;
+});
+
+it('holds every read back while it is told to, and never a write', async () => {
+  const asked: string[] = [];
+  onCall = (request, response) => {
+    asked.push(request.url!);
+    return json(200, {})(request, response);
+  };
+  let release = () => {};
+  held = new Promise((resolve) => (release = resolve));
+  const reads = [api.get('/hers'), api.get('/public', { anonymous: true })];
+  await api.post('/write');
+  expect(asked).toEqual(['/write']);
+  release();
+  await Promise.all(reads);
+  expect(asked.sort()).toEqual(['/hers', '/public', '/write']);
 });
 
 describe('an expired access token', () => {

@@ -4,6 +4,7 @@ export {
   discardChange,
   ownStore,
   readsRecords,
+  recordsQuery,
   saveRecord,
   useRecord,
   useRecords,

@@ -76,12 +76,19 @@ export function useRecord<Fields>(
   });
 }
 
-export function useRecords<Fields>(
+export function recordsQuery<Fields>(
   type: RecordType<Fields>,
   filter: RecordFilter = {},
-): UseQueryResult<LocalRecord<Fields>[]> {
-  return useQuery({
+): ReturnType<typeof readsRecords> & { queryFn: () => Promise<LocalRecord<Fields>[]> } {
+  return {
     ...readsRecords(type, 'list', filter),
     queryFn: () => listRecords(ownStore(), type, filter),
-  });
+  };
+}
+
+export function useRecords<Fields>(
+  type: RecordType<Fields>,
+  filter?: RecordFilter,
+): UseQueryResult<LocalRecord<Fields>[]> {
+  return useQuery(recordsQuery(type, filter));
 }

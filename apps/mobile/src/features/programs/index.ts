@@ -11,6 +11,7 @@ import { NextSessionCard } from './next-session-card';
 import { ProgramComplete } from './program-complete';
 import { ProgramScreen } from './program-screen';
 import { ProgramsPane } from './programs-pane';
+import { readOwnProgress } from './use-progress';
 
 declare module '../../shell/routes' {
   interface Screens {
@@ -48,5 +49,6 @@ export const programs: Feature = {
     [programTopics.changed]: () => refresh(['programs']),
     [programTopics.enrolment]: () => refresh([ENROLMENT_KEY]),
   },
+  readForHome: (userId) => readOwnProgress(userId),
   mounted: [KeepPrograms],
 };

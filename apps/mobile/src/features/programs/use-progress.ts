@@ -5,9 +5,9 @@ import {
   type PlannedSession,
   type Program,
 } from '@spotset/core/programs';
-import { useUser } from '../../data';
-import { useHistoryOfRef } from '../training/use-history';
-import { readEnrolment, useEnrolment } from './enrolment-calls';
+import { queryClient, useUser } from '../../data';
+import { readHistoryOfRef, useHistoryOfRef } from '../training/use-history';
+import { ENROLMENT_KEY, readEnrolment, useEnrolment } from './enrolment-calls';
 import { programCatalogue, usePrograms } from './use-programs';
 
 export interface Progress {
@@ -38,6 +38,12 @@ export async function readProgramUnderWay(userId: string): Promise<Program | und
     (program) =>
       program.id === enrolment?.programId && plannedSession(program, enrolment.currentIndex),
   );
+}
+
+/** Reads from the phone what `useOwnProgress` goes by. */
+export async function readOwnProgress(userId: string): Promise<void> {
+  const enrolment = queryClient.getQueryData<Enrolment | null>([ENROLMENT_KEY, userId]);
+  if (enrolment) await readHistoryOfRef(enrolment.id);
 }
 
 /** Her own place. The history on this phone decides it, since that holds the unsent sessions too. */

@@ -33,6 +33,8 @@ import { SessionScreen } from './sessions/session-screen';
 import { SessionsPane } from './sessions/sessions-pane';
 import { SettingsRow } from './settings-sheet';
 import { StartScreen } from './start-screen';
+import { readHistory } from './use-history';
+import { readOwnSessions } from './use-workout-sessions';
 
 declare module '../../shell/routes' {
   interface Screens {
@@ -103,6 +105,7 @@ export const training: Feature = {
     machineExerciseAction: [{ getComponent: () => MachineExerciseAction, order: 10 }],
   },
   live: { [trainingTopics.clubSessions]: refreshClubSessions },
+  readForHome: () => Promise.all([readHistory(), readOwnSessions()]),
   mounted: [KeepTrainingReady, WorkoutAlarm],
   signOut: { warning: () => runningWorkout.get() && t('start.staysRunning') },
 };

@@ -1,8 +1,8 @@
 import type { SessionPlan, WorkoutSession } from '@spotset/core/training';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useUser } from '../../data';
-import { useRecords, type LocalRecord } from '../../data/sync';
+import { queryClient, useUser } from '../../data';
+import { recordsQuery, useRecords, type LocalRecord } from '../../data/sync';
 import { clubSessionsQuery } from './club-session-calls';
 import { workoutSessionRecords } from './record-types';
 
@@ -18,6 +18,10 @@ interface WorkoutSessions {
   byId: Map<string, KnownSession>;
   /** Of the club's sessions. */
   query: UseQueryResult<WorkoutSession[]>;
+}
+
+export function readOwnSessions(): Promise<void> {
+  return queryClient.prefetchQuery(recordsQuery(workoutSessionRecords));
 }
 
 export function useWorkoutSessions(): WorkoutSessions {

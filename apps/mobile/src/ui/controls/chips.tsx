@@ -46,13 +46,13 @@ interface ChipRowProps {
 }
 
 export function ChipRow({ label, wrap, exclusive, children }: ChipRowProps): ReactElement {
-  // A mouse cannot swipe, so a wide window gets a scroll bar.
-  const hasScrollBar = useIsWide();
+  // A wide window has no edge nearby to run out to, and its mouse needs a scroll bar.
+  const isWide = useIsWide();
   const chips = (
     <View
       role={exclusive ? 'radiogroup' : 'group'}
       aria-label={label}
-      style={[styles.row, wrap ? styles.wrap : styles.inset]}
+      style={[styles.row, wrap ? styles.wrap : !isWide && styles.inset]}
     >
       {children}
     </View>
@@ -61,9 +61,9 @@ export function ChipRow({ label, wrap, exclusive, children }: ChipRowProps): Rea
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={hasScrollBar}
+      showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="handled"
-      style={styles.bleed}
+      style={[styles.scroller, !isWide && styles.bleed]}
     >
       {chips}
     </ScrollView>
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
   inset: { paddingHorizontal: space.gutter },
-  bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  bleed: { marginHorizontal: -space.gutter },
 });

@@ -1,18 +1,25 @@
 import type { Booking } from '@spotset/core/classes';
-import { queryClient } from '../../../data';
+import { queryClient, refresh } from '../../../data';
 import { currentFormat } from '../../../i18n';
 import { confirm, toast } from '../../../ui';
 import { bookingCalls } from '../calls';
 import { t } from '../locales';
-import { thenRefresh, upcomingBookingsQuery } from '../queries';
+import { classKeys, upcomingBookingsQuery } from '../queries';
 import { applyOwnBooking } from '../session-cache';
 import { heldAfter } from './lost-answer';
 
+/** Answers as soon as the server has: the lists catch up behind the confirmation. */
 async function cancel(id: string, sessionId: string): Promise<void> {
   try {
-    await bookingCalls.cancel(id);
-  } catch (error) {
-    if ((await heldAfter(error, sessionId))?.id === id) throw error;
+    await bookingCalls.cancel(id).catch(async (error: unknown) => {
+      if ((await heldAfter(error, sessionId))?.id === id) throw error;
+    });
+    applyOwnBooking(sessionId, null);
+    queryClient.setQueryData(upcomingBookingsQuery.queryKey, (bookings) =>
+      bookings?.filter((booking) => booking.id !== id),
+    );
+  } finally {
+    void refresh(classKeys.all);
   }
 }
 
@@ -39,14 +46,7 @@ export async function askAndCancel({
     ?.find((one) => one.id === id);
   if (kind === 'queue' && latest?.status === 'booked') return askAndCancel(latest);
 
-  await thenRefresh(
-    cancel(id, session.id).then(() => {
-      applyOwnBooking(session.id, null);
-      queryClient.setQueryData(upcomingBookingsQuery.queryKey, (bookings) =>
-        bookings?.filter((booking) => booking.id !== id),
-      );
-    }),
-  );
+  await cancel(id, session.id);
   toast(t(`giveUp.${kind}.done`));
   return true;
 }
