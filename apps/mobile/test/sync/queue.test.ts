@@ -2,7 +2,7 @@ import { commonErrors } from '@spotset/core';
 import { trainingErrors } from '@spotset/core/training';
 import { expect, it, vi } from 'vitest';
 import { keepTrying } from '../../src/data/sync/keep-trying';
-import { countUnsent } from '../../src/data/sync/read-records';
+import { countUnsent, listRecords } from '../../src/data/sync/read-records';
 import { discardRefused, forgetSynced } from '../../src/data/sync/write-records';
 import { historyRecords } from '../../src/features/training/record-types';
 import { createStandIn } from '../support/stand-in';
@@ -134,4 +134,13 @@ it('tries again by itself after a failure, one call at a time', async ({ onTestF
   await vi.runAllTimersAsync();
   expect(sync).toHaveBeenCalledTimes(3);
   expect(await shown(phone)).toEqual(['Push synced']);
+});
+
+it('lists the entries of one source, and none for the empty id of a source that she lacks', async () => {
+  const { phone } = await setUp();
+  const refId = crypto.randomUUID();
+  await phone.save('a', 'Push', { refId });
+  await phone.save('b', 'Pull');
+  expect(await listRecords(phone.store, historyRecords, { refId })).toMatchObject([{ id: 'a' }]);
+  expect(await listRecords(phone.store, historyRecords, { refId: '' })).toEqual([]);
 });

@@ -31,11 +31,12 @@ export async function listRecords<Fields>(
   type: RecordType<Fields>,
   { refId, limit = -1, offset = 0 }: RecordFilter = {},
 ): Promise<LocalRecord<Fields>[]> {
+  const ofRef = refId === undefined ? [] : [refId];
   const rows = await database.all<RecordRow>(
     `SELECT * FROM records
-     WHERE accountId = ? AND type = ? ${refId ? 'AND refId = ?' : ''} AND record IS NOT NULL
+     WHERE accountId = ? AND type = ? ${ofRef.length > 0 ? 'AND refId = ?' : ''} AND record IS NOT NULL
      ORDER BY sortKey DESC, id DESC LIMIT ? OFFSET ?`,
-    [accountId, type.name, ...(refId ? [refId] : []), limit, offset],
+    [accountId, type.name, ...ofRef, limit, offset],
   );
   return readRows(type, rows);
 }
