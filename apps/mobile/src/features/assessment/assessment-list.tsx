@@ -1,5 +1,5 @@
 import { isByCoach, metrics } from '@spotset/core/assessment';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { errorText, useFormat } from '../../i18n';
 import { navigate } from '../../shell';
@@ -10,7 +10,7 @@ import { useEntries, type Entry } from './metric-entries';
 import { Trends } from './trends';
 import { useMetricWords } from './use-metric-words';
 
-function EntryRow({ entry: { id, record, state } }: { entry: Entry }): ReactElement {
+const EntryRow = memo(function EntryRow({ entry: { id, record, state } }: { entry: Entry }) {
   const t = useT();
   const format = useFormat();
   const words = useMetricWords();
@@ -41,7 +41,7 @@ function EntryRow({ entry: { id, record, state } }: { entry: Entry }): ReactElem
       </Inline>
     </Row>
   );
-}
+});
 
 /** A member's charts, over her entries. */
 export function AssessmentList(props: { userId: string; emptyMessage: string }): ReactElement {

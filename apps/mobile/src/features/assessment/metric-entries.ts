@@ -5,7 +5,7 @@ import {
   type MetricRecord,
 } from '@spotset/core/assessment';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { isApiError, notKept, queryClient, useUser } from '../../data';
 import { readAll } from '../../data/read-all';
 import {
@@ -74,8 +74,9 @@ export function useEntries(userId: string): QueryLike<Entry[]> & { onlyUnsent: b
 
   const own = useOnceSynced(local);
   const isKnown = isOwn ? !!own.data : !!data || !!local.data?.length;
+  const entries = useMemo(() => local.data && merged(data ?? [], local.data), [data, local.data]);
   return {
-    data: local.data && isKnown ? merged(data ?? [], local.data) : undefined,
+    data: isKnown ? entries : undefined,
     onlyUnsent: isKnown && !data && !!error,
     error: isOwn ? own.error : (local.error ?? error),
     refetch: isOwn ? own.refetch : refetch,

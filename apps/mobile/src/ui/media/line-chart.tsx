@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart as GiftedLineChart } from 'react-native-gifted-charts';
 import { useFormat } from '../../i18n';
@@ -24,10 +24,56 @@ interface LineChartProps {
 const AXIS_WIDTH = sizes.touch;
 const MOST_DOTS = 26;
 
+interface PlotProps {
+  values: number[];
+  width: number;
+}
+
+/** It is slow to draw, and a sync reads the same values again several times. */
+const Plot = memo(
+  function Plot({ values, width }: PlotProps) {
+    const format = useFormat();
+    const { from, step, sections } = chartScale(values);
+    return (
+      <GiftedLineChart
+        data={values.map((value) => ({ value: value - from }))}
+        width={width}
+        height={sizes.chart}
+        disableScroll
+        initialSpacing={space.sm}
+        endSpacing={0}
+        spacing={(width - 2 * space.sm) / Math.max(1, values.length - 1)}
+        maxValue={step * sections}
+        noOfSections={sections}
+        yAxisLabelTexts={Array.from({ length: sections + 1 }, (_, index) =>
+          format.number(from + index * step),
+        )}
+        yAxisLabelWidth={AXIS_WIDTH}
+        yAxisTextStyle={styles.axisText}
+        yAxisThickness={0}
+        xAxisColor={colors.hairline}
+        xAxisLabelsHeight={0}
+        rulesType="solid"
+        rulesColor={colors.hairline}
+        color={colors.accent}
+        thickness={sizes.indicator}
+        dataPointsColor={colors.accent}
+        dataPointsRadius={sizes.dot / 2}
+        hideDataPoints={values.length > MOST_DOTS}
+        areaChart
+        startFillColor={colors.accent}
+        endFillColor={colors.accent}
+        startOpacity={0.28}
+        endOpacity={0}
+      />
+    );
+  },
+  (was, is) => was.width === is.width && was.values.join() === is.values.join(),
+);
+
 export function LineChart({ label, points, unit = '' }: LineChartProps): ReactElement {
   const format = useFormat();
   const [width, setWidth] = useState(0);
-  const { from, step, sections } = chartScale(points.map(({ value }) => value));
   const plotWidth = width - AXIS_WIDTH;
   const spoken = points
     .slice(-MOST_DOTS)
@@ -41,39 +87,7 @@ export function LineChart({ label, points, unit = '' }: LineChartProps): ReactEl
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <View aria-hidden style={styles.plot}>
-        {plotWidth > 0 && (
-          <GiftedLineChart
-            data={points.map(({ value }) => ({ value: value - from }))}
-            width={plotWidth}
-            height={sizes.chart}
-            disableScroll
-            initialSpacing={space.sm}
-            endSpacing={0}
-            spacing={(plotWidth - 2 * space.sm) / Math.max(1, points.length - 1)}
-            maxValue={step * sections}
-            noOfSections={sections}
-            yAxisLabelTexts={Array.from({ length: sections + 1 }, (_, index) =>
-              format.number(from + index * step),
-            )}
-            yAxisLabelWidth={AXIS_WIDTH}
-            yAxisTextStyle={styles.axisText}
-            yAxisThickness={0}
-            xAxisColor={colors.hairline}
-            xAxisLabelsHeight={0}
-            rulesType="solid"
-            rulesColor={colors.hairline}
-            color={colors.accent}
-            thickness={sizes.indicator}
-            dataPointsColor={colors.accent}
-            dataPointsRadius={sizes.dot / 2}
-            hideDataPoints={points.length > MOST_DOTS}
-            areaChart
-            startFillColor={colors.accent}
-            endFillColor={colors.accent}
-            startOpacity={0.28}
-            endOpacity={0}
-          />
-        )}
+        {plotWidth > 0 && <Plot values={points.map(({ value }) => value)} width={plotWidth} />}
       </View>
       <Inline justify="between" style={styles.dates}>
         {[points[0], points.at(-1)].map((point, index) => (
