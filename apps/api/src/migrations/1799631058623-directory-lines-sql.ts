@@ -41,24 +41,30 @@ export class DirectoryLinesSql1799631058623 extends ForwardMigration {
         RETURN NULL;
       END $$;
 
-      CREATE FUNCTION keep_directory_date() RETURNS trigger LANGUAGE plpgsql AS $$
+      -- EXECUTE plans afresh. A plan kept from when the list was short would take minutes on a long one.
+      CREATE FUNCTION keep_directory_dates() RETURNS trigger LANGUAGE plpgsql AS $$
       BEGIN
-        UPDATE directory_lines SET "validUntil" = NEW."validUntil" WHERE "membershipId" = NEW.id;
+        EXECUTE 'UPDATE directory_lines l SET "validUntil" = m."validUntil" FROM changed m
+          WHERE l."membershipId" = m.id AND l."validUntil" <> m."validUntil"';
         RETURN NULL;
       END $$;
 
-      CREATE TRIGGER renewed AFTER UPDATE ON memberships FOR EACH ROW
-      WHEN (OLD."validUntil" <> NEW."validUntil") EXECUTE FUNCTION keep_directory_date();
+      CREATE TRIGGER renewed AFTER UPDATE ON memberships REFERENCING NEW TABLE AS changed
+      FOR EACH STATEMENT EXECUTE FUNCTION keep_directory_dates();
 
-      CREATE FUNCTION keep_directory_claim() RETURNS trigger LANGUAGE plpgsql AS $$
+      -- An account keeps its membership for as long as it exists.
+      CREATE FUNCTION keep_directory_claims() RETURNS trigger LANGUAGE plpgsql AS $$
       BEGIN
-        UPDATE directory_lines SET claimed = "membershipId" IS NOT DISTINCT FROM NEW."membershipId"
-        WHERE "membershipId" IN (OLD."membershipId", NEW."membershipId");
+        EXECUTE 'UPDATE directory_lines l SET claimed = $1 FROM changed u
+          WHERE l."membershipId" = u."membershipId"' USING TG_OP = 'INSERT';
         RETURN NULL;
       END $$;
 
-      CREATE TRIGGER claimed AFTER INSERT OR DELETE OR UPDATE OF "membershipId" ON users
-      FOR EACH ROW EXECUTE FUNCTION keep_directory_claim();
+      CREATE TRIGGER claimed AFTER INSERT ON users REFERENCING NEW TABLE AS changed
+      FOR EACH STATEMENT EXECUTE FUNCTION keep_directory_claims();
+
+      CREATE TRIGGER unclaimed AFTER DELETE ON users REFERENCING OLD TABLE AS changed
+      FOR EACH STATEMENT EXECUTE FUNCTION keep_directory_claims();
 
       ANALYZE directory_lines`);
   }
