@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { IMPORT_MAX_BYTES, importReportSchema } from '@spotset/core/accounts';
-import { describe, expect, test } from 'vitest';
+import pg from 'pg';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { book, makeSession } from '../classes/fixtures.js';
 import { openClub } from '../support/club.js';
 import { csv, members, savedForms } from './member-lists.js';
@@ -164,6 +165,36 @@ describe('the import', () => {
     await post('/auth/magic', other).expect(202);
     await post('/auth/forgot', other).expect(202);
     expect(await club.sql('SELECT * FROM one_time_codes')).toEqual([]);
+  });
+
+  test('a sign-up waits for an import that changes her address, which voids her code', async () => {
+    const her = { memberNo: 'R1', email: 'old@test.example' };
+    const list = (email: string, year: number) =>
+      `memberNo,firstName,lastName,email,validUntil\nR1,Ria,Roy,${email},2030-01-01\nR2,Bo,Roy,,${year}-01-01`;
+    await imported(list(her.email, 2030));
+    await club.anonymous.post('/auth/signup', her);
+    const { code } = await club.nextMail(her.email);
+
+    // The import is held up at Bo's renewal, when it has already written Ria's line.
+    const obstacle = new pg.Client(club.settings.databaseUrl);
+    await obstacle.connect();
+    onTestFinished(() => obstacle.end());
+    await obstacle.query(
+      `BEGIN; SELECT FROM directory_lines WHERE entry LIKE ' roy bo %' FOR UPDATE`,
+    );
+    const waiting = () =>
+      club.sql(
+        `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+      );
+    const importing = upload(list('new@test.example', 2031)).then(({ status }) => status);
+    await expect.poll(waiting).toHaveLength(1);
+    const signingUp = club.anonymous
+      .post('/auth/signup', { ...her, code })
+      .then(({ status }) => status);
+    await expect.poll(waiting).toHaveLength(2);
+    await obstacle.query('ROLLBACK');
+
+    expect(await Promise.all([importing, signingUp])).toEqual([200, 422]);
   });
 
   test('one bad row among 1,000 is named, and the admin chooses whether to import the rest', async () => {

@@ -78,8 +78,9 @@ export class MemberList {
   async update(tx: EntityManager, updates: ListUpdate[]): Promise<void> {
     const userIds = updates.flatMap(({ after }) => after.userId ?? []);
     await lockUsers(tx, userIds);
-    await updateEntries(tx, JSON.stringify(updates.map(({ after }) => after)));
+    // A sign-up locks her code and then her line of the directory. The other order would deadlock.
     await this.voidCodesMailedToOldAddresses(tx, updates);
+    await updateEntries(tx, JSON.stringify(updates.map(({ after }) => after)));
     await this.live.publish(tx, { userIds }, { topic: accountTopics.account });
   }
 
