@@ -36,6 +36,10 @@ test('a member signs up with a mailed code, and later recovers her number and pa
   await press(page, 'Continue');
 
   const { code } = await club.nextMail('nora@list.example');
+  await sees(page, 'Check your mail');
+  await page.goBack();
+  await expect(field(page, 'Password')).toHaveValue('first password');
+  await page.goForward();
   await fill(page, { 'Six-digit code': code === '000000' ? '111111' : '000000' });
   await press(page, 'Create account');
   await sees(page, 'That is not the code.');
@@ -111,6 +115,10 @@ for (const [index, { link, title, send }] of waysIn.entries()) {
     }
 
     await press(page, send);
+    await sees(page, 'Check your mail');
+    await page.goBack();
+    await comesBackToForm();
+    await page.goForward();
     await sees(page, 'Check your mail');
     await page.goBack();
     await comesBackToForm();

@@ -52,9 +52,9 @@ export function setAwaitedCode(awaited: AwaitedCode | null, password?: string): 
 }
 
 export function leaveAwaitedCode(): void {
-  const { awaited } = useWaiting.getState();
+  const { awaited, password } = useWaiting.getState();
   if (!awaited) return;
-  setAwaitedCode(null);
+  setAwaitedCode(null, password);
   useWaiting.setState({ left: awaited });
 }
 

@@ -8,7 +8,12 @@ import {
   resetPassword,
   startSignUp,
 } from '../auth-calls';
-import { leaveAwaitedCode, useAwaitedCode, type AwaitedCode } from '../awaited-code';
+import {
+  leaveAwaitedCode,
+  setAwaitedCode,
+  useAwaitedCode,
+  type AwaitedCode,
+} from '../awaited-code';
 import { useT } from '../locales';
 import { CodeStep, type CodeStepProps } from './code-step';
 
@@ -61,12 +66,15 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>): ReactNode {
   // It keeps its words while it slides away.
   const [shown, setShown] = useState(current);
   if (current !== shown && !shown.awaited) setShown(current);
-  const { awaited, password } = shown;
+  const { awaited, password, left } = shown;
 
   useEffect(() => navigation.addListener('beforeRemove', leaveAwaitedCode), [navigation]);
   useEffect(() => {
-    if (awaited === null) navigation.popTo('SignIn');
-  }, [awaited, navigation]);
+    if (awaited !== null) return;
+    // A browser's Forward takes up the code that she went back from.
+    if (left) setAwaitedCode(left, password);
+    else navigation.popTo('SignIn');
+  }, [awaited, left, password, navigation]);
 
   if (!awaited) return null;
   return (
