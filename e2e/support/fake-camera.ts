@@ -23,17 +23,27 @@ function filmOf(text: string) {
 }
 
 /**
- * Gives this file's Chromium a fake camera. It reads the film whenever a page starts the camera, so
- * call `show` before that. Open the page with `permissions: ['camera']`.
+ * A fake camera, for a Chromium started with `args`. It reads the film whenever a page starts the
+ * camera, so call `show` before that. Open the page with `permissions: ['camera']`.
  */
-export function cameraForFile() {
+export function fakeCamera() {
   const film = join(tmpdir(), `spotset-camera-${process.pid}.y4m`);
-  const flags = [
-    '--use-fake-device-for-media-stream',
-    `--use-file-for-fake-video-capture=${film}`,
-    '--deny-permission-prompts',
-  ];
-  test.use({ launchOptions: { ...launchOptions, args: [...launchOptions.args, ...flags] } });
-  test.afterAll(() => rm(film, { force: true }));
-  return { show: (text: string) => writeFile(film, filmOf(text)) };
+  return {
+    args: [
+      ...launchOptions.args,
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${film}`,
+      '--deny-permission-prompts',
+    ],
+    show: (text: string) => writeFile(film, filmOf(text)),
+    remove: () => rm(film, { force: true }),
+  };
+}
+
+/** Gives this file's Chromium that camera. */
+export function cameraForFile() {
+  const { args, show, remove } = fakeCamera();
+  test.use({ launchOptions: { ...launchOptions, args } });
+  test.afterAll(remove);
+  return { show };
 }
