@@ -114,8 +114,12 @@ for (const [index, { link, title, send }] of waysIn.entries()) {
       await expect(page).toHaveURL(`${club.url}/app${link}`);
     }
 
-    await press(page, send);
-    await sees(page, 'Check your mail');
+    async function askForCode() {
+      await press(page, send);
+      await sees(page, 'Check your mail');
+    }
+
+    await askForCode();
     await page.goBack();
     await comesBackToForm();
     await page.goForward();
@@ -123,21 +127,18 @@ for (const [index, { link, title, send }] of waysIn.entries()) {
     await page.goBack();
     await comesBackToForm();
 
-    await press(page, send);
-    await sees(page, 'Check your mail');
+    await askForCode();
     await page.reload();
     await sees(page, 'Check your mail');
     await page.goBack();
     await comesBackToForm();
 
-    await press(page, send);
-    await sees(page, 'Check your mail');
+    await askForCode();
     await page.reload();
     await press(page, 'Back');
     await comesBackToForm();
 
-    await press(page, send);
-    await sees(page, 'Check your mail');
+    await askForCode();
     await page.goto(`${club.url}/app/`);
     await sees(page, 'Check your mail');
     await page.goBack();

@@ -39,7 +39,7 @@ export function Chip({ label, onPress, selected, exclusive, icon }: ChipProps): 
 interface ChipRowProps {
   /** What the chips choose, for screen readers. */
   label: string;
-  /** Break into lines. Otherwise the row scrolls sideways, out to the screen's edges. */
+  /** Break into lines. Otherwise the row scrolls sideways, on a phone out to the screen's edges. */
   wrap?: boolean;
   exclusive?: boolean;
   children: ReactNode;
