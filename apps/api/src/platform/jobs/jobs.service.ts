@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
 import {
   Injectable,
   type BeforeApplicationShutdown,
@@ -41,6 +42,7 @@ export function defineJob<Payload>(name: string): Job<Payload> {
 }
 
 const CONCURRENT_JOBS = 8;
+const RESTART_MS = 1000;
 
 const addJob = statement(`
   SELECT FROM graphile_worker.add_job($1, $2::json, run_at => now() + $3::float8 * interval '1 ms',
@@ -64,7 +66,8 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly taskList: TaskList = {};
   private readonly schedule: CronItem[] = [];
   private readonly pool: pg.Pool;
-  private runner?: Runner;
+  private readonly closing = new AbortController();
+  private running?: Promise<void>;
   private lifeLock?: Promise<pg.PoolClient | undefined>;
 
   constructor(
@@ -101,12 +104,22 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
   }
 
   async onApplicationBootstrap(): Promise<void> {
+    this.running = this.keepRunning(await this.start());
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    this.closing.abort();
+    await this.running;
+    await this.pool.end();
+  }
+
+  private async start(): Promise<Runner> {
     await freeOrphans(this.database.manager);
     const events = new EventEmitter() as WorkerEvents;
     events.on('pool:listen:success', ({ workerPool }) => {
       this.lifeLock = this.releaseLifeLock().then(() => this.takeLifeLock(workerPool.id));
     });
-    this.runner = await run({
+    return run({
       pgPool: this.pool,
       taskList: this.taskList,
       parsedCronItems: parseCronItems(this.schedule),
@@ -114,13 +127,25 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
       logger: jobsLogger,
       noHandleSignals: true,
       events,
+      // Unbatched, nothing awaits the write of a job's outcome, and its failure ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
   }
 
-  async beforeApplicationShutdown(): Promise<void> {
-    await this.runner?.stop();
-    await this.releaseLifeLock();
-    await this.pool.end();
+  /** A runner stops when it cannot write an outcome. The next one takes over its jobs as orphans. */
+  private async keepRunning(first: Runner): Promise<void> {
+    const { signal } = this.closing;
+    let runner: Runner | undefined = first;
+    const stop = (): void => void runner?.stop().catch(() => undefined);
+    signal.addEventListener('abort', stop);
+    for (;;) {
+      if (signal.aborted) stop();
+      await runner?.promise.catch(warn);
+      await this.releaseLifeLock();
+      await pause(RESTART_MS, null, { signal }).catch(() => undefined);
+      if (signal.aborted) return;
+      runner = await this.start().catch(warn);
+    }
   }
 
   private async takeLifeLock(workerPoolId: string): Promise<pg.PoolClient | undefined> {
@@ -130,6 +155,8 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
   }
 
   private async releaseLifeLock(): Promise<void> {
-    (await this.lifeLock)?.release(true);
+    const held = this.lifeLock;
+    this.lifeLock = undefined;
+    (await held)?.release(true);
   }
 }
